@@ -1,0 +1,45 @@
+import javascript from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import importSort from "eslint-plugin-simple-import-sort";
+import typescriptEslint from "typescript-eslint";
+
+export default defineConfig(
+  globalIgnores(["dist", "**/generated"]),
+  javascript.configs.recommended,
+  typescriptEslint.configs.recommended,
+  {
+    plugins: { "simple-import-sort": importSort },
+    rules: {
+      "simple-import-sort/imports": "error",
+      "simple-import-sort/exports": "error",
+      curly: ["error", "multi-line"],
+      eqeqeq: "error",
+    },
+  },
+  {
+    files: ["{src,scripts,bench}/**/*.ts"],
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true },
+      ],
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-misused-promises": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            { group: ["**/dev/**"], message: "The server never imports dev/." },
+          ],
+        },
+      ],
+    },
+  },
+);
