@@ -1,0 +1,34 @@
+import type { CryptoService } from "./crypto";
+
+export interface KeyValueStore {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  deleteItem(key: string): void;
+  getAllKeys(): string[];
+}
+
+export interface CacheStorage {
+  /** Unencrypted, for state that is no secret. An uninstall removes it. */
+  plainStore: KeyValueStore;
+  /**
+   * Opens the one encrypted store. `encryptionKey` comes from
+   * `createCacheEncryptionKey`. Data written under another key is lost.
+   */
+  openEncryptedStore(encryptionKey: string): KeyValueStore;
+  /**
+   * Deletes the encrypted store, open or not. A store that was opened before
+   * this call reads as empty afterwards and ignores writes.
+   */
+  deleteEncryptedStore(): void;
+}
+
+const KEY_LENGTH = 32;
+const KEY_ALPHABET =
+  "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_";
+
+/** MMKV takes a string of at most 32 bytes; this one holds 192 random bits. */
+export function createCacheEncryptionKey(crypto: CryptoService): string {
+  return Array.from(crypto.getRandomBytes(KEY_LENGTH), (byte) =>
+    KEY_ALPHABET.charAt(byte % KEY_ALPHABET.length),
+  ).join("");
+}

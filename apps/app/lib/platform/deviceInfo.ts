@@ -1,0 +1,10 @@
+export interface DeviceInfo {
+  /** The model name, such as "iPhone 16". */
+  name: string;
+  platform: "ios" | "android";
+  formFactor: "phone" | "tablet";
+  /** The ISO 639 code of the first system language, such as "da". */
+  getPreferredLanguage(): string;
+  /** The IANA name, such as "Europe/Copenhagen". */
+  getTimeZone(): string;
+}

@@ -1,0 +1,29 @@
+/** A temporary copy. `FileStorage.importFile` makes it permanent. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  /** What the system claims, which may differ from the content. */
+  mimeType: string | null;
+  sizeBytes: number;
+}
+
+export type PickResult =
+  { status: "picked"; files: PickedFile[] } | { status: "cancelled" };
+
+export interface Pickers {
+  /** Several files of any type. */
+  pickFiles(): Promise<PickResult>;
+  /** Several photos, possibly HEIC. The system picker needs no permission. */
+  pickPhotos(): Promise<PickResult>;
+  takePhoto(): Promise<PickResult | { status: "denied" }>;
+  /**
+   * Re-encodes an image, HEIC included, as an upright JPEG with no metadata
+   * and a name that ends in ".jpg". It consumes `image`, and rejects if the
+   * content cannot be decoded.
+   */
+  convertToJpeg(image: PickedFile): Promise<PickedFile>;
+}
+
+export function replaceExtensionWithJpg(fileName: string): string {
+  return `${fileName.replace(/\.[^.]*$/, "")}.jpg`;
+}
