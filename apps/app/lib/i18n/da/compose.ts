@@ -1,0 +1,3 @@
+import type { compose as english } from "../en/compose";
+
+export const compose: typeof english = {};

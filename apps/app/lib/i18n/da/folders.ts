@@ -1,0 +1,3 @@
+import type { folders as english } from "../en/folders";
+
+export const folders: typeof english = {};

@@ -1,0 +1,3 @@
+import type { messageList as english } from "../en/messageList";
+
+export const messageList: typeof english = {};

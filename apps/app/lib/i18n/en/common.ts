@@ -1,0 +1,23 @@
+export const common = {
+  appName: "Kuvert",
+  back: "Back",
+  cancel: "Cancel",
+  clearSearch: "Clear search",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  errorCode: "Error code {{code}}",
+  loading: "Loading",
+  ok: "OK",
+  openSettings: "Open settings",
+  save: "Save",
+  tryAgain: "Try again",
+  undo: "Undo",
+  date: {
+    today: "Today",
+    yesterday: "Yesterday",
+    earlierThisMonth: "Earlier this month",
+    dateAndTime: "{{date}}, {{time}}",
+    danishTime: "{{time}} Danish time",
+  },
+};

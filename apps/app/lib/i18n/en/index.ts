@@ -1,0 +1,14 @@
+export { attachments } from "./attachments";
+export { calendar } from "./calendar";
+export { common } from "./common";
+export { compose } from "./compose";
+export { errors } from "./errors";
+export { folders } from "./folders";
+export { mailboxes } from "./mailboxes";
+export { messageDetail } from "./messageDetail";
+export { messageList } from "./messageList";
+export { navigation } from "./navigation";
+export { search } from "./search";
+export { session } from "./session";
+export { settings } from "./settings";
+export { upcoming } from "./upcoming";

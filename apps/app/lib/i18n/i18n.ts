@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import "intl-pluralrules";
+
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import * as da from "./da";
+import * as en from "./en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { da: { ...da }, en: { ...en } },
+  lng: "en",
+  fallbackLng: "en",
+  defaultNS: "common",
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would be visible.
+  interpolation: { escapeValue: false },
+});

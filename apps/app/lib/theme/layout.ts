@@ -1,0 +1,11 @@
+export const layout = {
+  screenMargin: 16,
+  touchTarget: 44,
+  buttonHeight: 52,
+  tileSize: 44,
+  maxColumnWidth: 680,
+  maxSheetWidth: 560,
+  maxDialogWidth: 420,
+  twoPaneMinWidth: 768,
+  threePaneMinWidth: 1024,
+} as const;
