@@ -26,6 +26,7 @@ export const lightColors = {
   inverseSurface: "#121A30",
   inverseText: "#FFFFFF",
   inverseTextSecondary: "#C5CDE0",
+  switchThumb: "#FFFFFF",
   backdrop: "rgba(12, 18, 34, 0.44)",
 };
 
@@ -58,5 +59,6 @@ export const darkColors: Colors = {
   inverseSurface: "#F1F4FB",
   inverseText: "#121A30",
   inverseTextSecondary: "#4D5873",
+  switchThumb: "#FFFFFF",
   backdrop: "rgba(0, 0, 0, 0.6)",
 };

@@ -3,6 +3,8 @@ export const layout = {
   touchTarget: 44,
   buttonHeight: 52,
   tileSize: 44,
+  rowPadding: 14,
+  rowIconSize: 22,
   maxColumnWidth: 680,
   maxSheetWidth: 560,
   maxDialogWidth: 420,

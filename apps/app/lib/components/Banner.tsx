@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { layout, radii, spacing, type Tone, tones, useTheme } from "../theme";
+import { Icon, type IconName } from "./Icon";
+import type { LabelledAction } from "./labelledAction";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  /** Emphasised, on the same line as `message`. */
+  title?: string;
+  message?: string;
+  supportCode?: string;
+  action?: LabelledAction;
+  /** Makes the whole banner a button. Do not combine it with `action`. */
+  onPress?: () => void;
+}
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  supportCode,
+  action,
+  onPress,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, tint } = tones[tone];
+  const bannerStyle = [styles.banner, { backgroundColor: colors[tint] }];
+  const details = [message, supportCode].filter(Boolean).join(" · ");
+
+  const content = (
+    <>
+      <Icon name={icon} size={18} color={foreground} />
+      <View style={styles.body}>
+        <Text variant="small" color={foreground} style={styles.text}>
+          {!!title && (
+            <Text variant="small" weight="semibold" color={foreground}>
+              {title}
+            </Text>
+          )}
+          {title && details ? ` ${details}` : details}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text
+              variant="small"
+              weight="semibold"
+              color={foreground}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </>
+  );
+
+  if (!onPress) return <View style={bannerStyle}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={bannerStyle}>
+      {content}
+      <Icon name="chevron-forward" size={16} color={foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexBasis: 170, paddingVertical: 10 },
+  action: {
+    justifyContent: "center",
+    maxWidth: "100%",
+    minHeight: layout.touchTarget,
+  },
+  actionLabel: { textDecorationLine: "underline" },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { spacing } from "../theme";
+import { Column } from "./Column";
+import { Screen } from "./Screen";
+
+interface ScrollScreenProps {
+  /** Stays above the scrolling content, usually a `HeaderBar`. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, usually an `ActionBar`. */
+  footer?: ReactNode;
+  refreshControl?: ScrollViewProps["refreshControl"];
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A screen with one scrolling column that keeps the focused field visible. */
+export function ScrollScreen({
+  header,
+  footer,
+  refreshControl,
+  contentStyle,
+  children,
+}: ScrollScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
+
+  return (
+    <Screen>
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <Column style={[styles.column, { paddingBottom }, contentStyle]}>
+          {children}
+        </Column>
+      </KeyboardAwareScrollView>
+      {footer}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  column: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,0 +1,43 @@
+export { ActionBar, ActionBarButton } from "./ActionBar";
+export {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingActionButton,
+} from "./FloatingActionButton";
+export { Icon, type IconName } from "./Icon";
+export { Skeleton, SkeletonGroup } from "./Skeleton";
+export type { ToastOptions } from "./overlay/Toast";
+export { useToast } from "./overlay/ToastProvider";
+export { useToastClearance } from "./overlay/useToastClearance";
+export { Avatar } from "./Avatar";
+export { Banner } from "./Banner";
+export { Button } from "./Button";
+export { Card } from "./Card";
+export { Chip } from "./Chip";
+export { Column } from "./Column";
+export { CountBadge } from "./CountBadge";
+export { Divider } from "./Divider";
+export { FieldError } from "./FieldError";
+export { HeaderBar } from "./HeaderBar";
+export { IconButton } from "./IconButton";
+export { IconTile } from "./IconTile";
+export { ListRow } from "./ListRow";
+export { ProgressBar } from "./ProgressBar";
+export { Screen } from "./Screen";
+export { ScreenTitle } from "./ScreenTitle";
+export { ScrollScreen } from "./ScrollScreen";
+export { SearchField } from "./SearchField";
+export { SectionHeader } from "./SectionHeader";
+export { SectorTile } from "./SectorTile";
+export { StatusView } from "./StatusView";
+export { Tag } from "./Tag";
+export { Text } from "./Text";
+export { TextField } from "./TextField";
+export { TextInput } from "./TextInput";
+export { ToggleRow } from "./ToggleRow";
+export { Touchable } from "./Touchable";
+export { BrandMark } from "./illustrations/BrandMark";
+export { IconCircle } from "./illustrations/IconCircle";
+export { ConfirmDialog } from "./overlay/ConfirmDialog";
+export { Dialog } from "./overlay/Dialog";
+export { OverlayProvider } from "./overlay/OverlayProvider";
+export { Sheet } from "./overlay/Sheet";

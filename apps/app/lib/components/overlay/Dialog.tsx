@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles, layout, radii, spacing, type Tone } from "../../theme";
+import type { IconName } from "../Icon";
+import { IconCircle } from "../illustrations/IconCircle";
+import { Text } from "../Text";
+import { ModalLayer } from "./ModalLayer";
+import { ModalTitle } from "./ModalTitle";
+
+export interface DialogProps {
+  visible: boolean;
+  /** Called for the backdrop, Android Back and the VoiceOver escape gesture. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Buttons, stacked with the main action first. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  onClose,
+  title,
+  message,
+  icon,
+  tone,
+  actions,
+  children,
+}: DialogProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <ModalLayer onClose={onClose} isBackdropAccessible={false}>
+      <View
+        style={[
+          styles.frame,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
+        <View role="dialog" aria-label={title} style={styles.dialog}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {icon && <IconCircle icon={icon} tone={tone} size={56} />}
+            <ModalTitle>{title}</ModalTitle>
+            {!!message && <Text color="textSecondary">{message}</Text>}
+            {children}
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </ScrollView>
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  frame: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: layout.screenMargin,
+    pointerEvents: "box-none",
+  },
+  dialog: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: layout.maxDialogWidth,
+    overflow: "hidden",
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+}));
