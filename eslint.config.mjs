@@ -1,7 +1,7 @@
 import { defineConfig, globalIgnores } from "eslint/config";
 import expoConfig from "eslint-config-expo/flat.js";
 import importSort from "eslint-plugin-simple-import-sort";
-import typescriptEslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "apps/app/test/**", "e2e/**"];
 
@@ -62,7 +62,7 @@ export default defineConfig(
   {
     files: ["**/*.{ts,tsx}"],
     rules: {
-      ...typescriptEslint.configs.recommended.at(-1).rules,
+      ...typescriptConfigs.recommended.at(-1).rules,
       // The TypeScript compiler reports these, and much faster.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

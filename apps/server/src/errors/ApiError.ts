@@ -1,0 +1,48 @@
+import {
+  ERROR_STATUSES,
+  type ErrorCode,
+  type FieldErrorCode,
+} from "./errorCodes.js";
+
+export interface FieldError {
+  field: string;
+  code: FieldErrorCode;
+  message: string;
+}
+
+export interface ProblemExtensions {
+  fieldErrors?: FieldError[];
+  missingIds?: string[];
+  sentAt?: Date;
+  retryAfterSeconds?: number;
+}
+
+/** A refusal whose `code` and `detail` are returned to the caller. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    detail: string,
+    readonly extensions: ProblemExtensions = {},
+  ) {
+    super(detail);
+    this.name = "ApiError";
+    this.status = ERROR_STATUSES[code];
+  }
+}
+
+export function createValidationError(fieldErrors: FieldError[]): ApiError {
+  const detail = fieldErrors
+    .map(({ field, message }) => `${field}: ${message}`)
+    .join("; ");
+  return new ApiError("validation_failed", detail, { fieldErrors });
+}
+
+export function createFieldError(
+  field: string,
+  code: FieldErrorCode,
+  message: string,
+): ApiError {
+  return createValidationError([{ field, code, message }]);
+}
