@@ -32,3 +32,25 @@ export function createCacheEncryptionKey(crypto: CryptoService): string {
     KEY_ALPHABET.charAt(byte % KEY_ALPHABET.length),
   ).join("");
 }
+
+export interface ClosableStore {
+  store: KeyValueStore;
+  /** Makes `store` read as empty and ignore writes from now on. */
+  close(): void;
+}
+
+/** Stops a late write from bringing back a store that was deleted. */
+export function createClosableStore(source: KeyValueStore): ClosableStore {
+  let openStore: KeyValueStore | null = source;
+  return {
+    store: {
+      getItem: (key) => openStore?.getItem(key) ?? null,
+      setItem: (key, value) => openStore?.setItem(key, value),
+      deleteItem: (key) => openStore?.deleteItem(key),
+      getAllKeys: () => openStore?.getAllKeys() ?? [],
+    },
+    close() {
+      openStore = null;
+    },
+  };
+}

@@ -17,6 +17,7 @@ import type { NetworkStatus } from "./networkStatus";
 import type { PdfViewProps } from "./pdfView";
 import type { Pickers } from "./pickers";
 import type { PushService } from "./pushService";
+import type { ScreenReader } from "./screenReader";
 import type { SecureStorage } from "./secureStorage";
 import type { Sharing } from "./sharing";
 import type { SignInBrowser } from "./signInBrowser";
@@ -42,6 +43,7 @@ export interface Services {
   sharing: Sharing;
   links: Links;
   haptics: Haptics;
+  screenReader: ScreenReader;
   crashReporter: CrashReporter;
   splashScreen: SplashScreen;
   PdfView: ComponentType<PdfViewProps>;

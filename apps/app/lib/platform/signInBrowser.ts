@@ -15,3 +15,10 @@ export interface SignInBrowser {
   /** Closing the browser and `error=access_denied` both count as cancelled. */
   authorize(request: SignInRequest): Promise<SignInResult>;
 }
+
+/** Maps the redirect's `error` parameter to a result. */
+export function mapSignInError(errorCode: string): SignInResult {
+  return errorCode === "access_denied"
+    ? { status: "cancelled" }
+    : { status: "error", errorCode };
+}

@@ -1,0 +1,4 @@
+// Node has these and Hermes does not, so code that needs one must fail here.
+for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat"]) {
+  Reflect.deleteProperty(Intl, name);
+}

@@ -1,0 +1,30 @@
+// Third-party native code only. The app's own services come from dev/services.
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+
+// Metro loads this entry from source too; the compiled copy has no worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual(
+    "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  ),
+);
+
+// Jest computes no layout, and FlashList mounts only the rows that fit.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const listLayout = { x: 0, y: 0, width: 400, height: 900 };
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 80 }),
+  };
+});

@@ -1,0 +1,29 @@
+import type { NetworkStatus } from "../../apps/app/lib/platform/networkStatus";
+import { createEmitter } from "../../apps/app/lib/platform/subscription";
+import { createSystemState, type DeviceStorage } from "./deviceStorage";
+import type { Fake } from "./fake";
+
+export interface NetworkControls {
+  /** Changes what the device reports. It blocks no request. */
+  setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetworkStatus(
+  storage: DeviceStorage,
+): Fake<NetworkStatus, NetworkControls> {
+  const state = createSystemState(storage, "network", { isOnline: true });
+  const changes = createEmitter<boolean>();
+  return {
+    service: {
+      isOnline: () => state.get().isOnline,
+      subscribe: changes.subscribe,
+    },
+    controls: {
+      setOnline(isOnline) {
+        if (isOnline === state.get().isOnline) return;
+        state.update({ isOnline });
+        changes.emit(isOnline);
+      },
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import type { AppStateService } from "../../apps/app/lib/platform/appState";
+import type {
+  PushNotification,
+  PushPermissionStatus,
+  PushService,
+} from "../../apps/app/lib/platform/pushService";
+import {
+  createBufferedEmitter,
+  createEmitter,
+} from "../../apps/app/lib/platform/subscription";
+import { createSystemState, type DeviceStorage } from "./deviceStorage";
+import type { Fake } from "./fake";
+
+interface PushState {
+  permissionStatus: PushPermissionStatus;
+  permissionAnswer: "granted" | "denied";
+  token: string;
+  badgeCount: number;
+  presentedNotifications: PushNotification[];
+}
+
+export interface PushControls {
+  /** As the system settings would. The default is "undetermined". */
+  setPermissionStatus(status: PushPermissionStatus): void;
+  /** What the user answers to the prompt. The default is "granted". */
+  setPermissionAnswer(answer: "granted" | "denied"): void;
+  getToken(): string;
+  changeToken(token: string): void;
+  /** Presents a notification, and tells the app if it is in the foreground. */
+  emitNotification(notification: PushNotification): void;
+  /** The user taps a notification; before the app renders, a cold start. */
+  openNotification(notification: PushNotification): void;
+  getPresentedNotifications(): PushNotification[];
+  getBadgeCount(): number;
+}
+
+export function createFakePushService(
+  storage: DeviceStorage,
+  appState: AppStateService,
+): Fake<PushService, PushControls> {
+  const state = createSystemState<PushState>(storage, "push", {
+    permissionStatus: "undetermined",
+    permissionAnswer: "granted",
+    token: `fake-push-token-${crypto.randomUUID()}`,
+    badgeCount: 0,
+    presentedNotifications: [],
+  });
+  // Persists the generated token, so that a restart keeps it.
+  state.update({});
+  const tokenChanges = createEmitter<string>();
+  const arrivals = createEmitter<PushNotification>();
+  const taps = createBufferedEmitter<PushNotification>();
+
+  return {
+    service: {
+      getPermissionStatus: async () => state.get().permissionStatus,
+      async requestPermission() {
+        const { permissionStatus, permissionAnswer } = state.get();
+        if (permissionStatus !== "undetermined") return permissionStatus;
+        state.update({ permissionStatus: permissionAnswer });
+        return permissionAnswer;
+      },
+      register: async () => state.get().token,
+      onTokenChange: tokenChanges.subscribe,
+      onReceive: arrivals.subscribe,
+      onOpen: taps.subscribe,
+      setBadgeCount: async (badgeCount) => state.update({ badgeCount }),
+      dismissAll: async () => state.update({ presentedNotifications: [] }),
+    },
+    controls: {
+      setPermissionStatus: (permissionStatus) =>
+        state.update({ permissionStatus }),
+      setPermissionAnswer: (permissionAnswer) =>
+        state.update({ permissionAnswer }),
+      getToken: () => state.get().token,
+      changeToken(token) {
+        state.update({ token });
+        tokenChanges.emit(token);
+      },
+      emitNotification(notification) {
+        const { presentedNotifications } = state.get();
+        state.update({
+          presentedNotifications: [...presentedNotifications, notification],
+        });
+        if (appState.getStatus() === "active") arrivals.emit(notification);
+      },
+      openNotification: taps.emit,
+      getPresentedNotifications: () => state.get().presentedNotifications,
+      getBadgeCount: () => state.get().badgeCount,
+    },
+  };
+}
