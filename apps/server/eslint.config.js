@@ -14,6 +14,10 @@ export default defineConfig(
       "simple-import-sort/exports": "error",
       curly: ["error", "multi-line"],
       eqeqeq: "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_" },
+      ],
     },
   },
   {

@@ -15,10 +15,10 @@ import {
 import { hashSecret } from "../auth/secrets.js";
 import type { Context } from "../context.js";
 import {
-  findAuthorityByKeyHash,
-  findDeviceBySecretHash,
   type AuthenticatedAuthority,
   type AuthenticatedDevice,
+  findAuthorityByKeyHash,
+  findDeviceBySecretHash,
 } from "../db/repositories/credentials.js";
 import { ApiError } from "../errors/ApiError.js";
 import { idSchema } from "./commonSchemas.js";
@@ -82,11 +82,12 @@ export const requireDeviceSecret: Guard<AuthenticatedDevice> = {
     const secretHash = hashSecret(request.get("X-Device-Secret") ?? "");
     const device =
       deviceId && (await findDeviceBySecretHash(db, deviceId, secretHash));
-    if (!device)
+    if (!device) {
       throw new ApiError(
         "device_not_found",
         "No device has this id and X-Device-Secret.",
       );
+    }
     return device;
   },
 };

@@ -33,12 +33,15 @@ function assertSessionActive(
   claims: AccessTokenClaims,
   now: Date,
 ): asserts facts is AccessFacts {
-  if (facts?.deviceBlockedAt)
+  if (facts?.deviceBlockedAt) {
     throw new ApiError("device_blocked", "This device is blocked.");
-  if (!facts || facts.sessionRevokedAt)
+  }
+  if (!facts || facts.sessionRevokedAt) {
     throw new ApiError("session_revoked", "The session has ended.");
-  if (claims.expiresAt <= now)
+  }
+  if (claims.expiresAt <= now) {
     throw new ApiError("token_expired", "The access token has expired.");
+  }
 }
 
 function createCaller(

@@ -1,0 +1,57 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+} from "kysely";
+import type { Pool, PoolClient } from "pg";
+
+import type { DB } from "./generated/schema.js";
+import { throwDatabaseError } from "./pool.js";
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<DB>;
+
+const MAX_PREPARED_STATEMENTS = 300;
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(text: string): string | undefined {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENTS
+  ) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/**
+ * Kysely sends unnamed statements, which PostgreSQL plans on every call, and
+ * planning costs more than running most of our queries. A name keeps the plan.
+ */
+function createPreparingClient(client: PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<unknown> =>
+    client
+      .query({
+        text,
+        values,
+        name: values.length > 0 ? getStatementName(text) : undefined,
+      })
+      .catch(throwDatabaseError);
+  // The cast drops the cursor overload, which needs a `cursor` dialect option.
+  return { query, release: () => client.release() } as PostgresPoolClient;
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({
+      pool: {
+        connect: () =>
+          pool.connect().then(createPreparingClient, throwDatabaseError),
+        end: () => pool.end(),
+      },
+    }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,50 @@
+import { DatabaseError, Pool, TypeOverrides, types } from "pg";
+import type { Logger } from "pino";
+
+import { ApiError } from "../errors/ApiError.js";
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+// Connection failure, insufficient resources, operator intervention.
+const UNAVAILABLE_STATES = /^(08|53|57)/;
+
+export function createPool(
+  connectionString: string,
+  size: number,
+  logger: Logger,
+): Pool {
+  const typeParsers = new TypeOverrides();
+  // A birth date has no time zone, so it stays a YYYY-MM-DD string.
+  typeParsers.setTypeParser(types.builtins.DATE, (text) => text);
+
+  const pool = new Pool({
+    connectionString,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // An open connection keeps its prepared statements.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    types: typeParsers,
+  });
+  // Without both listeners a lost connection would end the process.
+  const logError = (error: Error): void =>
+    logger.warn({ error }, "Database connection lost");
+  pool.on("error", logError);
+  pool.on("connect", (client) => client.on("error", logError));
+  return pool;
+}
+
+/** Rethrows a driver error; a lost or refused connection becomes a 503. */
+export function throwDatabaseError(error: unknown): never {
+  if (
+    error instanceof DatabaseError &&
+    !UNAVAILABLE_STATES.test(error.code ?? "")
+  )
+    throw error;
+  const unavailable = new ApiError(
+    "service_unavailable",
+    "The database is unavailable.",
+  );
+  unavailable.cause = error;
+  throw unavailable;
+}

@@ -1,0 +1,69 @@
+// The one module that knows how attachment bytes are stored.
+import { randomUUID } from "node:crypto";
+
+import { sql } from "kysely";
+
+import { BYTES_PER_MEGABYTE } from "../../limits.js";
+import type { Database } from "../database.js";
+
+const CHUNK_BYTES = BYTES_PER_MEGABYTE;
+
+export interface StoredFile {
+  contentId: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+}
+
+/** Returns the content id. Pass the transaction that adds the first reference. */
+export async function insertContent(
+  db: Database,
+  bytes: Buffer,
+): Promise<string> {
+  const contentId = randomUUID();
+  await db.insertInto("contents").values({ id: contentId }).execute();
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    const data = bytes.subarray(offset, offset + CHUNK_BYTES);
+    await db
+      .insertInto("contentChunks")
+      .values({ contentId, chunkIndex: offset / CHUNK_BYTES, data })
+      .execute();
+  }
+  return contentId;
+}
+
+/** Holds a connection only while it reads a chunk, so a slow client blocks no one. */
+export async function* readContent(
+  db: Database,
+  { contentId, sizeBytes }: Pick<StoredFile, "contentId" | "sizeBytes">,
+): AsyncGenerator<Buffer> {
+  for (let chunkIndex = 0; chunkIndex * CHUNK_BYTES < sizeBytes; chunkIndex++) {
+    const { data } = await db
+      .selectFrom("contentChunks")
+      .select("data")
+      .where("contentId", "=", contentId)
+      .where("chunkIndex", "=", chunkIndex)
+      .executeTakeFirstOrThrow();
+    yield data;
+  }
+}
+
+/**
+ * Deletes those of `contentIds` that nothing refers to. The lock comes first,
+ * so that of two transactions that each remove a reference, the later one sees
+ * both removals.
+ */
+export async function deleteUnusedContents(
+  transaction: Database,
+  contentIds: string[],
+): Promise<void> {
+  await sql`select from contents where id = any(${contentIds}) order by id for update`.execute(
+    transaction,
+  );
+  await sql`
+    delete from contents where id = any(${contentIds})
+      and not exists (select from attachments where content_id = contents.id)
+      and not exists (select from inbox_attachments where content_id = contents.id)`.execute(
+    transaction,
+  );
+}

@@ -1,0 +1,121 @@
+import { type Insertable, type Selectable, sql } from "kysely";
+
+import type { Database } from "../database.js";
+import type {
+  Appointments,
+  MessageDetails,
+  Messages,
+} from "../generated/schema.js";
+import {
+  deleteUnusedAttachments,
+  linkAttachments,
+  type MessageAttachmentRow,
+} from "./attachments.js";
+import { selectSystemFolderId } from "./folders.js";
+
+export type MessageRow = Selectable<Messages> & Selectable<MessageDetails>;
+
+export type AppointmentRow = Omit<
+  Selectable<Appointments>,
+  "messageId" | "mailboxId"
+>;
+
+export interface NewMessage {
+  header: Omit<Insertable<Messages>, "folderId" | "hasAttachments">;
+  details: Omit<Insertable<MessageDetails>, "messageId">;
+  attachments: MessageAttachmentRow[];
+}
+
+/** Puts an incoming message in the Inbox and an outgoing one in Sent. */
+export async function insertMessage(
+  transaction: Database,
+  { header, details, attachments }: NewMessage,
+): Promise<void> {
+  await transaction
+    .insertInto("messages")
+    .values({
+      ...header,
+      folderId: selectSystemFolderId(
+        header.mailboxId,
+        header.direction === "in" ? "inbox" : "sent",
+      ),
+      hasAttachments: attachments.some(({ role }) => role !== "technical"),
+    })
+    .execute();
+  await transaction
+    .insertInto("messageDetails")
+    .values({ ...details, messageId: header.id })
+    .execute();
+  await linkAttachments(transaction, header.id, attachments);
+}
+
+export async function insertAppointments(
+  db: Database,
+  mailboxId: string,
+  messageId: string,
+  appointments: AppointmentRow[],
+): Promise<void> {
+  if (appointments.length === 0) return;
+  const rows = appointments.map((appointment) => ({
+    ...appointment,
+    mailboxId,
+    messageId,
+  }));
+  await db.insertInto("appointments").values(rows).execute();
+}
+
+export function selectAppointments(
+  db: Database,
+  messageId: string,
+): Promise<AppointmentRow[]> {
+  return db
+    .selectFrom("appointments")
+    .select(["id", "title", "startsAt", "endsAt", "location"])
+    .where("messageId", "=", messageId)
+    .execute();
+}
+
+/** Looks in every mailbox: the caller checks `mailboxId`. */
+export function findMessageRow(
+  db: Database,
+  messageId: string,
+): Promise<MessageRow | undefined> {
+  return db
+    .selectFrom("messages")
+    .innerJoin("messageDetails", "messageId", "id")
+    .selectAll()
+    .where("id", "=", messageId)
+    .executeTakeFirst();
+}
+
+/** Deletes a draft's rows and keeps its uploads. */
+export async function deleteDraftRows(
+  db: Database,
+  messageId: string,
+): Promise<void> {
+  await db
+    .deleteFrom("messages")
+    .where("id", "=", messageId)
+    .where("isDraft", "=", true)
+    .execute();
+}
+
+/** Deletes messages with the attachments that only they use. Needs the mailbox lock. */
+export async function deleteMessageRows(
+  transaction: Database,
+  messageIds: string[],
+): Promise<void> {
+  const links = await transaction
+    .selectFrom("messageAttachments")
+    .select("attachmentId")
+    .where(sql<boolean>`message_id = any(${messageIds})`)
+    .execute();
+  await transaction
+    .deleteFrom("messages")
+    .where(sql<boolean>`id = any(${messageIds})`)
+    .execute();
+  await deleteUnusedAttachments(
+    transaction,
+    links.map(({ attachmentId }) => attachmentId),
+  );
+}

@@ -1,0 +1,51 @@
+import supertest from "supertest";
+import { expect } from "vitest";
+
+import {
+  integrationProblemSchema,
+  problemSchema,
+} from "../../src/api/commonSchemas.js";
+import { ROUTES } from "../../src/api/openApi.js";
+
+function findRoute(method, url) {
+  const [path] = url.split("?");
+  return ROUTES.find(
+    (route) =>
+      route.method === method &&
+      new RegExp(`^${route.path.replace(/\{\w+\}/g, "[^/]+")}$`).test(path),
+  );
+}
+
+function getResponseSchema(route, status) {
+  if (status < 400) return route?.response;
+  return route?.guard.securityScheme === "authorityKey"
+    ? integrationProblemSchema
+    : route && problemSchema;
+}
+
+/** The server does not validate its responses, so every test does. */
+function assertDocumented(route, response) {
+  const schema = getResponseSchema(route, response.status);
+  if (!schema) return;
+  expect(JSON.parse(JSON.stringify(schema.parse(response.body)))).toEqual(
+    response.body,
+  );
+}
+
+/** Supertest requests with a bearer token: `await client.post(path, body)`. */
+export function createClient(baseUrl, bearerToken?) {
+  const createRequest = (method) => (path, body?) => {
+    const request = supertest(baseUrl)[method](path);
+    if (bearerToken) request.auth(bearerToken, { type: "bearer" });
+    if (body !== undefined) request.send(body);
+    return request.expect((response) =>
+      assertDocumented(findRoute(method, path), response),
+    );
+  };
+  return {
+    get: createRequest("get"),
+    post: createRequest("post"),
+    patch: createRequest("patch"),
+    delete: createRequest("delete"),
+  };
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["test/**/*.test.ts"],
+    globalSetup: "test/support/globalSetup.ts",
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Each worker holds a connection pool; PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+  },
+});
