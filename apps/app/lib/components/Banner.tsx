@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { layout, radii, spacing, type Tone, tones, useTheme } from "../theme";
+import { radii, spacing, type Tone, tones, useTheme } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import type { LabelledAction } from "./labelledAction";
 import { Text } from "./Text";
@@ -31,20 +32,27 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, tint } = tones[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[tint] }];
-  const details = [message, supportCode].filter(Boolean).join(" · ");
+  const { t } = useTranslation();
 
   const content = (
     <>
       <Icon name={icon} size={18} color={foreground} />
       <View style={styles.body}>
-        <Text variant="small" color={foreground} style={styles.text}>
-          {!!title && (
-            <Text variant="small" weight="semibold" color={foreground}>
-              {title}
+        <View style={styles.text}>
+          <Text variant="small" color={foreground}>
+            {!!title && (
+              <Text variant="small" weight="semibold" color={foreground}>
+                {title}
+              </Text>
+            )}
+            {title && message ? ` ${message}` : message}
+          </Text>
+          {!!supportCode && (
+            <Text variant="caption" weight="medium" color={foreground}>
+              {t("errorCode", { code: supportCode })}
             </Text>
           )}
-          {title && details ? ` ${details}` : details}
-        </Text>
+        </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             <Text
@@ -89,7 +97,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: "center",
     maxWidth: "100%",
-    minHeight: layout.touchTarget,
+    paddingVertical: spacing.sm,
   },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -1,9 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withSpring,
+} from "react-native-reanimated";
 
-import { useTheme } from "../theme";
+import { createStyles, radii, springs } from "../theme";
 import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
 
 interface ToggleRowProps {
   title: string;
@@ -14,13 +21,19 @@ interface ToggleRowProps {
   disabled?: boolean;
 }
 
-/** The whole row is the switch, so the native `Switch` only shows the state. */
+/** The whole row is one switch, so its track is a drawing and not a control. */
 export function ToggleRow({
   value,
   onValueChange,
   ...rowProps
 }: ToggleRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withSpring(value ? THUMB_TRAVEL : 0, springs.snappy) },
+    ],
+  }));
+
   return (
     <ListRow
       {...rowProps}
@@ -28,16 +41,27 @@ export function ToggleRow({
       aria-checked={value}
       onPress={() => onValueChange(!value)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            trackColor={{ true: colors.primary, false: colors.outline }}
-            thumbColor={colors.switchThumb}
-          />
+        <View style={[styles.track, value && styles.checkedTrack]}>
+          <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: "none" } });
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    boxSizing: "content-box",
+    width: THUMB_SIZE + THUMB_TRAVEL,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

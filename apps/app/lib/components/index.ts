@@ -1,13 +1,4 @@
 export { ActionBar, ActionBarButton } from "./ActionBar";
-export {
-  FLOATING_BUTTON_CLEARANCE,
-  FloatingActionButton,
-} from "./FloatingActionButton";
-export { Icon, type IconName } from "./Icon";
-export { Skeleton, SkeletonGroup } from "./Skeleton";
-export type { ToastOptions } from "./overlay/Toast";
-export { useToast } from "./overlay/ToastProvider";
-export { useToastClearance } from "./overlay/useToastClearance";
 export { Avatar } from "./Avatar";
 export { Banner } from "./Banner";
 export { Button } from "./Button";
@@ -17,10 +8,24 @@ export { Column } from "./Column";
 export { CountBadge } from "./CountBadge";
 export { Divider } from "./Divider";
 export { FieldError } from "./FieldError";
+export {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingActionButton,
+} from "./FloatingActionButton";
 export { HeaderBar } from "./HeaderBar";
+export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconTile } from "./IconTile";
+export { BrandMark } from "./illustrations/BrandMark";
+export { IconCircle } from "./illustrations/IconCircle";
 export { ListRow } from "./ListRow";
+export { ConfirmDialog } from "./overlay/ConfirmDialog";
+export { Dialog } from "./overlay/Dialog";
+export { OverlayProvider } from "./overlay/OverlayProvider";
+export { Sheet } from "./overlay/Sheet";
+export type { ToastOptions } from "./overlay/Toast";
+export { useToast } from "./overlay/ToastProvider";
+export { useToastClearance } from "./overlay/useToastClearance";
 export { ProgressBar } from "./ProgressBar";
 export { Screen } from "./Screen";
 export { ScreenTitle } from "./ScreenTitle";
@@ -28,6 +33,7 @@ export { ScrollScreen } from "./ScrollScreen";
 export { SearchField } from "./SearchField";
 export { SectionHeader } from "./SectionHeader";
 export { SectorTile } from "./SectorTile";
+export { Skeleton, SkeletonGroup } from "./Skeleton";
 export { StatusView } from "./StatusView";
 export { Tag } from "./Tag";
 export { Text } from "./Text";
@@ -35,9 +41,3 @@ export { TextField } from "./TextField";
 export { TextInput } from "./TextInput";
 export { ToggleRow } from "./ToggleRow";
 export { Touchable } from "./Touchable";
-export { BrandMark } from "./illustrations/BrandMark";
-export { IconCircle } from "./illustrations/IconCircle";
-export { ConfirmDialog } from "./overlay/ConfirmDialog";
-export { Dialog } from "./overlay/Dialog";
-export { OverlayProvider } from "./overlay/OverlayProvider";
-export { Sheet } from "./overlay/Sheet";

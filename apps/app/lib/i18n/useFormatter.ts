@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "../platform/ServicesProvider";
 import { createFormatter, type Formatter } from "./formatter";
 import { type Language, resolveLanguage } from "./languages";
 
@@ -12,8 +13,9 @@ export function useLanguage(): Language {
 /** Formatting functions for the current language and the device time zone. */
 export function useFormatter(): Formatter {
   const language = useLanguage();
-  return useMemo(() => {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-    return createFormatter({ language, timeZone });
-  }, [language]);
+  const { device } = useServices();
+  return useMemo(
+    () => createFormatter({ language, timeZone: device.getTimeZone() }),
+    [language, device],
+  );
 }

@@ -26,7 +26,8 @@ export const lightColors = {
   inverseSurface: "#121A30",
   inverseText: "#FFFFFF",
   inverseTextSecondary: "#C5CDE0",
-  switchThumb: "#FFFFFF",
+  paper: "#FFFFFF",
+  paperLine: "#DDE2EE",
   backdrop: "rgba(12, 18, 34, 0.44)",
 };
 
@@ -59,6 +60,7 @@ export const darkColors: Colors = {
   inverseSurface: "#F1F4FB",
   inverseText: "#121A30",
   inverseTextSecondary: "#4D5873",
-  switchThumb: "#FFFFFF",
+  paper: "#F1F4FB",
+  paperLine: "#A9B4CF",
   backdrop: "rgba(0, 0, 0, 0.6)",
 };

@@ -13,10 +13,10 @@ export function OpenEnvelope(): ReactElement {
         fill={colors.primary}
         fillOpacity={0.55}
       />
-      <Rect x={30} y={38} width={82} height={64} rx={5} fill={colors.surface} />
+      <Rect x={30} y={38} width={82} height={64} rx={5} fill={colors.paper} />
       <Path
         d="M42 52h38M42 62h58"
-        stroke={colors.border}
+        stroke={colors.paperLine}
         strokeWidth={4}
         strokeLinecap="round"
       />

@@ -65,8 +65,9 @@ export function PortalHost({
 /** Renders `children` in the host, with the contexts that are above the host. */
 export function Portal({ children }: { children: ReactElement }): null {
   const setLayer = use(PortalContext);
-  if (!setLayer)
+  if (!setLayer) {
     throw new Error("Portal requires an OverlayProvider ancestor.");
+  }
   const layerId = useId();
 
   // A passive effect would give a controlled input its value one frame late.

@@ -105,5 +105,9 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.md,
   },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: layout.rowPadding },
-  action: { alignItems: "flex-end", justifyContent: "center" },
+  action: {
+    paddingVertical: spacing.sm,
+    alignItems: "flex-end",
+    justifyContent: "center",
+  },
 }));

@@ -59,7 +59,8 @@ export function ToastProvider({
 
 export function useToast(): ToastControls {
   const controls = use(ToastContext);
-  if (!controls)
+  if (!controls) {
     throw new Error("useToast requires an OverlayProvider ancestor.");
+  }
   return controls;
 }
