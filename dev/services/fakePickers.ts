@@ -78,6 +78,11 @@ export function createFakePickers(
         cameraPermission === "denied"
           ? { status: "denied" }
           : pickFrom("camera"),
+      readLeadingBytes: async ({ uri }, byteCount) =>
+        readFile(contents, toFilePath(uri)).slice(0, byteCount),
+      async discardFile({ uri }) {
+        await contents.delete(toFilePath(uri));
+      },
       async convertToJpeg(image) {
         const path = toFilePath(image.uri);
         const content = readFile(contents, path);

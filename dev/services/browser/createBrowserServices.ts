@@ -39,6 +39,13 @@ function subscribeToPushGateway({ push }: FakeControls): void {
   };
 }
 
+/** On the phone a multiline input grows with its text. */
+function enableTextAreaGrowth(): void {
+  const style = document.createElement("style");
+  style.textContent = "textarea { field-sizing: content; }";
+  document.head.append(style);
+}
+
 /** The fake device of the preview, which the preview proxy serves. */
 export async function createBrowserServices(): Promise<FakeDevice> {
   const storage = await loadBrowserStorage();
@@ -64,6 +71,7 @@ export async function createBrowserServices(): Promise<FakeDevice> {
     openUrl: (url) => void window.open(url, "_blank", "noopener"),
     PdfView: BrowserPdfView,
   });
+  enableTextAreaGrowth();
   forwardBrowserEvents(fakeDevice.controls);
   subscribeToPushGateway(fakeDevice.controls);
   return fakeDevice;

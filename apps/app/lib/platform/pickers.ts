@@ -22,6 +22,10 @@ export interface Pickers {
    * content cannot be decoded.
    */
   convertToJpeg(image: PickedFile): Promise<PickedFile>;
+  /** At most `byteCount` bytes from the start of the file. */
+  readLeadingBytes(file: PickedFile, byteCount: number): Promise<Uint8Array>;
+  /** Deletes the temporary copy, if it still exists. */
+  discardFile(file: PickedFile): Promise<void>;
 }
 
 export function replaceExtensionWithJpg(fileName: string): string {
