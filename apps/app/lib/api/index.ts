@@ -1,0 +1,1 @@
+export type { Api, TransferOptions } from "./api";

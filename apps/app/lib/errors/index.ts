@@ -1,0 +1,12 @@
+export {
+  AppError,
+  type AppErrorCode,
+  hasErrorCode,
+  isConnectionError,
+  isTransientError,
+  toAppError,
+} from "./AppError";
+export { describeError } from "./describeError";
+export { ErrorBanner } from "./ErrorBanner";
+export { ErrorView } from "./ErrorView";
+export { useErrorToast } from "./useErrorToast";

@@ -1,0 +1,16 @@
+import type { CrashReporter } from "../platform/crashReporter";
+import { isTransientError, toAppError } from "./AppError";
+import { ERROR_TABLE } from "./errorTable";
+
+/** Reports defects. A refusal or a bad connection is not one. */
+export function reportError(
+  crashReporter: CrashReporter,
+  error: unknown,
+): void {
+  const appError = toAppError(error);
+  if (appError.problem || isTransientError(appError)) return;
+  crashReporter.recordError(
+    ERROR_TABLE[appError.code].supportCode,
+    appError.cause ?? appError,
+  );
+}

@@ -1,0 +1,7 @@
+export { useIsLocked } from "./SessionProvider";
+export {
+  useApi,
+  useCurrentUser,
+  useUserScope,
+  useUserStorage,
+} from "./UserScopeProvider";

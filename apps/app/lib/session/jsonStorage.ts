@@ -1,0 +1,17 @@
+import type { KeyValueStore } from "../platform/cacheStorage";
+
+/** `Value` must be the type that `writeJson` was given for `key`. */
+export function readJson<Value>(
+  store: KeyValueStore,
+  key: string,
+): Value | null {
+  return JSON.parse(store.getItem(key) ?? "null");
+}
+
+export function writeJson(
+  store: KeyValueStore,
+  key: string,
+  value: unknown,
+): void {
+  store.setItem(key, JSON.stringify(value));
+}
