@@ -28,3 +28,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...listLayout, height: 80 }),
   };
 });
+
+// Metro loads this package from source; the compiled worklets capture all of
+// react-native.
+jest.mock("@gorhom/bottom-sheet", () =>
+  jest.requireActual("@gorhom/bottom-sheet/src"),
+);
+
+// Jest's views have no native tag, which makes every sheet log a warning.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
+  findNodeHandle: () => 1,
+}));

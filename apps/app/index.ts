@@ -1,0 +1,4 @@
+import { createNativeServices } from "./lib/platform/native/createNativeServices";
+import { registerApp } from "./lib/registerApp";
+
+registerApp(createNativeServices());

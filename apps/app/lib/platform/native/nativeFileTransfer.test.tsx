@@ -1,0 +1,91 @@
+import { fetch } from "expo/fetch";
+import { File, UploadType } from "expo-file-system";
+
+import { deleteAllFiles, listAllFiles } from "../../../test/nativeFiles";
+import { getStoredFile } from "./fileSystem";
+import { createNativeFileTransfer } from "./nativeFileTransfer";
+
+jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
+jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
+
+const transfer = createNativeFileTransfer();
+const REQUEST = {
+  url: "https://api.kuvert.example/attachments/1",
+  headers: { Authorization: "Bearer token" },
+  path: "attachments/1.pdf",
+  signal: new AbortController().signal,
+  onProgress: jest.fn(),
+};
+
+function respondWith(body: BodyInit, status = 200) {
+  const response = new Response(body, {
+    status,
+    headers: { "Content-Length": "5" },
+  });
+  (fetch as jest.Mock).mockResolvedValue(response);
+}
+
+beforeEach(deleteAllFiles);
+
+test("stores a complete download and reports its progress", async () => {
+  respondWith("%PDF-");
+
+  await transfer.download(REQUEST);
+
+  expect(await getStoredFile(REQUEST.path).text()).toBe("%PDF-");
+  expect(REQUEST.onProgress).toHaveBeenLastCalledWith({
+    transferredBytes: 5,
+    totalBytes: 5,
+  });
+});
+
+test("returns the status and body of a refused download", async () => {
+  respondWith("block", 403);
+
+  expect(await transfer.download(REQUEST)).toEqual({
+    status: 403,
+    body: "block",
+  });
+  expect(listAllFiles()).toEqual([]);
+});
+
+test("leaves no file after a truncated download", async () => {
+  respondWith("%PD");
+
+  await expect(transfer.download(REQUEST)).rejects.toThrow("3 of 5 bytes");
+  expect(listAllFiles()).toEqual([]);
+});
+
+test("leaves no file after a lost connection", async () => {
+  respondWith(
+    new ReadableStream({
+      pull: (stream) => stream.error(new Error("Connection lost")),
+    }),
+  );
+
+  await expect(transfer.download(REQUEST)).rejects.toThrow("Connection lost");
+  expect(listAllFiles()).toEqual([]);
+});
+
+test("uploads multipart in the foreground and returns any status", async () => {
+  const upload = jest
+    .spyOn(File.prototype, "upload")
+    .mockResolvedValue({ status: 422, body: "{}", headers: {} });
+  const fields = { fileName: "Årsopgørelse.pdf" };
+
+  const response = await transfer.upload({
+    ...REQUEST,
+    mimeType: "application/pdf",
+    fileFieldName: "file",
+    fields,
+  });
+
+  expect(response).toEqual({ status: 422, body: "{}" });
+  expect(upload.mock.lastCall?.[1]).toMatchObject({
+    uploadType: UploadType.MULTIPART,
+    sessionType: "foreground",
+    fieldName: "file",
+    parameters: fields,
+    headers: REQUEST.headers,
+  });
+});

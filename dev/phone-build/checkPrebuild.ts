@@ -1,0 +1,128 @@
+import assert from "node:assert/strict";
+import { cpSync, existsSync, readFileSync, symlinkSync } from "node:fs";
+import path from "node:path";
+
+import {
+  BLOCKED_PERMISSIONS,
+  USED_PERMISSIONS,
+} from "../../apps/app/config/androidPermissions";
+import danish from "../../apps/app/config/locales/da.json";
+import english from "../../apps/app/config/locales/en.json";
+import { dependencies } from "../../apps/app/package.json";
+import { runScript } from "../scripts/runScript";
+import {
+  APP_DIRECTORY,
+  ROOT_DIRECTORY,
+  runProductionExpo,
+  withTemporaryDirectory,
+} from "./expoCli";
+
+const PROJECT_ENTRIES = [
+  "app.config.ts",
+  "assets",
+  "config",
+  "lib/theme/colors.ts",
+  "package.json",
+];
+const MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml";
+const LIBRARY_MANIFEST_PATH = "android/src/main/AndroidManifest.xml";
+
+function findMatches(text: string, pattern: RegExp): string[] {
+  return Array.from(text.matchAll(pattern), (match) => match[1] ?? "");
+}
+
+function assertContains(filePath: string, pattern: RegExp): void {
+  assert.ok(
+    pattern.test(readFileSync(filePath, "utf8")),
+    `${filePath} does not match ${pattern}.`,
+  );
+}
+
+/** Gradle merges the libraries' manifests into the app's. */
+function readMergedPermissions(projectDirectory: string): string[] {
+  const manifests = Object.keys(dependencies)
+    .map((name) =>
+      path.join(ROOT_DIRECTORY, "node_modules", name, LIBRARY_MANIFEST_PATH),
+    )
+    .filter(existsSync)
+    .concat(path.join(projectDirectory, MANIFEST_PATH))
+    .map((filePath) => readFileSync(filePath, "utf8"))
+    .join("\n");
+  const declared = findMatches(
+    manifests,
+    /<uses-permission[^>]*android:name="([^"]+)"/g,
+  );
+  const removed = findMatches(
+    manifests,
+    /<uses-permission[^>]*android:name="([^"]+)"[^>]*tools:node="remove"/g,
+  );
+  assert.deepEqual(removed.sort(), BLOCKED_PERMISSIONS);
+  return [...new Set(declared)].filter((name) => !removed.includes(name));
+}
+
+function checkAndroid(projectDirectory: string): void {
+  assert.deepEqual(
+    readMergedPermissions(projectDirectory).sort(),
+    USED_PERMISSIONS,
+  );
+
+  const manifestPath = path.join(projectDirectory, MANIFEST_PATH);
+  assertContains(manifestPath, /android:allowBackup="false"/);
+  assertContains(manifestPath, /android:usesCleartextTraffic="false"/);
+  assertContains(manifestPath, /android:screenOrientation="unspecified"/);
+  assertContains(manifestPath, /android:scheme="kuvert"/);
+  assertContains(
+    path.join(
+      projectDirectory,
+      "android/app/src/main/java/dk/kuvert/app/MainActivity.kt",
+    ),
+    /setRecentsScreenshotEnabled\(false\)/,
+  );
+}
+
+function checkIos(projectDirectory: string): void {
+  const targetDirectory = path.join(projectDirectory, "ios/Kuvert");
+  const infoPath = path.join(targetDirectory, "Info.plist");
+  const usageKeys = findMatches(
+    readFileSync(infoPath, "utf8"),
+    /<key>(NS\w+UsageDescription)<\/key>/g,
+  );
+  assert.deepEqual(usageKeys.sort(), Object.keys(english.ios));
+  assert.deepEqual(Object.keys(danish.ios), Object.keys(english.ios));
+
+  assertContains(
+    path.join(targetDirectory, "Supporting/da.lproj/InfoPlist.strings"),
+    /NSCameraUsageDescription/,
+  );
+  assertContains(infoPath, /NSAllowsArbitraryLoads<\/key>\s*<false/);
+  assertContains(infoPath, /NSAllowsLocalNetworking<\/key>\s*<false/);
+  assertContains(infoPath, /UIRequiresFullScreen<\/key>\s*<false/);
+  assertContains(
+    path.join(targetDirectory, "AppDelegate.swift"),
+    /isExcludedFromBackup = true/,
+  );
+  assertContains(
+    `${targetDirectory}.xcodeproj/project.pbxproj`,
+    /TARGETED_DEVICE_FAMILY = "1,2"/,
+  );
+}
+
+function checkPrebuild(projectDirectory: string): void {
+  for (const entry of PROJECT_ENTRIES) {
+    cpSync(
+      path.join(APP_DIRECTORY, entry),
+      path.join(projectDirectory, entry),
+      { recursive: true },
+    );
+  }
+  symlinkSync(
+    path.join(ROOT_DIRECTORY, "node_modules"),
+    path.join(projectDirectory, "node_modules"),
+  );
+  runProductionExpo(projectDirectory, ["prebuild", "--no-install"]);
+  checkAndroid(projectDirectory);
+  checkIos(projectDirectory);
+  console.log("The Android and iOS projects passed all checks.");
+}
+
+runScript(async () => withTemporaryDirectory(checkPrebuild));
