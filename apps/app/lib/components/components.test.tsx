@@ -27,12 +27,6 @@ import {
   useToast,
 } from ".";
 
-jest.mock("@gorhom/bottom-sheet", () =>
-  jest.requireActual("@gorhom/bottom-sheet/src"),
-);
-jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
-  findNodeHandle: () => 1,
-}));
 const SAFE_AREA = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
