@@ -8,8 +8,8 @@ import {
   USED_PERMISSIONS,
 } from "./config/androidPermissions";
 import { readBuildSettings } from "./config/buildSettings";
-import { lightColors } from "./lib/theme/colors";
 import { createPlugins } from "./config/plugins";
+import { lightColors } from "./lib/theme/colors";
 import { version } from "./package.json";
 
 const settings = readBuildSettings(process.env);

@@ -9,10 +9,10 @@ import {
 import danish from "../../apps/app/config/locales/da.json";
 import english from "../../apps/app/config/locales/en.json";
 import { dependencies } from "../../apps/app/package.json";
+import { ROOT_DIRECTORY } from "../backend/settings";
 import { runScript } from "../scripts/runScript";
 import {
   APP_DIRECTORY,
-  ROOT_DIRECTORY,
   runProductionExpo,
   withTemporaryDirectory,
 } from "./expoCli";
@@ -26,6 +26,8 @@ const PROJECT_ENTRIES = [
 ];
 const MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml";
 const LIBRARY_MANIFEST_PATH = "android/src/main/AndroidManifest.xml";
+/** expo-dev-client adds this key, and a build phase that strips it in Release. */
+const DEBUG_ONLY_USAGE_KEY = "NSLocalNetworkUsageDescription";
 
 function findMatches(text: string, pattern: RegExp): string[] {
   return Array.from(text.matchAll(pattern), (match) => match[1] ?? "");
@@ -87,7 +89,8 @@ function checkIos(projectDirectory: string): void {
     readFileSync(infoPath, "utf8"),
     /<key>(NS\w+UsageDescription)<\/key>/g,
   );
-  assert.deepEqual(usageKeys.sort(), Object.keys(english.ios));
+  const releaseKeys = usageKeys.filter((key) => key !== DEBUG_ONLY_USAGE_KEY);
+  assert.deepEqual(releaseKeys.sort(), Object.keys(english.ios));
   assert.deepEqual(Object.keys(danish.ios), Object.keys(english.ios));
 
   assertContains(

@@ -3,7 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+import { ROOT_DIRECTORY } from "../backend/settings";
+
 export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, "apps/app");
 
 /** Enough for the config plugins, which copy these files. */

@@ -67,8 +67,9 @@ export function createFakeCalendar(
         return { status: "created", eventId };
       },
       async updateEvent(eventId, event) {
-        if (!state.get().events.some(({ id }) => id === eventId))
+        if (!state.get().events.some(({ id }) => id === eventId)) {
           return "notFound";
+        }
         saveEvent(eventId, event);
         return "updated";
       },

@@ -45,8 +45,9 @@ export function createFakeFileTransfer(
         responseType: "arraybuffer",
       });
       const content = new Uint8Array(data);
-      if (status !== 200)
+      if (status !== 200) {
         return { status, body: new TextDecoder().decode(content) };
+      }
       await contents.set(request.path, content);
       return { status, body: "" };
     },

@@ -56,11 +56,13 @@ export function createFakeSignInBrowser(
         if (!redirectUrl) return { status: "cancelled" };
 
         const parameters = new URL(redirectUrl).searchParams;
-        if (parameters.get("state") !== state)
+        if (parameters.get("state") !== state) {
           return mapSignInError("state_mismatch");
+        }
         const code = parameters.get("code");
-        if (!code)
+        if (!code) {
           return mapSignInError(parameters.get("error") ?? "invalid_response");
+        }
         return { status: "success", code, codeVerifier };
       },
     },

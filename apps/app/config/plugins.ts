@@ -1,7 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
-import type { BuildSettings } from "./buildSettings";
 import { darkColors, lightColors } from "../lib/theme/colors";
+import type { BuildSettings } from "./buildSettings";
 import { ios as permissionTexts } from "./locales/en.json";
 
 const FIREBASE_PLUGINS = [

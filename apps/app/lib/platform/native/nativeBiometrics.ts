@@ -45,8 +45,9 @@ async function enable(prompt: BiometricPrompt): Promise<BiometricOutcome> {
       disableDeviceFallback: true,
       fallbackLabel: "",
     });
-    if (!result.success)
+    if (!result.success) {
       return result.error.endsWith("_cancel") ? "cancelled" : "failed";
+    }
   }
   try {
     await disable();

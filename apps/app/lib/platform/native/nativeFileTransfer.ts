@@ -72,8 +72,9 @@ async function download({
 }: TransferRequest): Promise<TransferResponse> {
   const response = await fetch(url, { headers, signal });
   const { status } = response;
-  if (status !== 200 || !response.body)
+  if (status !== 200 || !response.body) {
     return { status, body: await response.text() };
+  }
 
   const totalBytes = Number(response.headers.get("Content-Length")) || null;
   const partialFile = new File(getCacheDirectory("downloads"), randomUUID());

@@ -21,8 +21,9 @@ test("notifies only when the connection is lost or regained", () => {
   const listener = jest.fn();
   createNativeNetworkStatus().subscribe(listener);
 
-  for (const isConnected of [true, false, false, true])
+  for (const isConnected of [true, false, false, true]) {
     mockEmitState({ isConnected });
+  }
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });

@@ -47,12 +47,10 @@ test("asks for a copy instead of a content URI", async () => {
 
 test("measures and names a photo that comes without size or name", async () => {
   const { uri } = createCacheFile("ImagePicker/1.jpeg", "photo");
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValueOnce({
-      canceled: false,
-      assets: [{ uri, fileName: null, width: 1, height: 1 }],
-    });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri, fileName: null, width: 1, height: 1 }],
+  });
 
   expect(await pickers.pickPhotos()).toEqual({
     status: "picked",
