@@ -1,4 +1,4 @@
-import type { Selectable } from "kysely";
+import type { Selectable, Updateable } from "kysely";
 
 import type { Database } from "../database.js";
 import type { Users } from "../generated/schema.js";
@@ -25,4 +25,36 @@ export function upsertUser(
       .returningAll()
       .executeTakeFirstOrThrow()
   );
+}
+
+export function getUser(db: Database, userId: string): Promise<UserRow> {
+  return db
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow();
+}
+
+export function findUserByNationalIdHash(
+  db: Database,
+  nationalIdHash: string,
+): Promise<UserRow | undefined> {
+  return db
+    .selectFrom("users")
+    .selectAll()
+    .where("nationalIdHash", "=", nationalIdHash)
+    .executeTakeFirst();
+}
+
+export function updateUser(
+  db: Database,
+  userId: string,
+  changes: Updateable<Users>,
+): Promise<UserRow> {
+  return db
+    .updateTable("users")
+    .set(changes)
+    .where("id", "=", userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
