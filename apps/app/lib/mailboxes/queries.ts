@@ -1,0 +1,23 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { keepEditedCounts } from "../messages/unreadCounts";
+import { useMessageSync } from "../messages/useMessageSync";
+import { useApi } from "../session";
+import { mailboxKeys } from "./mailboxKeys";
+import type { Mailbox } from "./types";
+
+/** The user's own mailbox first, then those that they have access to. */
+export function useMailboxes(): UseQueryResult<Mailbox[]> {
+  const api = useApi();
+  const { updates } = useMessageSync();
+  return useQuery({
+    queryKey: mailboxKeys.list,
+    async queryFn({ client, queryKey, signal }) {
+      const { response, edits } = await updates.trackRequest(() =>
+        api.get("/mailboxes", { signal }),
+      );
+      const cachedMailboxes = client.getQueryData<Mailbox[]>(queryKey);
+      return keepEditedCounts(response.items, cachedMailboxes, edits);
+    },
+  });
+}

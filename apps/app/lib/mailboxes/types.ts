@@ -1,0 +1,3 @@
+import type { components } from "../api/generated/schema";
+
+export type Mailbox = components["schemas"]["Mailbox"];

@@ -1,0 +1,43 @@
+import type { UserScope } from "../session/userScope";
+import { type ChangeQueue, createChangeQueue } from "./changeQueue";
+import type { MessageChange } from "./messageChange";
+import {
+  createOptimisticUpdates,
+  type OptimisticUpdates,
+} from "./optimisticUpdates";
+import { sendChange } from "./sendChange";
+
+export interface MessageSync {
+  updates: OptimisticUpdates;
+  queue: ChangeQueue;
+  /** For a change that needs a connection: any failure rolls back and rejects. */
+  runChange(change: MessageChange): Promise<void>;
+}
+
+export function createMessageSync({
+  api,
+  queryClient,
+  storage,
+}: Pick<UserScope, "api" | "queryClient" | "storage">): MessageSync {
+  const updates = createOptimisticUpdates(queryClient);
+  const queue = createChangeQueue(storage, updates, (change) =>
+    sendChange(api, change),
+  );
+  let previousRequest: Promise<unknown> = Promise.resolve();
+
+  async function runChange(change: MessageChange): Promise<void> {
+    const update = updates.begin(change);
+    // An Undo must not overtake the move that it reverts.
+    const request = previousRequest.then(() => sendChange(api, change));
+    previousRequest = Promise.allSettled([request]);
+    try {
+      await request;
+    } catch (error) {
+      update.rollBack();
+      throw error;
+    }
+    update.commit();
+  }
+
+  return { updates, queue, runChange };
+}
