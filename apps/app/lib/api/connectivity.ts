@@ -51,15 +51,18 @@ export function createConnectivityMonitor(
     probeTimer = setTimeout(() => {
       probeTimer = undefined;
       probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
-      // trackRequest records the outcome, and schedules the next probe.
-      trackRequest(probeServer).catch(() => undefined);
+      probeServer().then(() => setServerReachable(true), recordFailure);
     }, probeDelayMs);
   }
 
   function cancelProbe(): void {
     clearTimeout(probeTimer);
     probeTimer = undefined;
-    probeDelayMs = FIRST_PROBE_DELAY_MS;
+  }
+
+  function recordFailure(error: unknown): void {
+    if (hasErrorCode(error, "cancelled")) return;
+    setServerReachable(!isUnreachableError(error));
   }
 
   async function trackRequest<Result>(
@@ -68,12 +71,12 @@ export function createConnectivityMonitor(
     if (!network.isOnline()) throw new AppError("no_connection");
     try {
       const result = await request();
+      // A probe does not reset the delay: it can pass while the database is down.
+      probeDelayMs = FIRST_PROBE_DELAY_MS;
       setServerReachable(true);
       return result;
     } catch (error) {
-      if (!hasErrorCode(error, "cancelled")) {
-        setServerReachable(!isUnreachableError(error));
-      }
+      recordFailure(error);
       throw error;
     }
   }

@@ -9,7 +9,12 @@ import { checkPin, type PinCheck } from "./checkPin";
 import { expireSession, signOut } from "./endSession";
 import { launchSession, watchLifecycle } from "./lifecycle";
 import type { SessionContext, SessionState } from "./sessionState";
-import { changePin, completePinSetup, completeSetupStep } from "./setup";
+import {
+  changePin,
+  completePinSetup,
+  completeSetupStep,
+  type OptionalSetupStep,
+} from "./setup";
 import { signIn, type SignInOptions } from "./signIn";
 import { createTaskQueue } from "./taskQueue";
 import { unlockWithBiometrics, unlockWithPin } from "./unlock";
@@ -27,9 +32,7 @@ export interface Session {
   watchLifecycle(): Unsubscribe;
   signIn(options: SignInOptions): Promise<void>;
   completePinSetup(pin: string): Promise<void>;
-  completeSetupStep(
-    step: "biometricSetup" | "notificationSetup",
-  ): Promise<void>;
+  completeSetupStep(step: OptionalSetupStep): Promise<void>;
   unlockWithPin(pin: string): Promise<PinCheck>;
   unlockWithBiometrics(
     prompt: BiometricPrompt,

@@ -7,6 +7,8 @@ import {
 } from "./sessionState";
 import { PLAIN_KEYS } from "./storageKeys";
 
+export type OptionalSetupStep = "biometricSetup" | "notificationSetup";
+
 /** Skips each optional step that has nothing to offer on this device. */
 async function getNextStatus({
   services,
@@ -46,7 +48,7 @@ export function completePinSetup(
 
 export function completeSetupStep(
   context: SessionContext,
-  step: "biometricSetup" | "notificationSetup",
+  step: OptionalSetupStep,
 ): Promise<void> {
   return context.runExclusive(() => advanceSetup(context, step));
 }

@@ -6,7 +6,6 @@ export const session: typeof english = {
   signInAgain: "Log ind igen",
   signInAgainWithEid: "Log ind igen med eID",
   notNow: "Ikke nu",
-  goToInbox: "Gå til indbakken",
   welcome: {
     title: "Din post fra det offentlige",
     read: "Læs og besvar breve ét sted",

@@ -4,7 +4,6 @@ export const session = {
   signInAgain: "Sign in again",
   signInAgainWithEid: "Sign in again with eID",
   notNow: "Not now",
-  goToInbox: "Go to the Inbox",
   welcome: {
     title: "Your post from public authorities",
     read: "Read and answer letters in one place",

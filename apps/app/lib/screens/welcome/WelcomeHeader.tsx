@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Chip, Text } from "../../components";
+import { LANGUAGE_NAMES, useLanguage } from "../../i18n";
+import { useServices } from "../../platform/ServicesProvider";
+import { selectLanguage } from "../../preferences/language";
+import { layout, spacing } from "../../theme";
+
+export function WelcomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const otherLanguage = useLanguage() === "da" ? "en" : "da";
+
+  return (
+    <View style={styles.header}>
+      <Text variant="title">{t("appName")}</Text>
+      <Chip
+        icon="globe-outline"
+        label={LANGUAGE_NAMES[otherLanguage]}
+        accessibilityLanguage={otherLanguage}
+        onPress={() => selectLanguage(services, otherLanguage)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingLeft: spacing.xl,
+    paddingRight: layout.screenMargin,
+    paddingVertical: spacing.sm,
+  },
+});
