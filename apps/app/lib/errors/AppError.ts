@@ -11,6 +11,7 @@ type ClientErrorCode =
   | "upload_failed"
   | "share_failed"
   | "picker_failed"
+  | "push_failed"
   | "file_missing"
   | "send_interrupted"
   | "link_failed"

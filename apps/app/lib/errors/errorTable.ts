@@ -26,6 +26,7 @@ export const ERROR_TABLE: Record<AppErrorCode, ErrorEntry> = {
   storage_failed: { supportCode: "DEVICE-03", nextStep: "retry" },
   biometrics_failed: { supportCode: "DEVICE-04", nextStep: "retry" },
   link_failed: { supportCode: "DEVICE-05", nextStep: "contactSupport" },
+  push_failed: { supportCode: "DEVICE-06", nextStep: "retry" },
   read_only_access: { supportCode: "MAIL-01", nextStep: "contactSupport" },
   mailbox_not_found: { supportCode: "MAIL-02", nextStep: "contactSupport" },
   message_not_found: { supportCode: "MAIL-03", nextStep: "contactSupport" },

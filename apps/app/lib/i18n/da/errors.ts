@@ -68,6 +68,10 @@ export const errors: typeof english = {
     title: "Linket kunne ikke åbnes",
     message: "Ingen app på denne enhed kan åbne det.",
   },
+  push_failed: {
+    title: "Notifikationer kunne ikke sættes op",
+    message: "Du får måske ikke besked, når der kommer post.",
+  },
   read_only_access: {
     title: "Du har kun læseadgang",
     message: "Kun ejeren kan ændre noget i denne postkasse.",

@@ -18,7 +18,9 @@ export const settings: typeof english = {
     mailboxesHint: "Vælg, hvilke postkasser du får besked om på denne enhed.",
     offTitle: "Notifikationer er slået fra.",
     offMessage: "Du får ikke besked, når der kommer post.",
-    notSaved: "Dine valg træder i kraft, når Kuvert får forbindelse.",
+    search: "Søg i postkasser",
+    noMatch: "Ingen postkasse har det navn.",
+    notSaved: "Ændringer af notifikationer træder i kraft, når du er online.",
   },
   pin: {
     change: "Skift pinkode",
@@ -40,6 +42,7 @@ export const settings: typeof english = {
   security: {
     title: "Sikkerhed",
     hint: "Login, enheder og spærring",
+    offline: "Siden er måske ikke opdateret.",
     signIn: "Dit login",
     lastSignIn: "Seneste login",
     method: "Logget ind med",

@@ -65,6 +65,10 @@ export const errors = {
     title: "The link could not be opened",
     message: "No app on this device can open it.",
   },
+  push_failed: {
+    title: "Notifications could not be set up",
+    message: "You may not be told when post arrives.",
+  },
   read_only_access: {
     title: "You only have reading access",
     message: "Only the owner can make changes in this mailbox.",

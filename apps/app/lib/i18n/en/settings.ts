@@ -16,7 +16,9 @@ export const settings = {
     mailboxesHint: "Choose which mailboxes notify you on this device.",
     offTitle: "Notifications are off.",
     offMessage: "You are not told when post arrives.",
-    notSaved: "Your choices take effect when Kuvert can reach the server.",
+    search: "Search mailboxes",
+    noMatch: "No mailbox has that name.",
+    notSaved: "Changes to notifications take effect when you are online.",
   },
   pin: {
     change: "Change PIN",
@@ -39,6 +41,7 @@ export const settings = {
   security: {
     title: "Security",
     hint: "Sign-in, devices and blocking",
+    offline: "This page may be out of date.",
     signIn: "Your sign-in",
     lastSignIn: "Last sign-in",
     method: "Signed in with",

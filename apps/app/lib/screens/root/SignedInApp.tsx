@@ -2,6 +2,7 @@ import { Slot } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { NotificationProvider } from "../../notifications/NotificationProvider";
 import { useIsLocked } from "../../session";
 import type { UserScope } from "../../session/userScope";
 import { UserScopeProvider } from "../../session/UserScopeProvider";
@@ -30,7 +31,9 @@ export function SignedInApp({ scope }: { scope: UserScope }): ReactElement {
       <UserScopeProvider scope={scope}>
         <AppOverlays>
           <MinorNoticeGate>
-            <Slot />
+            <NotificationProvider>
+              <Slot />
+            </NotificationProvider>
           </MinorNoticeGate>
         </AppOverlays>
       </UserScopeProvider>

@@ -1,0 +1,1 @@
+export { MailboxNotificationsScreen as default } from "../../../../lib/screens/settings/MailboxNotificationsScreen";
