@@ -15,3 +15,15 @@ export function findFolder(
 export function getFolderReference(folder: Folder): string {
   return folder.system ? folder.kind : folder.id;
 }
+
+export const SYSTEM_FOLDER_KINDS = [
+  "inbox",
+  "sent",
+  "archive",
+  "trash",
+] as const;
+
+/** The inverse of `getFolderReference`, for use before folders load. */
+export function getFolderKind(reference: string): Folder["kind"] {
+  return SYSTEM_FOLDER_KINDS.find((kind) => kind === reference) ?? "custom";
+}

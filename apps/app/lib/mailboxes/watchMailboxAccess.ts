@@ -33,8 +33,9 @@ export function watchMailboxAccess(
     );
     knownMailboxes = getListedMailboxes().filter(({ id }) => !isRevoked(id));
     for (const mailbox of candidates.values()) {
-      if (mailbox.ownerType !== "self" && isRevoked(mailbox.id))
+      if (mailbox.ownerType !== "self" && isRevoked(mailbox.id)) {
         onRevoked(mailbox);
+      }
     }
   }
 

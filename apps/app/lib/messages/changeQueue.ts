@@ -36,7 +36,7 @@ export function createChangeQueue(
   const refusals = createEmitter<unknown>();
   const storedChanges = readJson<MessageChange[]>(storage, STORAGE_KEY) ?? [];
   let entries = storedChanges.map(createEntry);
-  let isFlushing = false;
+  let activeFlush: Promise<void> | undefined;
 
   function createEntry(change: MessageChange): QueueEntry {
     return { change, update: updates.begin(change) };
@@ -62,17 +62,20 @@ export function createChangeQueue(
     return true;
   }
 
-  async function flush(): Promise<void> {
-    if (isFlushing) return;
-    isFlushing = true;
+  async function sendEntries(): Promise<void> {
     try {
       while (entries[0]) {
         const isSettled = await sendEntry(entries[0]);
         if (!isSettled) return;
       }
     } finally {
-      isFlushing = false;
+      activeFlush = undefined;
     }
+  }
+
+  async function flush(): Promise<void> {
+    if (entries.length > 0) activeFlush ??= sendEntries();
+    await activeFlush;
   }
 
   return {

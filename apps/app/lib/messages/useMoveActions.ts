@@ -96,8 +96,9 @@ export function useMoveActions(): MoveActions {
     }
 
     function startMoves(headers: MessageHeader[], planner: MovePlanner): void {
-      if (headers[0])
+      if (headers[0]) {
         void runMoves(headers[0].mailboxId, { canUndo: true }, planner);
+      }
     }
 
     function purgeMessages(headers: MessageHeader[]): void {

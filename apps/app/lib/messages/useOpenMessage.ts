@@ -13,11 +13,12 @@ export function useOpenMessage(): (messageId: string) => void {
   return useCallback(
     (id) => {
       if (hasDetailPane) mailboxStore.setState({ paneMessageId: id });
-      else
+      else {
         router.push(
           { pathname: "/message/[id]", params: { id } },
           { dangerouslySingular: true },
         );
+      }
     },
     [hasDetailPane, mailboxStore],
   );

@@ -1,0 +1,32 @@
+import type { Mailbox } from "../../mailboxes/types";
+import { foldText, splitSearchWords } from "../../text/folding";
+
+const OWNER_TYPES = ["self", "delegated", "organisation"] as const;
+
+interface MailboxGroups {
+  groups: { ownerType: Mailbox["ownerType"]; mailboxes: Mailbox[] }[];
+  /** The number of matches beyond `limit`. */
+  remainingCount: number;
+}
+
+/** The first `limit` mailboxes whose name has every word of `query`. */
+export function groupMailboxes(
+  mailboxes: readonly Mailbox[],
+  query: string,
+  limit: number,
+): MailboxGroups {
+  const words = splitSearchWords(query);
+  const matches = mailboxes.filter(({ ownerName }) =>
+    words.every((word) => foldText(ownerName).includes(word)),
+  );
+  const visibleMatches = OWNER_TYPES.flatMap((ownerType) =>
+    matches.filter((mailbox) => mailbox.ownerType === ownerType),
+  ).slice(0, limit);
+  const groups = OWNER_TYPES.map((ownerType) => ({
+    ownerType,
+    mailboxes: visibleMatches.filter(
+      (mailbox) => mailbox.ownerType === ownerType,
+    ),
+  })).filter((group) => group.mailboxes.length > 0);
+  return { groups, remainingCount: matches.length - visibleMatches.length };
+}

@@ -1,0 +1,25 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { DraftsProvider } from "../../drafts/DraftsProvider";
+import { RevokedAccessDialog } from "../../mailboxes/RevokedAccessDialog";
+import { usePendingChangeDelivery } from "../../messages/usePendingChangeDelivery";
+import { MailboxSwitcherSheet } from "../mailboxSwitcher/MailboxSwitcherSheet";
+
+export function MainLayout(): ReactElement {
+  usePendingChangeDelivery();
+
+  return (
+    <DraftsProvider>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="compose"
+          options={{ animation: "slide_from_bottom" }}
+        />
+      </Stack>
+      <MailboxSwitcherSheet />
+      <RevokedAccessDialog />
+    </DraftsProvider>
+  );
+}
