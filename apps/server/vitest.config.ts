@@ -8,5 +8,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each worker holds a connection pool; PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    // Loading the server once per worker halves the run time.
+    isolate: false,
   },
 });

@@ -1,6 +1,14 @@
 import express, { type Express } from "express";
 import helmet from "helmet";
 
+import { createAttachmentsRouter } from "./api/attachments/router.js";
+import { createAuthRouter } from "./api/auth/router.js";
+import { createAuthoritiesRouter } from "./api/authorities/router.js";
+import { createDevicesRouter } from "./api/devices/router.js";
+import { createFoldersRouter } from "./api/folders/router.js";
+import { createIntegrationRouter } from "./api/integration/router.js";
+import { createMailboxesRouter } from "./api/mailboxes/router.js";
+import { createMessagesRouter } from "./api/messages/router.js";
 import type { Context } from "./context.js";
 import { ApiError } from "./errors/ApiError.js";
 import { createHealthRouter } from "./http/healthRouter.js";
@@ -27,6 +35,14 @@ export function createApp(context: Context): Express {
     next();
   });
 
+  app.use(createMessagesRouter(context));
+  app.use(createMailboxesRouter(context));
+  app.use(createFoldersRouter(context));
+  app.use(createAttachmentsRouter(context));
+  app.use(createAuthRouter(context));
+  app.use(createDevicesRouter(context));
+  app.use(createIntegrationRouter(context));
+  app.use(createAuthoritiesRouter(context));
   app.use(createHealthRouter(context));
 
   app.use(() => {

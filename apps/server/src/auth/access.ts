@@ -3,7 +3,7 @@ import {
   type AccessFacts,
   findAccessFacts,
 } from "../db/repositories/access.js";
-import { ApiError } from "../errors/ApiError.js";
+import { ApiError, createNotFoundError } from "../errors/ApiError.js";
 import type { AccessTokenClaims } from "./accessTokens.js";
 
 export type AccessLevel = "read" | "full";
@@ -104,12 +104,7 @@ export async function checkAccess(
   const { mailboxId } = facts;
   const isOwner = mailboxId === facts.ownMailboxId;
   const accessLevel = isOwner ? "full" : facts.grantedLevel;
-  if (!mailboxId || !accessLevel) {
-    throw new ApiError(
-      `${target.resource}_not_found`,
-      `No ${target.resource} has this id.`,
-    );
-  }
+  if (!mailboxId || !accessLevel) throw createNotFoundError(target.resource);
   if (target.level === "full") assertFullAccess(accessLevel);
   return { ...createCaller(claims, facts), mailboxId, accessLevel, isOwner };
 }

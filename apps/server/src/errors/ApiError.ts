@@ -46,3 +46,10 @@ export function createFieldError(
 ): ApiError {
   return createValidationError([{ field, code, message }]);
 }
+
+/** The same for a resource that is missing and one that is someone else's. */
+export function createNotFoundError(
+  resource: "mailbox" | "folder" | "message" | "attachment",
+): ApiError {
+  return new ApiError(`${resource}_not_found`, `No ${resource} has this id.`);
+}

@@ -26,7 +26,7 @@ function getResponseSchema(route, status) {
 /** The server does not validate its responses, so every test does. */
 function assertDocumented(route, response) {
   const schema = getResponseSchema(route, response.status);
-  if (!schema) return;
+  if (!schema || Buffer.isBuffer(response.body)) return;
   expect(JSON.parse(JSON.stringify(schema.parse(response.body)))).toEqual(
     response.body,
   );

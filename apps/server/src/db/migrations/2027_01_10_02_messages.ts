@@ -37,7 +37,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       sender_name text not null,
       recipient_name text not null,
       subject text not null,
-      received_at timestamptz not null,
+      received_at timestamptz(3) not null,
       -- The first view by someone with full access. Set from the start if outgoing.
       opened_at timestamptz,
       flagged boolean not null default false,
@@ -68,7 +68,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on messages (remind_at) where remind_at is not null;
 
     create table message_details (
-      message_id uuid primary key references messages on delete cascade,
+      message_id uuid primary key references messages on delete cascade on update cascade,
       full_subject text not null,
       recipient_type recipient_type,
       -- A national ID is masked, or in a draft encrypted.
@@ -115,16 +115,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table search_texts (
       message_id uuid primary key references messages on delete cascade,
       mailbox_id uuid not null,
-      received_at timestamptz not null,
+      received_at timestamptz(3) not null,
       sequence_number bigint not null,
       folded_text text not null,
       original_text text not null
     );
     create index search_texts_by_date
       on search_texts (mailbox_id, received_at, sequence_number);
-    -- Every search reads the whole pending list, so it is kept short.
+    -- The cast lets a query choose between this index and the one above. Every
+    -- search reads the whole pending list, so it is kept short.
     create index search_texts_by_trigram
-      on search_texts using gin (mailbox_id, folded_text gin_trgm_ops)
+      on search_texts using gin ((mailbox_id::text), folded_text gin_trgm_ops)
       with (gin_pending_list_limit = 512);
 
     -- The idempotency keys of sent messages. They outlive the message.

@@ -34,7 +34,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on attachments (created_at) where uploader_user_id is not null;
 
     create table message_attachments (
-      message_id uuid not null references messages on delete cascade,
+      message_id uuid not null references messages on delete cascade on update cascade,
       attachment_id uuid not null references attachments,
       role attachment_role not null,
       sort_order integer not null,

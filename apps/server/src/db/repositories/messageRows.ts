@@ -88,15 +88,29 @@ export function findMessageRow(
     .executeTakeFirst();
 }
 
-/** Deletes a draft's rows and keeps its uploads. */
+/** Deletes a draft and keeps its uploads. Returns whether there was such a draft. */
 export async function deleteDraftRows(
   db: Database,
   messageId: string,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const { numDeletedRows } = await db
     .deleteFrom("messages")
     .where("id", "=", messageId)
     .where("isDraft", "=", true)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+/** The draft's details and attachments follow through their foreign keys. */
+export async function updateDraftId(
+  db: Database,
+  messageId: string,
+  newId: string,
+): Promise<void> {
+  await db
+    .updateTable("messages")
+    .set({ id: newId })
+    .where("id", "=", messageId)
     .execute();
 }
 

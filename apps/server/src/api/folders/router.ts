@@ -1,0 +1,35 @@
+import type { Router } from "express";
+
+import type { Context } from "../../context.js";
+import {
+  createFolder,
+  deleteFolder,
+  listFolders,
+  renameFolder,
+} from "../../folders/folders.js";
+import { createApiRouter } from "../defineRoute.js";
+import * as routes from "./routes.js";
+
+export function createFoldersRouter(context: Context): Router {
+  const { router, handle } = createApiRouter(context);
+  const { db } = context;
+
+  handle(routes.listFolders, async ({ caller }) => ({
+    items: await listFolders(db, caller),
+    nextCursor: null,
+  }));
+
+  handle(routes.createFolder, ({ caller, body }) =>
+    createFolder(db, caller, body.name),
+  );
+
+  handle(routes.renameFolder, ({ caller, params, body }) =>
+    renameFolder(db, caller, params.id, body.name),
+  );
+
+  handle(routes.deleteFolder, async ({ caller, params }) => ({
+    movedCount: await deleteFolder(db, caller, params.id),
+  }));
+
+  return router;
+}

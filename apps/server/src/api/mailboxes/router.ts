@@ -1,0 +1,21 @@
+import type { Router } from "express";
+
+import type { Context } from "../../context.js";
+import { selectAccessibleMailboxes } from "../../db/repositories/mailboxes.js";
+import { createApiRouter } from "../defineRoute.js";
+import * as routes from "./routes.js";
+
+export function createMailboxesRouter(context: Context): Router {
+  const { router, handle } = createApiRouter(context);
+
+  handle(routes.listMailboxes, async ({ caller }) => ({
+    items: await selectAccessibleMailboxes(
+      context.db,
+      caller.userId,
+      context.getCurrentTime(),
+    ),
+    nextCursor: null,
+  }));
+
+  return router;
+}

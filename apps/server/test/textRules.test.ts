@@ -1,0 +1,68 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+
+import { countCharacters, normalizeLine } from "../src/text/characters.js";
+import { foldText } from "../src/text/folding.js";
+import {
+  normalizeBusinessNumber,
+  normalizeNationalId,
+} from "../src/text/identifiers.js";
+import cases from "./fixtures/textRules.json" with { type: "json" };
+
+const RULES = {
+  countCharacters,
+  foldText,
+  normalizeBusinessNumber,
+  normalizeLine,
+  normalizeNationalId,
+};
+
+describe.each(Object.keys(cases))("%s", (name) => {
+  test.each(cases[name])("maps %j to %j", (input, expected) => {
+    expect(RULES[name](input)).toBe(expected);
+  });
+});
+
+describe("foldText on generated input", () => {
+  const text = fc.oneof(
+    fc.string({ unit: "grapheme" }),
+    fc.string({ unit: fc.constantFrom(..."aåÅæÆøØǻǿéü\u030a\u0301Σς \n") }),
+  );
+  const check = (property) => fc.assert(property, { seed: 1, numRuns: 500 });
+
+  test("changes nothing the second time", () => {
+    check(
+      fc.property(
+        text,
+        (input) => foldText(foldText(input)) === foldText(input),
+      ),
+    );
+  });
+
+  test("ignores the normalization form", () => {
+    check(
+      fc.property(
+        text,
+        (input) => foldText(input.normalize("NFD")) === foldText(input),
+      ),
+    );
+  });
+
+  test("keeps the number of lines", () => {
+    check(
+      fc.property(
+        text,
+        (input) =>
+          foldText(input).split("\n").length === input.split("\n").length,
+      ),
+    );
+  });
+
+  test("finds a word inside a compound", () => {
+    check(
+      fc.property(text, (word) =>
+        foldText(`års${word}`).includes(foldText(word)),
+      ),
+    );
+  });
+});
