@@ -1,3 +1,165 @@
 import type { compose as english } from "../en/compose";
 
-export const compose: typeof english = {};
+export const compose: typeof english = {
+  title: { new: "Ny besked", reply: "Svar", forward: "Videresend" },
+  send: "Send",
+  saveDraft: "Gem kladde",
+  status: {
+    saved: "Kladde gemt",
+    sending: "Sender…",
+    failed: "Ikke sendt",
+  },
+  offline:
+    "Din kladde gemmes på denne enhed. Du kan sende den, når du er online igen.",
+  deadline: "Svar senest {{date}}",
+  deadlinePassed: "Fristen var {{date}}. Du kan stadig svare.",
+  alreadySent: {
+    title: "Allerede sendt.",
+    message:
+      "En tidligere udgave blev sendt {{date}}. Dine ændringer er gemt her som en ny kladde.",
+  },
+  originalGone: {
+    title: "Det oprindelige brev er ikke længere tilgængeligt.",
+    message:
+      "Din tekst er gemt, og du kan sende den til en myndighed som en ny besked.",
+    action: "Gør den til en ny besked",
+  },
+  accessEnded: {
+    title: "Du kan ikke længere skrive fra den postkasse.",
+    message: "Din tekst er gemt.",
+    action: "Skriv fra din egen postkasse",
+  },
+  fields: {
+    from: "Fra",
+    to: "Til",
+    topic: "Område",
+    subject: "Emne",
+    body: "Besked",
+    note: "Bemærkning",
+    person: "CPR-nummer",
+    business: "CVR-nummer",
+  },
+  placeholders: {
+    authority: "Vælg en myndighed",
+    topic: "Vælg et område",
+    subject: "Hvad handler det om?",
+    body: "Skriv din besked",
+    note: "Skriv en bemærkning (valgfrit)",
+    person: "10 cifre",
+    business: "8 cifre",
+  },
+  characterCount: "{{used}} af {{limit}} tegn",
+  recipientType: {
+    label: "Videresend til",
+    person: "Person",
+    business: "Virksomhed",
+    authority: "Myndighed",
+  },
+  errors: {
+    authority: "Vælg en myndighed.",
+    person: "Et CPR-nummer har 10 cifre.",
+    business: "Et CVR-nummer har 8 cifre.",
+    unknownRecipient: "Der er ingen postkasse med dette nummer. Tjek nummeret.",
+    acceptsNoMessages: "Denne myndighed modtager ikke beskeder. Vælg en anden.",
+    mustBeAuthority:
+      "En besked med egne filer kan kun sendes til en myndighed. Fjern filerne, eller vælg en myndighed.",
+    topic: "Vælg et område.",
+    subject: "Skriv et emne.",
+    body: "Skriv en besked.",
+    tooLong: "Forkort teksten til {{limit}} tegn.",
+    attachments: "Vedhæft højst {{maxCount}} filer og {{totalSize}} i alt.",
+  },
+  directory: {
+    title: "Vælg en myndighed",
+    search: "Søg på navn eller område",
+    recent: "Seneste",
+    all: "Myndigheder",
+    acceptsNoMessages: "Modtager ikke beskeder",
+    more: "Søg for at finde de øvrige myndigheder.",
+    noMatchTitle: "Ingen myndighed fundet",
+    noMatchMessage: "Tjek stavningen, eller søg på et område.",
+    resultCount_one: "{{count}} myndighed",
+    resultCount_other: "{{count}} myndigheder",
+  },
+  fromSheetTitle: "Skriv fra",
+  quote: "{{sender}} skrev {{date}}",
+  forward: {
+    sentNote:
+      "En besked, du selv har sendt, kan kun videresendes til en myndighed.",
+    filesNote:
+      "Du kan kun tilføje egne filer, når du videresender til en myndighed.",
+    includedFiles: "Videresendes med brevet",
+    confirmTitle: "Videresend til dette nummer?",
+    confirmMessage:
+      "Tjek nummeret. Modtageren kan læse brevet og dets bilag, og du kan ikke trække det tilbage.",
+    confirm: "Videresend",
+  },
+  attachments: {
+    title: "Bilag",
+    totals: "{{fileCount}} af {{maxCount}} · {{size}} af {{totalSize}}",
+    hint: "PDF, JPEG, PNG eller DOCX, højst {{fileSize}} pr. fil.",
+    files: "Fil",
+    photos: "Foto",
+    camera: "Kamera",
+    filesLabel: "Vedhæft en fil",
+    photosLabel: "Vedhæft et foto",
+    cameraLabel: "Tag et foto med dit kamera",
+    waiting: "Venter på at blive overført",
+    uploading: "Overfører {{fileName}}",
+    remove: "Fjern {{fileName}}",
+    cancel: "Annuller overførsel af {{fileName}}",
+    retry: "Overfør {{fileName}} igen",
+  },
+  refusal: {
+    title_one: "Filen blev ikke vedhæftet",
+    title_other: "{{count}} filer blev ikke vedhæftet",
+    tooMany: "Du kan højst vedhæfte {{maxCount}} filer.",
+    tooLarge: "En fil må højst fylde {{fileSize}}.",
+    totalTooLarge: "Filerne må højst fylde {{totalSize}} i alt.",
+    typeNotAllowed:
+      "Du kan vedhæfte PDF-, JPEG-, PNG- og DOCX-filer. Gem den som PDF, og prøv igen.",
+    passwordProtected:
+      "Dokumentet er beskyttet med en adgangskode. Gem en kopi uden, og prøv igen.",
+    empty: "Filen er tom.",
+    unreadable: "Filen kunne ikke læses. Gem den igen, og prøv en gang til.",
+  },
+  cameraDenied: {
+    title: "Kuvert kan ikke bruge kameraet",
+    message:
+      "Giv adgang til kameraet i enhedens indstillinger for at fotografere et dokument. Du kan stadig vedhæfte en fil eller et foto.",
+  },
+  close: {
+    title: "Vil du beholde kladden?",
+    message: "Den er ikke sendt. Hvis du beholder den, ligger den i Sendt.",
+    keep: "Behold kladde",
+    discard: "Kassér kladde",
+    continue: "Skriv videre",
+  },
+  toast: {
+    sent: "Beskeden er sendt",
+    failed: "Din besked blev ikke sendt",
+    alreadySent: "Allerede sendt. Dine ændringer er en ny kladde",
+    open: "Åbn",
+    saved: "Kladden er gemt",
+    savedOnDevice: "Kladden er gemt på denne enhed",
+    discarded: "Kladden er kasseret",
+  },
+  unsent: {
+    title: "Ikke sendt",
+    draft: "Kladde",
+    sending: "Sender…",
+    failed: "Afsendelse mislykkedes",
+    noRecipient: "Ingen modtager",
+    noSubject: "Intet emne",
+    resend: "Send igen",
+    resendOffline: "Du kan sende den igen, når du er online.",
+    edit: "Rediger",
+    deleteLabel: "Slet {{subject}}",
+    deleteTitle: "Vil du slette beskeden?",
+    deleteMessage:
+      "“{{subject}}” er ikke sendt. Tekst og filer bliver slettet for altid.",
+    banner_one: "En besked blev ikke sendt.",
+    banner_other: "{{count}} beskeder blev ikke sendt.",
+    bannerAction: "Gå til Sendt for at prøve igen.",
+  },
+};

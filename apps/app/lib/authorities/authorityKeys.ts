@@ -1,0 +1,1 @@
+export const authorityKeys = { list: ["authorities"] as const };

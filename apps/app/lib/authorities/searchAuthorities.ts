@@ -1,0 +1,30 @@
+import type { Authority } from "../api/generated/schema";
+import { foldText, splitSearchWords } from "../text/folding";
+
+const RECENT_MAX_COUNT = 5;
+
+interface AuthorityMatches {
+  /** Authorities that the user has written to, the latest first. */
+  recent: Authority[];
+  others: Authority[];
+}
+
+export function searchAuthorities(
+  authorities: Authority[],
+  query: string,
+): AuthorityMatches {
+  const words = splitSearchWords(query);
+  const matches = authorities.filter(({ name, topics }) => {
+    const text = foldText([name, ...topics].join("\n"));
+    return words.every((word) => text.includes(word));
+  });
+  const recent = matches
+    .filter(({ lastContactedAt }) => lastContactedAt !== null)
+    .sort((first, second) => getContactTime(second) - getContactTime(first))
+    .slice(0, RECENT_MAX_COUNT);
+  return { recent, others: matches.filter((match) => !recent.includes(match)) };
+}
+
+function getContactTime({ lastContactedAt }: Authority): number {
+  return lastContactedAt === null ? 0 : Date.parse(lastContactedAt);
+}

@@ -1,0 +1,87 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { AppErrorCode } from "../errors/AppError";
+import type { KeyValueStore } from "../platform/cacheStorage";
+import { type Draft, isUnsent, mayExistOnServer } from "./draft";
+
+const KEY_PREFIX = "drafts/";
+
+export type UploadState =
+  | { status: "uploading"; progress: number }
+  | { status: "failed"; code: AppErrorCode };
+
+export interface DraftState {
+  drafts: Record<string, Draft>;
+  /** By attachment id. Not persisted. */
+  uploads: Record<string, UploadState | undefined>;
+}
+
+export interface DraftStore {
+  state: StoreApi<DraftState>;
+  listDrafts(): Draft[];
+  /** Throws for an unknown `id`. A closed draft stays readable. */
+  getDraft(id: string): Draft;
+  setDraft(draft: Draft): void;
+  updateDraft(id: string, changes: Partial<Draft>): void;
+  setUploadState(
+    attachmentId: string,
+    uploadState: UploadState | undefined,
+  ): void;
+}
+
+export function selectDraft({ drafts }: DraftState, id: string): Draft {
+  const draft = drafts[id];
+  if (!draft) throw new Error(`No draft has the id "${id}".`);
+  return draft;
+}
+
+function loadDrafts(storage: KeyValueStore): Record<string, Draft> {
+  const drafts: Record<string, Draft> = {};
+  for (const key of storage.getAllKeys()) {
+    const json = key.startsWith(KEY_PREFIX) ? storage.getItem(key) : null;
+    if (json === null) continue;
+    const draft: Draft = JSON.parse(json);
+    drafts[draft.id] = draft;
+  }
+  return drafts;
+}
+
+/** A discarded draft is stored until the server has deleted its copy. */
+function shouldPersist(draft: Draft): boolean {
+  return draft.status === "discarded"
+    ? mayExistOnServer(draft)
+    : isUnsent(draft);
+}
+
+/** Every change reaches `storage` synchronously, under one key per draft. */
+export function createDraftStore(storage: KeyValueStore): DraftStore {
+  const state = createStore<DraftState>(() => ({
+    drafts: loadDrafts(storage),
+    uploads: {},
+  }));
+
+  function getDraft(id: string): Draft {
+    return selectDraft(state.getState(), id);
+  }
+
+  function setDraft(draft: Draft): void {
+    const key = KEY_PREFIX + draft.id;
+    if (shouldPersist(draft)) storage.setItem(key, JSON.stringify(draft));
+    else storage.deleteItem(key);
+    state.setState(({ drafts }) => ({
+      drafts: { ...drafts, [draft.id]: draft },
+    }));
+  }
+
+  return {
+    state,
+    getDraft,
+    setDraft,
+    listDrafts: () => Object.values(state.getState().drafts),
+    updateDraft: (id, changes) => setDraft({ ...getDraft(id), ...changes }),
+    setUploadState: (attachmentId, uploadState) =>
+      state.setState(({ uploads }) => ({
+        uploads: { ...uploads, [attachmentId]: uploadState },
+      })),
+  };
+}

@@ -1,0 +1,93 @@
+import { Fragment, type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  Card,
+  ConfirmDialog,
+  Divider,
+  SectionHeader,
+  useToast,
+} from "../../components";
+import { useDraftManager } from "../../drafts/DraftsProvider";
+import { discardDraft, discardServerDraft } from "../../drafts/editDraft";
+import {
+  useLocalDraftIds,
+  useServerOnlyDrafts,
+} from "../../drafts/useUnsentDrafts";
+import { DraftRow } from "./DraftRow";
+import { LocalDraftRow } from "./LocalDraftRow";
+
+interface Deletion {
+  subject: string;
+  discard: () => void;
+}
+
+/** The top of Sent: drafts, and messages that are sending or have failed. */
+export function DraftsSection(): ReactElement | null {
+  const { t } = useTranslation(["compose", "common"]);
+  const { showToast } = useToast();
+  const manager = useDraftManager();
+  const localDraftIds = useLocalDraftIds();
+  const serverDrafts = useServerOnlyDrafts();
+  const [deletion, setDeletion] = useState<Deletion | null>(null);
+
+  function confirmDeletion(): void {
+    deletion?.discard();
+    setDeletion(null);
+    showToast({ message: t("toast.discarded") });
+  }
+
+  const rows = [
+    ...localDraftIds.map((id) => (
+      <LocalDraftRow
+        key={id}
+        draftId={id}
+        onDelete={(subject) =>
+          setDeletion({ subject, discard: () => discardDraft(manager, id) })
+        }
+      />
+    )),
+    ...serverDrafts.map((header) => (
+      <DraftRow
+        key={header.id}
+        draftId={header.id}
+        status="draft"
+        recipientName={header.recipientName}
+        subject={header.subject}
+        updatedAt={header.receivedAt}
+        onDelete={(subject) =>
+          setDeletion({
+            subject,
+            discard: () => discardServerDraft(manager, header),
+          })
+        }
+      />
+    )),
+  ];
+  if (rows.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeader title={t("unsent.title")} />
+      <Card>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider inset="text" />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      <ConfirmDialog
+        visible={deletion !== null}
+        onClose={() => setDeletion(null)}
+        icon="trash-outline"
+        title={t("unsent.deleteTitle")}
+        message={t("unsent.deleteMessage", { subject: deletion?.subject })}
+        confirmLabel={t("common:delete")}
+        onConfirm={confirmDeletion}
+        destructive
+      />
+    </View>
+  );
+}

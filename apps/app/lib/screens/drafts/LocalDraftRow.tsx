@@ -1,0 +1,100 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Text } from "../../components";
+import type { SendFailure } from "../../drafts/draft";
+import { useDraft, useDraftManager } from "../../drafts/DraftsProvider";
+import { showDraft } from "../../drafts/navigation";
+import { canResend, sendDraft } from "../../drafts/sendDraft";
+import { AppError } from "../../errors";
+import { describeError } from "../../errors/describeError";
+import { useIsOffline } from "../../query";
+import { layout, spacing } from "../../theme";
+import { DraftRow } from "./DraftRow";
+
+const MINUTE_MS = 60_000;
+
+interface LocalDraftRowProps {
+  draftId: string;
+  onDelete: (subject: string) => void;
+}
+
+export function LocalDraftRow({
+  draftId,
+  onDelete,
+}: LocalDraftRowProps): ReactElement | null {
+  const { failure, status, ...row } = useDraft(draftId, (draft) => ({
+    status: draft.status,
+    failure: draft.failure,
+    recipientName: draft.content.recipientName || draft.content.recipient,
+    subject: draft.content.subject,
+    // In whole minutes, or each keystroke in the form above would render it.
+    updatedAt: draft.updatedAt - (draft.updatedAt % MINUTE_MS),
+  }));
+  if (status === "sent" || status === "discarded") return null;
+
+  return (
+    <View>
+      <DraftRow
+        {...row}
+        draftId={draftId}
+        status={status}
+        onDelete={onDelete}
+      />
+      {failure && <FailureDetails draftId={draftId} failure={failure} />}
+    </View>
+  );
+}
+
+function FailureDetails({
+  draftId,
+  failure,
+}: {
+  draftId: string;
+  failure: SendFailure;
+}): ReactElement {
+  const { t } = useTranslation("compose");
+  const manager = useDraftManager();
+  const isOffline = useIsOffline();
+  const { title, supportCode } = describeError(new AppError(failure.code));
+
+  return (
+    <View style={styles.details}>
+      <Text variant="small" color="danger">{`${title} · ${supportCode}`}</Text>
+      {canResend(failure) ? (
+        <>
+          <Button
+            variant="tonal"
+            size="compact"
+            icon="refresh"
+            label={t("unsent.resend")}
+            disabled={isOffline}
+            onPress={() => void sendDraft(manager, draftId)}
+          />
+          {isOffline && (
+            <Text variant="caption" color="textSecondary">
+              {t("unsent.resendOffline")}
+            </Text>
+          )}
+        </>
+      ) : (
+        <Button
+          variant="tonal"
+          size="compact"
+          icon="create-outline"
+          label={t("unsent.edit")}
+          onPress={() => showDraft(draftId)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    gap: spacing.sm,
+    paddingHorizontal: layout.rowPadding,
+    paddingBottom: layout.rowPadding,
+  },
+});
