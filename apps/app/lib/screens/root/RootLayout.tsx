@@ -1,3 +1,4 @@
+import { ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useLayoutEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -8,19 +9,23 @@ import { restoreLanguage } from "../../preferences/language";
 import { SessionProvider } from "../../session/SessionProvider";
 import { createStyles } from "../../theme";
 import { SessionGate } from "./SessionGate";
+import { useNavigationTheme } from "./useNavigationTheme";
 
 export function RootLayout(): ReactElement {
   const services = useServices();
   const styles = useStyles();
+  const navigationTheme = useNavigationTheme();
   useLayoutEffect(() => restoreLanguage(services), [services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <SessionProvider>
-          <SessionGate />
-        </SessionProvider>
+        <ThemeProvider value={navigationTheme}>
+          <SessionProvider>
+            <SessionGate />
+          </SessionProvider>
+        </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

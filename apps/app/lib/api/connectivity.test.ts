@@ -1,0 +1,76 @@
+import { createFakeServices } from "../../../../dev/services/createFakeServices";
+import { AppError, type AppErrorCode } from "../errors/AppError";
+import { createConnectivityMonitor } from "./connectivity";
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
+function startMonitor() {
+  const { services, controls } = createFakeServices({ apiUrl: "" });
+  const probeServer = jest.fn().mockRejectedValue(new AppError("timeout"));
+  const monitor = createConnectivityMonitor(services.network, probeServer);
+  const stop = monitor.start();
+  const failRequest = (code: AppErrorCode) =>
+    expect(
+      monitor.trackRequest(() => Promise.reject(new AppError(code))),
+    ).rejects.toMatchObject({ code });
+  return { monitor, stop, probeServer, failRequest, network: controls.network };
+}
+
+test("sends nothing while the device has no network", async () => {
+  const { monitor, network } = startMonitor();
+  const request = jest.fn();
+
+  network.setOnline(false);
+
+  await expect(monitor.trackRequest(request)).rejects.toMatchObject({
+    code: "no_connection",
+  });
+  expect(request).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["no_connection", true],
+  ["timeout", true],
+  ["service_unavailable", true],
+  ["message_not_found", false],
+  ["cancelled", false],
+] as const)("after the error %s, offline is %s", async (code, expected) => {
+  const { monitor, failRequest } = startMonitor();
+
+  await failRequest(code);
+
+  expect(monitor.isOffline()).toBe(expected);
+});
+
+test("goes online by itself when a probe reaches the server", async () => {
+  const { monitor, probeServer, failRequest } = startMonitor();
+  const listener = jest.fn();
+  monitor.subscribe(listener);
+  await failRequest("no_connection");
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  probeServer.mockResolvedValue({});
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+test("probes less often as an outage lasts", async () => {
+  const { probeServer, failRequest } = startMonitor();
+  await failRequest("no_connection");
+
+  await jest.advanceTimersByTimeAsync((2 + 4 + 8 + 16 + 30) * 1000);
+
+  expect(probeServer).toHaveBeenCalledTimes(5);
+});
+
+test("stops probing when it is stopped", async () => {
+  const { stop, probeServer, failRequest } = startMonitor();
+  await failRequest("no_connection");
+
+  stop();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(probeServer).not.toHaveBeenCalled();
+});
