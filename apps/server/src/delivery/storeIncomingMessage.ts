@@ -19,7 +19,9 @@ import {
 import { saveSearchText } from "../db/repositories/searchTexts.js";
 import { enqueueJob } from "../jobs/queue.js";
 import { LIMITS } from "../limits.js";
+import { getReminderTime } from "../push/reminderTime.js";
 import { truncateText } from "../text/characters.js";
+import { PDF_MEDIA_TYPE } from "./files.js";
 
 /** A letter that is ready for a mailbox: delivered by an authority, or forwarded. */
 export interface IncomingMessage {
@@ -61,6 +63,9 @@ export async function storeIncomingMessage(
       (first, second) => first.startsAt.getTime() - second.startsAt.getTime(),
     );
   const origin = { mailboxId, uploaderUserId: null, createdAt: receivedAt };
+  const hasVisiblePdf = message.files.some(
+    ({ mimeType, role }) => mimeType === PDF_MEDIA_TYPE && role !== "technical",
+  );
 
   await insertMessage(transaction, {
     header: {
@@ -80,6 +85,10 @@ export async function storeIncomingMessage(
       appointmentStart: appointments[0]?.startsAt ?? null,
       legalNotification: message.legalNotification,
       forwardedBy: forward?.forwardedBy ?? null,
+      remindAt: getReminderTime(receivedAt, [
+        message.replyDeadline,
+        ...appointments.map(({ startsAt }) => startsAt),
+      ]),
     },
     details: {
       fullSubject: message.fullSubject,
@@ -89,7 +98,8 @@ export async function storeIncomingMessage(
       body: message.body,
       bodyHtml: message.bodyHtml,
       bodyFormat: message.bodyFormat,
-      bodyPending: message.bodyFormat === "pdf" && message.body === "",
+      bodyPending:
+        hasVisiblePdf && message.bodyFormat === "pdf" && message.body === "",
       actionLinks: JSON.stringify(message.actionLinks),
       replyContext: message.replyContext,
       forwardNote: forward?.note ?? null,
@@ -104,7 +114,7 @@ export async function storeIncomingMessage(
     texts: [message.body, forward?.note ?? ""],
   });
 
-  if (message.files.some(({ mimeType }) => mimeType === "application/pdf")) {
+  if (hasVisiblePdf) {
     await enqueueJob(transaction, "extractText", { messageId: id });
   }
   await enqueueJob(transaction, "notifyRecipients", { messageId: id });

@@ -1,20 +1,42 @@
-import { sql } from "kysely";
-
 import type { Database } from "../db/database.js";
+import { insertJob } from "../db/repositories/jobs.js";
 
 /** A job runs at least once, so each must be idempotent. */
 export interface JobPayloads {
+  deliverScheduledMessage: { messageId: string };
   extractText: { messageId: string };
   notifyRecipients: { messageId: string };
+  sendReminder: { notificationId: string; messageIds: string[] };
 }
 
+// Lower runs first: a backlog of pushes to a gateway that is down delays no letter.
+const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
+  deliverScheduledMessage: 1,
+  extractText: 2,
+  notifyRecipients: 2,
+  sendReminder: 3,
+};
+
+const BATCH_SIZE = 500;
+
 /** Pass the transaction that makes the job necessary, so that both commit together. */
-export async function enqueueJob<Name extends keyof JobPayloads>(
+export function enqueueJob<Name extends keyof JobPayloads>(
   db: Database,
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)})`.execute(
-    db,
-  );
+  return insertJob(db, { name, payload, priority: JOB_PRIORITIES[name] });
+}
+
+/** Repeats `processBatch`, one transaction each, until it handles fewer than `limit` rows. */
+export async function runInBatches(
+  db: Database,
+  processBatch: (transaction: Database, limit: number) => Promise<number>,
+): Promise<void> {
+  let rowCount: number;
+  do {
+    rowCount = await db
+      .transaction()
+      .execute((transaction) => processBatch(transaction, BATCH_SIZE));
+  } while (rowCount === BATCH_SIZE);
 }

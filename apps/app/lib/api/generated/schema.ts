@@ -348,6 +348,91 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/integration/inbox/{id}/acknowledgement": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Confirm that an entry is collected. A repeat returns the first time */
+        post: operations["acknowledgeInboxEntry"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Deliver a message as JSON */
+        post: operations["deliverJson"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/memos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Deliver a message as MeMo XML */
+        post: operations["deliverMemo"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/attachments/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download an attachment of an inbox entry */
+        get: operations["downloadInboxAttachment"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/inbox": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the entries that are not acknowledged, oldest first */
+        get: operations["listInboxEntries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -825,6 +910,89 @@ export interface components {
              */
             lastContactedAt: string | null;
         };
+        Acknowledgement: {
+            /** Format: date-time */
+            acknowledgedAt: string;
+        };
+        IntegrationProblem: {
+            title: string;
+            status: number;
+            detail: string;
+            fieldErrors?: components["schemas"]["FieldError"][];
+            retryAfterSeconds?: number;
+            /** @enum {string} */
+            code: "malformed_request" | "sign_in_failed" | "sign_in_expired" | "national_id_missing" | "unauthenticated" | "token_expired" | "session_revoked" | "device_blocked" | "read_only_access" | "route_not_found" | "device_not_found" | "mailbox_not_found" | "folder_not_found" | "message_not_found" | "attachment_not_found" | "message_already_sent" | "message_not_in_trash" | "reply_not_allowed" | "system_folder" | "request_too_large" | "attachment_too_large" | "unsupported_media_type" | "validation_failed" | "attachment_type_not_allowed" | "attachment_password_protected" | "attachment_empty" | "rate_limited" | "internal_error" | "eid_unavailable" | "service_unavailable" | "memo_malformed" | "api_key_invalid" | "sender_mismatch" | "inbox_entry_not_found" | "message_uuid_conflict" | "message_type_not_supported";
+        };
+        DeliveryReceipt: {
+            /** Format: uuid */
+            transmissionId: string;
+            /** Format: uuid */
+            messageUUID: string;
+            /** Format: uuid */
+            messageId: string;
+            /**
+             * Format: date-time
+             * @description When the delivery was first accepted.
+             */
+            timeStamp: string;
+            /** @enum {string} */
+            receiptStatus: "COMPLETED";
+        };
+        InboxEntry: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description A user's message, or the opening of a legal notice.
+             * @enum {string}
+             */
+            type: "message" | "service";
+            /**
+             * Format: uuid
+             * @description The user's message, or the legal notice.
+             */
+            messageId: string;
+            /** Format: uuid */
+            threadId: string;
+            /**
+             * Format: date-time
+             * @description The time of sending or of service.
+             */
+            createdAt: string;
+            /** @description Who wrote the message, or who opened the legal notice. */
+            author: {
+                name: string;
+                nationalId: string;
+            };
+            /** @description The mailbox's owner, if that is not the author. */
+            onBehalfOf: {
+                /** @enum {string} */
+                type: "person" | "business";
+                identifier: string;
+                name: string;
+            } | null;
+            subject: string;
+            topic: string | null;
+            body: string;
+            quote: {
+                /** @enum {string} */
+                kind: "reply" | "forward";
+                senderName: string;
+                subject: string;
+                /** Format: date-time */
+                receivedAt: string;
+                body: string;
+            } | null;
+            /** @description The authority's letter that was answered or served. */
+            original: {
+                /** Format: uuid */
+                messageId: string;
+                /** Format: uuid */
+                messageUUID: string;
+                contactPoint?: unknown;
+                replyData: unknown[];
+            } | null;
+            attachments: components["schemas"]["Upload"][];
+        };
     };
     responses: never;
     parameters: never;
@@ -869,6 +1037,10 @@ export type MessageIds = components['schemas']['MessageIds'];
 export type Submission = components['schemas']['Submission'];
 export type Upload = components['schemas']['Upload'];
 export type Authority = components['schemas']['Authority'];
+export type Acknowledgement = components['schemas']['Acknowledgement'];
+export type IntegrationProblem = components['schemas']['IntegrationProblem'];
+export type DeliveryReceipt = components['schemas']['DeliveryReceipt'];
+export type InboxEntry = components['schemas']['InboxEntry'];
 export type $defs = Record<string, never>;
 export interface operations {
     createSession: {
@@ -1743,6 +1915,242 @@ export interface operations {
                 };
                 content: {
                     "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    acknowledgeInboxEntry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Acknowledgement"];
+                };
+            };
+            /** @description Problem details (RFC 9457) */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["IntegrationProblem"];
+                };
+            };
+        };
+    };
+    deliverJson: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: uuid
+                     * @description The authority's idempotency key.
+                     */
+                    messageUUID: string;
+                    recipient: {
+                        /** @enum {string} */
+                        type: "person";
+                        identifier: string;
+                        /**
+                         * @description Names a mailbox that this delivery creates.
+                         * @default
+                         */
+                        name?: string;
+                    } | {
+                        /** @enum {string} */
+                        type: "business";
+                        identifier: string;
+                        /**
+                         * @description Names a mailbox that this delivery creates.
+                         * @default
+                         */
+                        name?: string;
+                    };
+                    subject: string;
+                    /**
+                     * @description Plain text. Required unless a file has the role main.
+                     * @default
+                     */
+                    body?: string;
+                    /** @default [] */
+                    files?: {
+                        /**
+                         * @default additional
+                         * @enum {string}
+                         */
+                        role?: "main" | "additional" | "technical";
+                        fileName: string;
+                        mimeType: string;
+                        content: string;
+                    }[];
+                    /** @default [] */
+                    appointments?: {
+                        title: string;
+                        /** Format: date-time */
+                        start: string;
+                        /** Format: date-time */
+                        end: string;
+                        /** @default  */
+                        location?: string;
+                    }[];
+                    /** @default [] */
+                    actionLinks?: {
+                        label: string;
+                        url: string;
+                    }[];
+                    /** @default false */
+                    replyAllowed?: boolean;
+                    /** Format: date-time */
+                    replyDeadline?: string | null;
+                    /** Format: date */
+                    doNotDeliverUntilDate?: string | null;
+                    /** @default false */
+                    legalNotification?: boolean;
+                    /**
+                     * Format: uuid
+                     * @description The messageId of the inbox entry that this message answers.
+                     */
+                    inReplyTo?: string | null;
+                    contactPoint?: unknown;
+                    /** @default [] */
+                    replyData?: unknown[];
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeliveryReceipt"];
+                };
+            };
+            /** @description Problem details (RFC 9457) */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["IntegrationProblem"];
+                };
+            };
+        };
+    };
+    deliverMemo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/xml": string;
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeliveryReceipt"];
+                };
+            };
+            /** @description Problem details (RFC 9457) */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["IntegrationProblem"];
+                };
+            };
+        };
+    };
+    downloadInboxAttachment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/octet-stream": string;
+                };
+            };
+            /** @description Problem details (RFC 9457) */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["IntegrationProblem"];
+                };
+            };
+        };
+    };
+    listInboxEntries: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["InboxEntry"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Problem details (RFC 9457) */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["IntegrationProblem"];
                 };
             };
         };

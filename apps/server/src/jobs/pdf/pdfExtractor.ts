@@ -1,0 +1,93 @@
+import { type ChildProcess, fork } from "node:child_process";
+import { extname, join } from "node:path";
+
+import { Mutex } from "async-mutex";
+
+export interface ExtractorResponse {
+  text: string;
+  needsRestart: boolean;
+}
+
+interface ExtractorLimits {
+  timeoutMs: number;
+  maxMemoryBytes: number;
+}
+
+const START_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+
+// ".ts" when the server runs from source, ".js" when it is built.
+const EXTENSION = extname(import.meta.filename);
+
+/** Resolves to null if the process ends first, or is killed after `timeoutMs`. */
+function waitForResponse(
+  child: ChildProcess,
+  timeoutMs: number,
+): Promise<ExtractorResponse | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => child.kill("SIGKILL"), timeoutMs);
+    const handleExit = (): void => finish(null);
+    function finish(response: ExtractorResponse | null): void {
+      clearTimeout(timer);
+      child
+        .off("message", finish)
+        .off("exit", handleExit)
+        .off("error", handleExit);
+      resolve(response);
+    }
+    child.on("message", finish).on("exit", handleExit).on("error", handleExit);
+  });
+}
+
+async function startProcess(maxMemoryBytes: number): Promise<ChildProcess> {
+  const child = fork(
+    join(import.meta.dirname, `extractorProcess${EXTENSION}`),
+    [String(maxMemoryBytes)],
+    {
+      cwd: import.meta.dirname,
+      execArgv: EXTENSION === ".ts" ? ["--import", "tsx"] : [],
+      // It parses untrusted files, so it gets no secrets and cannot write to the log.
+      env: {},
+      stdio: "ignore",
+      serialization: "advanced",
+    },
+  );
+  // Without a listener, a failed write to a killed process would end the server.
+  child.on("error", () => child.kill("SIGKILL"));
+  if (!(await waitForResponse(child, START_TIMEOUT_MS))) {
+    throw new Error("The PDF extractor process did not start.");
+  }
+  child.unref();
+  child.channel?.unref();
+  return child;
+}
+
+/**
+ * Returns a function that reads PDFs one at a time in a child process, which is
+ * reused because loading pdf.js takes far longer than reading a letter. A PDF
+ * that is unreadable or exceeds a limit gives "".
+ */
+export function createPdfExtractor(
+  limits: ExtractorLimits,
+): (bytes: Buffer) => Promise<string> {
+  const mutex = new Mutex();
+  let child: ChildProcess | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+
+  function stopProcess(): void {
+    child?.kill("SIGKILL");
+    child = undefined;
+  }
+
+  async function extractPdfText(bytes: Buffer): Promise<string> {
+    clearTimeout(idleTimer);
+    if (!child?.connected) child = await startProcess(limits.maxMemoryBytes);
+    child.send(bytes);
+    const response = await waitForResponse(child, limits.timeoutMs);
+    if (!response || response.needsRestart) stopProcess();
+    idleTimer = setTimeout(stopProcess, IDLE_TIMEOUT_MS).unref();
+    return response?.text ?? "";
+  }
+
+  return (bytes) => mutex.runExclusive(() => extractPdfText(bytes));
+}
