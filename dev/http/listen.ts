@@ -2,6 +2,7 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 
 export interface RunningService {
+  port: number;
   url: string;
   close: () => Promise<void>;
 }
@@ -17,6 +18,7 @@ export async function listenOnLoopback(
     throw new Error(`The server for port ${port} has no TCP address.`);
   }
   return {
+    port: address.port,
     url: `http://localhost:${address.port}`,
     close: async () => {
       server.close();

@@ -1,11 +1,15 @@
 import { createServer } from "node:http";
+import path from "node:path";
 
 import express from "express";
 import { createProxyMiddleware } from "http-proxy-middleware";
 
 import { listenOnLoopback, type RunningService } from "../http/listen";
+import { SIGN_IN_COMPLETE_PATH } from "../services/browser/openSignInPopup";
 
-export const SIGN_IN_COMPLETE_PATH = "/sign-in-complete";
+const PDFJS_DIRECTORY = path.dirname(
+  require.resolve("pdfjs-dist/package.json"),
+);
 
 const SIGN_IN_COMPLETE_PAGE = `<!doctype html>
 <html lang="en">
@@ -13,10 +17,7 @@ const SIGN_IN_COMPLETE_PAGE = `<!doctype html>
 <title>Returning to Kuvert</title>
 <p>You can close this window.</p>
 <script>
-  window.opener.postMessage(
-    { type: "sign-in-complete", url: location.href },
-    location.origin,
-  );
+  new BroadcastChannel("sign-in-complete").postMessage(location.href);
   window.close();
 </script>
 </html>`;
@@ -43,6 +44,7 @@ export function startPreviewProxy({
 
   app.use("/api", createProxyMiddleware({ target: serverUrl }));
   app.use("/push-gateway", createProxyMiddleware({ target: pushGatewayUrl }));
+  app.use("/pdfjs", express.static(PDFJS_DIRECTORY));
   app.get(SIGN_IN_COMPLETE_PATH, (_request, response) => {
     response.send(SIGN_IN_COMPLETE_PAGE);
   });

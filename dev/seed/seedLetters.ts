@@ -1,0 +1,162 @@
+import { randomUUID } from "node:crypto";
+
+import type { Viewer } from "../../apps/server/src/auth/access";
+import { acknowledgeInboxEntry } from "../../apps/server/src/authorities/inbox";
+import type { Context } from "../../apps/server/src/context";
+import { deliverMessage } from "../../apps/server/src/delivery/deliverMessage";
+import type { Delivery } from "../../apps/server/src/delivery/delivery";
+import {
+  createFolder,
+  listFolders,
+} from "../../apps/server/src/folders/folders";
+import { changeMessage } from "../../apps/server/src/messages/changeMessages";
+import { openMessage } from "../../apps/server/src/messages/openMessage";
+import { submitMessage } from "../../apps/server/src/messages/submitMessage";
+import { createDelivery, getMessageUuid } from "./createDelivery";
+import type { SeedLetter, SeedReply } from "./letters/seedLetter";
+import { backdate, resolvePastTime, resolveTime } from "./relativeTime";
+
+interface SeedMailbox {
+  recipient: Delivery["recipient"];
+  /** Opens, files and answers the letters. */
+  reader: Viewer;
+  delegate?: Viewer;
+}
+
+const TRASH_TIME = { day: -9, time: "18:00" };
+
+async function isDelivered(
+  { db }: Context,
+  messageUuid: string,
+): Promise<boolean> {
+  const receipt = await db
+    .selectFrom("deliveryReceipts")
+    .select("messageId")
+    .where("messageUuid", "=", messageUuid)
+    .executeTakeFirst();
+  return receipt !== undefined;
+}
+
+async function ensureFolder(
+  { db }: Context,
+  reader: Viewer,
+  kindOrName: string,
+): Promise<string> {
+  const folders = await listFolders(db, reader);
+  const folder =
+    folders.find(
+      ({ kind, name }) => kind === kindOrName || name === kindOrName,
+    ) ?? (await createFolder(db, reader, kindOrName));
+  return folder.id;
+}
+
+/** Delivers the letter and gives it its opened state, flag and folder. */
+async function receiveLetter(
+  context: Context,
+  { recipient, reader, delegate }: SeedMailbox,
+  letter: SeedLetter,
+  referencedMessageIds: string[] = [],
+): Promise<string> {
+  const { businessNumber, name, sector } = letter.sender;
+  const { messageId } = await deliverMessage(
+    backdate(context, resolvePastTime(letter.received)),
+    { id: businessNumber, name, sector },
+    { ...(await createDelivery(recipient, letter)), referencedMessageIds },
+  );
+
+  const readingContext = backdate(
+    context,
+    resolvePastTime({ day: letter.received.day, time: "19:30" }),
+  );
+  if (!letter.unopened) await openMessage(readingContext, reader, messageId);
+  if (letter.seenByDelegate && delegate)
+    await openMessage(readingContext, delegate, messageId);
+  await changeMessage(
+    backdate(context, resolveTime(TRASH_TIME)),
+    reader,
+    messageId,
+    {
+      flagged: letter.flagged,
+      folderId:
+        letter.folder && (await ensureFolder(context, reader, letter.folder)),
+    },
+  );
+  return messageId;
+}
+
+/** Sends the reply, which the authority acknowledges on the next morning. */
+async function sendReply(
+  context: Context,
+  reader: Viewer,
+  original: { id: string; subject: string },
+  reply: SeedReply,
+): Promise<string> {
+  const { id } = await submitMessage(
+    backdate(context, resolveTime(reply.sent)),
+    reader,
+    {
+      id: randomUUID(),
+      mailboxId: reader.mailboxId,
+      submitMode: "send",
+      subject: `Re: ${original.subject}`,
+      body: reply.text,
+      attachmentIds: [],
+      replyToId: original.id,
+    },
+  );
+  const entry = await context.db
+    .selectFrom("inboxEntries")
+    .select(["id", "authorityId"])
+    .where("messageId", "=", id)
+    .executeTakeFirstOrThrow();
+  const acknowledgedAt = resolveTime({
+    day: reply.sent.day + 1,
+    time: "08:05",
+  });
+  await acknowledgeInboxEntry(
+    backdate(context, acknowledgedAt),
+    entry.authorityId,
+    entry.id,
+  );
+  return id;
+}
+
+async function seedThread(
+  context: Context,
+  mailbox: SeedMailbox,
+  letter: SeedLetter,
+): Promise<void> {
+  const { sender, subject, reply } = letter;
+  const id = await receiveLetter(context, mailbox, letter);
+  if (!reply) return;
+
+  const replyId = await sendReply(
+    context,
+    mailbox.reader,
+    { id, subject },
+    reply,
+  );
+  if (!reply.answer) return;
+
+  const answer: SeedLetter = {
+    sender,
+    subject: `Re: ${subject}`,
+    received: reply.answer.received,
+    main: { format: "text", blocks: reply.answer.blocks },
+    replyAllowed: true,
+  };
+  await receiveLetter(context, mailbox, answer, [replyId]);
+}
+
+/** Skips each letter that an earlier run delivered, even if it is now deleted. */
+export async function seedLetters(
+  context: Context,
+  letters: SeedLetter[],
+  mailbox: SeedMailbox,
+): Promise<void> {
+  for (const letter of letters) {
+    if (await isDelivered(context, getMessageUuid(mailbox.recipient, letter)))
+      continue;
+    await seedThread(context, mailbox, letter);
+  }
+}

@@ -1,0 +1,27 @@
+import { type BrowserContext, test as baseTest } from "@playwright/test";
+
+import { createPerson, type Person } from "./people";
+import { getServiceUrl } from "./settings";
+
+export { expect } from "@playwright/test";
+
+interface Fixtures {
+  /** An adult with an eID and no post, who has not signed in. */
+  person: Person;
+}
+
+/** Keeps Metro from reloading the page when a source file changes. */
+export async function disableHotReload(context: BrowserContext): Promise<void> {
+  await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+}
+
+// Playwright requires a destructuring pattern as a fixture's first parameter.
+/* eslint-disable no-empty-pattern */
+export const test = baseTest.extend<Fixtures>({
+  baseURL: ({}, provide) => provide(getServiceUrl("preview")),
+  context: async ({ context }, provide) => {
+    await disableHotReload(context);
+    await provide(context);
+  },
+  person: async ({}, provide) => provide(await createPerson()),
+});
