@@ -1,3 +1,29 @@
 import type { attachments as english } from "../en/attachments";
 
-export const attachments: typeof english = {};
+export const attachments: typeof english = {
+  unknownType: "Fil",
+  share: "Del",
+  download: {
+    title: "Henter filen",
+    progress: "{{transferred}} af {{total}}",
+  },
+  unknownFile: {
+    title: "Åbn filen fra brevet",
+    message: "Et link kan ikke åbne en fil direkte. Find brevet i din post.",
+  },
+  noPreview:
+    "Kuvert kan ikke vise denne type fil. Del den for at åbne den i en anden app.",
+  openElsewhere: "Åbn i en anden app",
+  page: "Side {{pageNumber}} af {{pageCount}}",
+  zoomIn: "Zoom ind",
+  zoomOut: "Zoom ud",
+  password: {
+    title: "Filen har en adgangskode",
+    message:
+      "Skriv adgangskoden fra den person eller myndighed, der har lavet filen.",
+    label: "Adgangskode",
+    missing: "Skriv adgangskoden.",
+    wrong: "Adgangskoden er forkert. Prøv igen.",
+    submit: "Åbn",
+  },
+};

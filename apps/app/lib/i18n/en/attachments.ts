@@ -1,1 +1,27 @@
-export const attachments = {};
+export const attachments = {
+  unknownType: "File",
+  share: "Share",
+  download: {
+    title: "Getting the file",
+    progress: "{{transferred}} of {{total}}",
+  },
+  unknownFile: {
+    title: "Open the file from its letter",
+    message:
+      "A link cannot open a file directly. Find the letter in your post.",
+  },
+  noPreview:
+    "Kuvert cannot show this type of file. Share it to open it in another app.",
+  openElsewhere: "Open in another app",
+  page: "Page {{pageNumber}} of {{pageCount}}",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+  password: {
+    title: "This file has a password",
+    message: "Enter the password from the person or authority that made it.",
+    label: "Password",
+    missing: "Enter the password.",
+    wrong: "That is not the right password. Try again.",
+    submit: "Open",
+  },
+};

@@ -1,0 +1,10 @@
+import type { Mailbox } from "../../mailboxes/types";
+import type { MessageHeader } from "../../messages/types";
+
+/** True if showing the content would serve the message. A delegate's view does not. */
+export function needsLegalConsent(
+  { legalNotification, openedAt, servedAt }: MessageHeader,
+  accessLevel: Mailbox["accessLevel"],
+): boolean {
+  return legalNotification && accessLevel === "full" && !openedAt && !servedAt;
+}
