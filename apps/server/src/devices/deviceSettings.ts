@@ -25,8 +25,9 @@ export async function saveDeviceSettings(
 ): Promise<void> {
   await consumeRateLimit(context, DEVICE_LIMIT, deviceId);
   await context.db.transaction().execute(async (transaction) => {
-    if (settings.pushToken)
+    if (settings.pushToken) {
       await claimPushToken(transaction, deviceId, settings.pushToken);
+    }
     await lockDevice(transaction, deviceId);
     // A block or sign-out since the access check must not get its push token back.
     if ((await findActiveSessionId(transaction, deviceId)) !== sessionId) {

@@ -35,10 +35,7 @@ async function recordDeviceEvent(
   });
 }
 
-/**
- * A block is permanent, and a second one changes nothing. `actorUserId` must own
- * the device; null stands for an operator.
- */
+/** A block is permanent, and a second one changes nothing. `actorUserId` is null for an operator. */
 export function blockDevice(
   context: Context,
   deviceId: string,
@@ -47,7 +44,7 @@ export function blockDevice(
   const now = context.getCurrentTime();
   return context.db.transaction().execute(async (transaction) => {
     const device = await lockDevice(transaction, deviceId);
-    if (!device || (actorUserId !== null && device.userId !== actorUserId)) {
+    if (!device) {
       throw new ApiError("device_not_found", "No device has this id.");
     }
     if (device.blockedAt) return device;
@@ -71,8 +68,9 @@ export async function blockAllDevices(
 ): Promise<DeviceRow[]> {
   const blockedDevices = [];
   for (const device of await selectDevices(context.db, userId)) {
-    if (!device.blockedAt)
+    if (!device.blockedAt) {
       blockedDevices.push(await blockDevice(context, device.id, actorUserId));
+    }
   }
   return blockedDevices;
 }

@@ -1,0 +1,1 @@
+export const DANISH_TIME_ZONE = "Europe/Copenhagen";
