@@ -63,6 +63,10 @@ export default defineConfig(
     files: ["**/*.{ts,tsx}"],
     rules: {
       ...typescriptConfigs.recommended.at(-1).rules,
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true },
+      ],
       // The TypeScript compiler reports these, and much faster.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

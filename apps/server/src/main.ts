@@ -5,6 +5,7 @@ import { createApp } from "./app.js";
 import { ConfigError, loadConfig } from "./config.js";
 import { createContext } from "./context.js";
 import { createMetricsServer } from "./http/metrics.js";
+import { startJobRunner } from "./jobs/runner.js";
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 // Longer than a proxy's usual 60 seconds, so that the proxy closes first.
@@ -37,11 +38,12 @@ async function main(): Promise<void> {
       createMetricsServer(context.pool).listen(config.metricsPort, config.host),
     );
   }
+  const jobRunner = await startJobRunner(context);
   context.logger.info({ address: server.address() }, "Listening");
 
   await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   context.logger.info("Shutting down");
-  await Promise.all(servers.map(closeServer));
+  await Promise.all([...servers.map(closeServer), jobRunner.stop()]);
   await context.pool.end();
 }
 

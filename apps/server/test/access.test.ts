@@ -9,7 +9,6 @@ import {
   createFolder,
   createSubmission,
   getMessage,
-  submitMessage,
   uploadFile,
 } from "./support/mailbox.js";
 import { receiveMessage } from "./support/messages.js";

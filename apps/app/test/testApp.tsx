@@ -1,0 +1,115 @@
+import { join } from "node:path";
+
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { requireContext } from "expo-router/internal/testing";
+import { Platform } from "react-native";
+
+import {
+  type ApiServer,
+  startApiServer,
+} from "../../../dev/api-server/startApiServer";
+import {
+  createFakeServices,
+  type FakeDevice,
+} from "../../../dev/services/createFakeServices";
+import { ServicesProvider } from "../lib/platform/ServicesProvider";
+
+export const PIN = "2580";
+
+const ROUTES = requireContext(join(__dirname, "../app"));
+
+// Only a failing test waits this long.
+configure({ asyncUtilTimeout: 20_000 });
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function enterPin(heading: string, pin = PIN) {
+  await screen.findByRole("heading", { name: heading });
+  for (const digit of pin) await pressButton(digit);
+}
+
+/**
+ * The whole app on a fake device, against a fresh API stand-in for each test.
+ * Call it once, at the top of a test file.
+ */
+export function setUpTestApp() {
+  let api: ApiServer;
+  let device: FakeDevice;
+
+  function createDevice(options = {}) {
+    device = createFakeServices({
+      apiUrl: api.url,
+      device: { platform: Platform.OS },
+      ...options,
+    });
+  }
+
+  function launch(location = "/") {
+    render(
+      <ServicesProvider services={device.services}>
+        <ExpoRoot context={ROUTES} location={location} />
+      </ServicesProvider>,
+    );
+  }
+
+  /** Ends the process; what the device has stored stays. */
+  function kill() {
+    screen.unmount();
+    createDevice({ storage: device.storage });
+  }
+
+  beforeEach(async () => {
+    api = await startApiServer();
+    createDevice();
+  });
+
+  afterEach(() => api.close());
+
+  return {
+    get api() {
+      return api;
+    },
+    get controls() {
+      return device.controls;
+    },
+    get services() {
+      return device.services;
+    },
+    /** Replaces the device before launch, with options for `createFakeServices`. */
+    createDevice,
+    launch,
+    kill,
+    /** From a fresh install to the Inbox. */
+    async signIn() {
+      device.controls.push.setPermissionStatus("granted");
+      launch();
+      await pressButton("Sign in with eID");
+      await enterPin("Choose a PIN");
+      await enterPin("Repeat your PIN");
+      await screen.findByRole("heading", { name: "Inbox" });
+    },
+    /** A cold start, up to and including the PIN. */
+    async restart(location = "/") {
+      kill();
+      launch(location);
+      await enterPin("Enter your PIN");
+    },
+    /** Airplane mode: the device knows, and no request arrives. */
+    async setOnline(isOnline: boolean) {
+      api.setReachable(isOnline);
+      await act(async () => device.controls.network.setOnline(isOnline));
+    },
+    countRequests(route: string) {
+      return api.requests.filter((request) => request.route === route).length;
+    },
+  };
+}
