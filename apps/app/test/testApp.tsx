@@ -68,6 +68,8 @@ export function setUpTestApp() {
   }
 
   beforeEach(async () => {
+    // Responses arrive over real HTTP at any time, so no act() can enclose them.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     api = await startApiServer();
     createDevice();
   });

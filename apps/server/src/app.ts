@@ -14,6 +14,7 @@ import { ApiError } from "./errors/ApiError.js";
 import { createHealthRouter } from "./http/healthRouter.js";
 import { createProblemHandler } from "./http/problemDetails.js";
 import { createRequestLog } from "./http/requestLog.js";
+import { createPortalRouter } from "./portal/router.js";
 
 export function createApp(context: Context): Express {
   const app = express();
@@ -43,6 +44,7 @@ export function createApp(context: Context): Express {
   app.use(createDevicesRouter(context));
   app.use(createIntegrationRouter(context));
   app.use(createAuthoritiesRouter(context));
+  app.use("/portal", createPortalRouter(context));
   app.use(createHealthRouter(context));
 
   app.use(() => {
