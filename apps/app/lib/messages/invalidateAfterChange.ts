@@ -13,7 +13,7 @@ export function invalidateAfterChange(
 ): void {
   for (const { kind, header } of edits) {
     const queryKey = messageKeys.detail(mailboxId, header.id);
-    if (kind === "purge") void queryClient.resetQueries({ queryKey });
+    if (kind === "purge") queryClient.removeQueries({ queryKey });
     // The time of service comes from the server's clock.
     if (kind === "open" && header.legalNotification) {
       void queryClient.invalidateQueries({ queryKey });

@@ -6,12 +6,12 @@ import {
 } from "@tanstack/react-query";
 import { useCallback, useSyncExternalStore } from "react";
 
-import { AppError } from "../errors";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { useApi } from "../session";
 import { applyEditsToHeader } from "./applyEdits";
 import { findCachedHeader } from "./messageCache";
 import { messageKeys } from "./messageKeys";
+import { OtherMailboxError } from "./OtherMailboxError";
 import type { Message, MessageHeader, UpcomingItem } from "./types";
 import { useMessageSync } from "./useMessageSync";
 import { applyEditsToUpcoming } from "./writeEdits";
@@ -31,7 +31,7 @@ export function useMessage(messageId: string): UseQueryResult<Message> {
       );
       // A link must not show one mailbox's post under the name of another.
       if (response.mailboxId !== mailboxId) {
-        throw new AppError("message_not_found");
+        throw new OtherMailboxError(response.mailboxId);
       }
       return applyEditsToHeader(response, edits);
     },

@@ -30,7 +30,7 @@ export const MessageCell = memo(function MessageCell({
   const isLast = !nextDate || formatDateGroup(nextDate, now) !== groupTitle;
 
   return (
-    <Column style={isLast && styles.lastCell}>
+    <Column style={[styles.cell, isLast && styles.lastCell]}>
       {isFirst && <SectionHeader title={groupTitle} />}
       <View
         style={[styles.slice, isFirst && styles.first, isLast && styles.last]}
@@ -43,12 +43,17 @@ export const MessageCell = memo(function MessageCell({
 });
 
 const useStyles = createStyles(({ colors, shadows }) => ({
+  // Clips the shadow where one slice meets the next.
+  cell: { overflow: "hidden" },
   lastCell: { paddingBottom: spacing.md },
-  slice: { overflow: "hidden", backgroundColor: colors.surface },
+  slice: {
+    overflow: "hidden",
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
-    boxShadow: shadows.card,
   },
 }));

@@ -39,7 +39,9 @@ export const MailboxOption = memo(function MailboxOption({
       trailing={
         <View style={styles.trailing}>
           <CountBadge count={unreadCount} />
-          {isActive && <Icon name="checkmark" size={20} color="primary" />}
+          <View style={styles.checkmark}>
+            {isActive && <Icon name="checkmark" size={20} color="primary" />}
+          </View>
         </View>
       }
       onPress={() => onSelect(mailbox)}
@@ -50,5 +52,6 @@ export const MailboxOption = memo(function MailboxOption({
 
 const styles = StyleSheet.create({
   option: { borderRadius: radii.card },
+  checkmark: { width: 20 },
   trailing: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useAttachmentCleanup } from "../../attachments/useAttachmentCleanup";
 import { DraftsProvider } from "../../drafts/DraftsProvider";
 import { RevokedAccessDialog } from "../../mailboxes/RevokedAccessDialog";
 import { usePendingChangeDelivery } from "../../messages/usePendingChangeDelivery";
@@ -8,6 +9,7 @@ import { MailboxSwitcherSheet } from "../mailboxSwitcher/MailboxSwitcherSheet";
 
 export function MainLayout(): ReactElement {
   usePendingChangeDelivery();
+  useAttachmentCleanup();
 
   return (
     <DraftsProvider>

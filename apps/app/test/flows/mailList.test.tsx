@@ -1,0 +1,207 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { findUnlabelledControls } from "../accessibility";
+import {
+  findRow,
+  getRows,
+  pullToRefresh,
+  queryRow,
+  runRowAction,
+} from "../mailQueries";
+import { pressButton, setUpTestApp } from "../testApp";
+
+const LIST_ROUTE = "GET /mailboxes/{id}/messages";
+const ROW_HEIGHT = 80;
+
+const app = setUpTestApp();
+
+/** "Letter 0" is the newest. */
+function addLetters(count: number) {
+  const start = Date.now();
+  for (let index = 0; index < count; index++) {
+    const receivedAt = new Date(start - (index + 1) * 60_000).toISOString();
+    app.api.addMessage({ subject: `Letter ${index}`, receivedAt });
+  }
+}
+
+function scrollToRow(index: number) {
+  fireEvent.scroll(getRows()[0], {
+    nativeEvent: {
+      contentOffset: { x: 0, y: index * ROW_HEIGHT },
+      contentSize: { width: 400, height: 1_000_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+}
+
+function countPageRequests() {
+  return app.api.requests.filter(({ url }) => url.includes("cursor=")).length;
+}
+
+test("acceptance check 3: an opened letter shows as opened and the unread count drops by 1", async () => {
+  addLetters(2);
+  await app.signIn();
+  await screen.findByRole("button", { name: "Unread, 2" });
+
+  fireEvent.press(await findRow("Letter 0"));
+  await screen.findByText("We have processed your case.");
+  await pressButton("Back");
+
+  await screen.findByRole("button", { name: "Unread, 1" });
+  expect(await findRow("Letter 0")).toHaveAccessibleName(/^Opened/);
+  expect(await findRow("Letter 1")).toHaveAccessibleName(/^Unopened/);
+  await waitFor(() =>
+    expect(app.api.state.messages[0].openedAt).not.toBeNull(),
+  );
+});
+
+test("acceptance check 11: a refresh offline says No connection and keeps the rows", async () => {
+  addLetters(1);
+  await app.signIn();
+  await findRow("Letter 0");
+  await app.setOnline(false);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText(/^No connection/)).toHaveTextContent(/NET-01/);
+  expect(screen.getByText(/^Offline\. Showing post saved/)).toBeOnTheScreen();
+  expect(queryRow("Letter 0")).toBeOnTheScreen();
+});
+
+test("a list that fails to load offers a retry", async () => {
+  await app.signIn();
+  await screen.findByRole("heading", { name: "No post yet" });
+  addLetters(1);
+  app.api.refuseNext(LIST_ROUTE, "internal_error");
+
+  await pressButton("Refresh");
+  await screen.findAllByText(/SERVER-01/);
+  fireEvent.press(screen.getAllByRole("button", { name: "Try again" })[0]);
+
+  expect(await findRow("Letter 0")).toBeOnTheScreen();
+});
+
+test("a late response for another filter never shows", async () => {
+  addLetters(1);
+  await app.signIn();
+  await findRow("Letter 0");
+  const releaseResponse = app.api.holdNextResponse(LIST_ROUTE);
+  await pressButton(/^Unread/);
+  await waitFor(() =>
+    expect(app.api.requests.at(-1)?.url).toContain("filter=unread"),
+  );
+
+  await pressButton("Flagged");
+  releaseResponse();
+  await pullToRefresh();
+
+  await screen.findByRole("heading", { name: "No flagged post" });
+  expect(queryRow("Letter 0")).toBeNull();
+});
+
+test("a failed page has a retry", async () => {
+  addLetters(55);
+  await app.signIn();
+  await findRow("Letter 0");
+  app.api.refuseNext(LIST_ROUTE, "internal_error");
+
+  scrollToRow(42);
+  await pressButton("Try again");
+
+  expect(await findRow("Letter 50")).toBeOnTheScreen();
+});
+
+test("a refresh that overlaps a page load gives no duplicate or missing row", async () => {
+  addLetters(55);
+  await app.signIn();
+  await findRow("Letter 0");
+  const releasePage = app.api.holdNextResponse(LIST_ROUTE);
+  scrollToRow(42);
+  await waitFor(() => expect(countPageRequests()).toBe(1));
+
+  app.api.addMessage({ subject: "New letter" });
+  await pullToRefresh();
+  await screen.findByRole("button", { name: "Unread, 56" });
+  releasePage();
+
+  await findRow("Letter 51");
+  for (const index of [48, 49, 50]) {
+    expect(await findRow(`Letter ${index}`)).toBeOnTheScreen();
+  }
+});
+
+test("a refresh of a long list requests only its first page", async () => {
+  addLetters(120);
+  await app.signIn();
+  await findRow("Letter 0");
+  scrollToRow(45);
+  await findRow("Letter 52");
+  scrollToRow(0);
+  await findRow("Letter 0");
+
+  app.api.addMessage({ subject: "New letter" });
+  await pullToRefresh();
+  await findRow("New letter");
+
+  expect(countPageRequests()).toBe(1);
+});
+
+test("with 10,000 messages, fewer than 40 rows are mounted", async () => {
+  addLetters(10_000);
+  await app.signIn();
+  await findRow("Letter 0");
+
+  scrollToRow(45);
+  await findRow("Letter 52");
+
+  expect(getRows().length).toBeLessThan(40);
+});
+
+test("a flag re-renders only its row", async () => {
+  addLetters(10);
+  await app.signIn();
+  await findRow("Letter 9");
+  await screen.findByRole("button", { name: "Unread, 10" });
+  // A row creates this handler anew in each render.
+  const getHandlers = () =>
+    getRows().map(({ props }) => props.onAccessibilityAction);
+  const previousHandlers = getHandlers();
+
+  await runRowAction("Letter 3", "flag");
+  await waitFor(() => expect(app.api.state.messages[3].flagged).toBe(true));
+
+  expect(await findRow("Letter 3")).toHaveAccessibleName(/Flagged/);
+  expect(
+    getHandlers().filter((handler) => !previousHandlers.includes(handler)),
+  ).toHaveLength(1);
+});
+
+test("after unlock, cached rows show without a response", async () => {
+  addLetters(1);
+  await app.signIn();
+  await findRow("Letter 0");
+  app.api.holdNextResponse("POST /auth/refresh");
+  const requestCount = app.countRequests(LIST_ROUTE);
+
+  await app.restart();
+
+  expect(await findRow("Letter 0")).toBeOnTheScreen();
+  expect(app.countRequests(LIST_ROUTE)).toBe(requestCount);
+});
+
+test("the Inbox, selection mode and the switcher label every control", async () => {
+  addLetters(2);
+  await app.signIn();
+  await findRow("Letter 0");
+  expect(findUnlabelledControls()).toEqual([]);
+
+  await runRowAction("Letter 0", "select");
+  expect(screen.getByRole("checkbox", { checked: true })).toHaveAccessibleName(
+    /Letter 0/,
+  );
+  expect(findUnlabelledControls()).toEqual([]);
+
+  await pressButton(/switch mailbox$/);
+  await screen.findByRole("heading", { name: "Mailboxes" });
+  expect(findUnlabelledControls()).toEqual([]);
+});
