@@ -2,6 +2,7 @@ import type { Authority } from "../api/generated/schema";
 import { foldText, splitSearchWords } from "../text/folding";
 
 const RECENT_MAX_COUNT = 5;
+const SUMMARY_TOPIC_COUNT = 3;
 
 interface AuthorityMatches {
   /** Authorities that the user has written to, the latest first. */
@@ -27,4 +28,15 @@ export function searchAuthorities(
 
 function getContactTime({ lastContactedAt }: Authority): number {
   return lastContactedAt === null ? 0 : Date.parse(lastContactedAt);
+}
+
+/** The topics that match `query`, or else the first few. */
+export function summarizeTopics({ topics }: Authority, query: string): string {
+  const words = splitSearchWords(query);
+  const matches = topics.filter((topic) =>
+    words.some((word) => foldText(topic).includes(word)),
+  );
+  return (matches.length > 0 ? matches : topics)
+    .slice(0, SUMMARY_TOPIC_COUNT)
+    .join(" · ");
 }

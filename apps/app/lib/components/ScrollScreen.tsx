@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import {
   type ScrollViewProps,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "../theme";
@@ -19,6 +22,7 @@ interface ScrollScreenProps {
   footer?: ReactNode;
   refreshControl?: ScrollViewProps["refreshControl"];
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -28,6 +32,7 @@ export function ScrollScreen({
   footer,
   refreshControl,
   contentStyle,
+  scrollRef,
   children,
 }: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -37,6 +42,7 @@ export function ScrollScreen({
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -97,8 +97,9 @@ export function createComposeSchema(
       for (const [field, code] of Object.entries(
         checkContent(content, rules),
       )) {
-        if (code)
+        if (code) {
           context.addIssue({ code: "custom", path: [field], message: code });
+        }
       }
     });
 }

@@ -55,10 +55,10 @@ export function createForwardDraft(id: string, original: MessageHeader): Draft {
   };
 }
 
-function getOriginal({
+export function getOriginal({
   replyToId,
   forwardOfId,
-}: Message): DraftOriginal | null {
+}: Partial<Pick<Message, "replyToId" | "forwardOfId">>): DraftOriginal | null {
   if (replyToId) return { kind: "reply", messageId: replyToId };
   if (forwardOfId) return { kind: "forward", messageId: forwardOfId };
   return null;

@@ -12,8 +12,9 @@ async function saveToServer(manager: DraftManager, id: string): Promise<void> {
     const draft = manager.store.getDraft(id);
     if (draft.status === "discarded") return deleteServerDraft(manager, id);
     const isEditable = draft.status === "draft" || draft.status === "failed";
-    if (isEditable && hasUnsavedEdits(draft))
+    if (isEditable && hasUnsavedEdits(draft)) {
       return submitDraft(manager, id, "draft");
+    }
   });
   if (result === "outdated") await syncDraft(manager, id);
 }

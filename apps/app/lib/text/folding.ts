@@ -1,13 +1,13 @@
 /** The form in which search compares text: "Århus" and "aarhus" are equal. */
 export function foldText(text: string): string {
   return text
-    .normalize("NFC")
+    .normalize("NFD")
     .toLowerCase()
-    .replaceAll("å", "aa")
+    .replaceAll("a\u030a", "aa")
+    .replace(/[\u0300-\u036f]/g, "")
     .replaceAll("æ", "ae")
     .replaceAll("ø", "oe")
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "");
+    .replaceAll("ς", "σ");
 }
 
 export function splitSearchWords(query: string): string[] {

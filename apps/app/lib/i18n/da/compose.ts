@@ -5,14 +5,12 @@ export const compose: typeof english = {
   send: "Send",
   saveDraft: "Gem kladde",
   status: {
-    saved: "Kladde gemt",
+    draft: "Kladde gemt",
     sending: "Sender…",
     failed: "Ikke sendt",
   },
   offline:
     "Din kladde gemmes på denne enhed. Du kan sende den, når du er online igen.",
-  deadline: "Svar senest {{date}}",
-  deadlinePassed: "Fristen var {{date}}. Du kan stadig svare.",
   alreadySent: {
     title: "Allerede sendt.",
     message:
@@ -48,7 +46,7 @@ export const compose: typeof english = {
     person: "10 cifre",
     business: "8 cifre",
   },
-  characterCount: "{{used}} af {{limit}} tegn",
+  characterCount: "{{used, number}} af {{limit, number}} tegn",
   recipientType: {
     label: "Videresend til",
     person: "Person",
@@ -66,7 +64,7 @@ export const compose: typeof english = {
     topic: "Vælg et område.",
     subject: "Skriv et emne.",
     body: "Skriv en besked.",
-    tooLong: "Forkort teksten til {{limit}} tegn.",
+    tooLong: "Forkort teksten til {{limit, number}} tegn.",
     attachments: "Vedhæft højst {{maxCount}} filer og {{totalSize}} i alt.",
   },
   directory: {
@@ -82,13 +80,12 @@ export const compose: typeof english = {
     resultCount_other: "{{count}} myndigheder",
   },
   fromSheetTitle: "Skriv fra",
-  quote: "{{sender}} skrev {{date}}",
   forward: {
     sentNote:
       "En besked, du selv har sendt, kan kun videresendes til en myndighed.",
     filesNote:
       "Du kan kun tilføje egne filer, når du videresender til en myndighed.",
-    includedFiles: "Videresendes med brevet",
+    includedContent: "Det videresender du",
     confirmTitle: "Videresend til dette nummer?",
     confirmMessage:
       "Tjek nummeret. Modtageren kan læse brevet og dets bilag, og du kan ikke trække det tilbage.",

@@ -3,14 +3,12 @@ export const compose = {
   send: "Send",
   saveDraft: "Save draft",
   status: {
-    saved: "Draft saved",
+    draft: "Draft saved",
     sending: "Sending…",
     failed: "Not sent",
   },
   offline:
     "Your draft is saved on this device. You can send it when you are back online.",
-  deadline: "Reply by {{date}}",
-  deadlinePassed: "The deadline was {{date}}. You can still reply.",
   alreadySent: {
     title: "Already sent.",
     message:
@@ -46,7 +44,7 @@ export const compose = {
     person: "10 digits",
     business: "8 digits",
   },
-  characterCount: "{{used}} of {{limit}} characters",
+  characterCount: "{{used, number}} of {{limit, number}} characters",
   recipientType: {
     label: "Forward to",
     person: "Person",
@@ -64,7 +62,7 @@ export const compose = {
     topic: "Choose a topic.",
     subject: "Write a subject.",
     body: "Write a message.",
-    tooLong: "Shorten the text to {{limit}} characters.",
+    tooLong: "Shorten the text to {{limit, number}} characters.",
     attachments:
       "Attach at most {{maxCount}} files and {{totalSize}} in total.",
   },
@@ -81,12 +79,11 @@ export const compose = {
     resultCount_other: "{{count}} authorities",
   },
   fromSheetTitle: "Write from",
-  quote: "{{sender}} wrote on {{date}}",
   forward: {
     sentNote: "A message that you sent can only be forwarded to an authority.",
     filesNote:
       "You can only add your own files when you forward to an authority.",
-    includedFiles: "Forwarded with the letter",
+    includedContent: "What you are forwarding",
     confirmTitle: "Forward to this number?",
     confirmMessage:
       "Check the number. The recipient can read the letter and its files, and you cannot take it back.",

@@ -1,0 +1,77 @@
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { Button, HeaderBar } from "../../components";
+import type { ComposeKind } from "../../drafts/composeSchema";
+import { type Draft, isPristine } from "../../drafts/draft";
+import { useDraft } from "../../drafts/DraftsProvider";
+import { useBackHandler } from "../../hooks";
+import { useIsOffline } from "../../query";
+import { useIsLocked } from "../../session";
+import { CloseDialog } from "./CloseDialog";
+import { leaveCompose } from "./leaveCompose";
+
+function getVisibleStatus(draft: Draft): "draft" | "sending" | "failed" | null {
+  const { status } = draft;
+  return status === "sent" || status === "discarded" || isPristine(draft)
+    ? null
+    : status;
+}
+
+interface ComposeHeaderProps {
+  draftId: string;
+  kind: ComposeKind;
+  isAddingFiles: boolean;
+  onSend: () => void;
+}
+
+export function ComposeHeader({
+  draftId,
+  kind,
+  isAddingFiles,
+  onSend,
+}: ComposeHeaderProps): ReactElement {
+  const { t } = useTranslation("compose");
+  const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
+  const status = useDraft(draftId, getVisibleStatus);
+  const [isCloseDialogVisible, setIsCloseDialogVisible] = useState(false);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (status === "draft" || status === "failed")
+      setIsCloseDialogVisible(true);
+    else leaveCompose();
+  }
+
+  useBackHandler(isFocused && !isLocked, requestClose);
+
+  return (
+    <>
+      <HeaderBar
+        onClose={requestClose}
+        title={t(`title.${kind}`)}
+        subtitle={status ? t(`status.${status}`) : undefined}
+        trailing={
+          <Button
+            size="pill"
+            icon="send"
+            label={t("send")}
+            loading={status === "sending"}
+            disabled={isOffline || isAddingFiles}
+            accessibilityHint={isOffline ? t("offline") : undefined}
+            onPress={onSend}
+          />
+        }
+      />
+      <CloseDialog
+        draftId={draftId}
+        visible={isCloseDialogVisible}
+        onClose={() => setIsCloseDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Button, ConfirmDialog } from "../../../components";
+import type { Refusal } from "../../../drafts/attachments/attachmentLimits";
+import { addAttachments } from "../../../drafts/attachments/editAttachments";
+import { useDraftManager } from "../../../drafts/DraftsProvider";
+import { toAppError, useErrorToast } from "../../../errors";
+import { useServices } from "../../../platform/ServicesProvider";
+import { spacing } from "../../../theme";
+import { RefusalDialog } from "./RefusalDialog";
+
+const SOURCES = [
+  { name: "files", icon: "document-outline", picker: "pickFiles" },
+  { name: "photos", icon: "image-outline", picker: "pickPhotos" },
+  { name: "camera", icon: "camera-outline", picker: "takePhoto" },
+] as const;
+
+type Source = (typeof SOURCES)[number];
+
+interface AttachButtonsProps {
+  draftId: string;
+  disabled: boolean;
+  onAddingFilesChange: (isAddingFiles: boolean) => void;
+}
+
+export function AttachButtons({
+  draftId,
+  disabled,
+  onAddingFilesChange,
+}: AttachButtonsProps): ReactElement {
+  const { t } = useTranslation(["compose", "common"]);
+  const { pickers, links } = useServices();
+  const manager = useDraftManager();
+  const showError = useErrorToast();
+  const [refusals, setRefusals] = useState<Refusal[]>([]);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  async function attachFrom(source: Source): Promise<void> {
+    Keyboard.dismiss();
+    onAddingFilesChange(true);
+    try {
+      const result = await pickers[source.picker]();
+      setIsCameraDenied(result.status === "denied");
+      if (result.status === "picked")
+        setRefusals(await addAttachments(manager, draftId, result.files));
+    } catch (error) {
+      showError(
+        toAppError(error, "picker_failed"),
+        () => void attachFrom(source),
+      );
+    } finally {
+      onAddingFilesChange(false);
+    }
+  }
+
+  function openSettings(): void {
+    setIsCameraDenied(false);
+    links
+      .openSystemSettings()
+      .catch((error: unknown) => showError(toAppError(error, "link_failed")));
+  }
+
+  return (
+    <View style={styles.buttons}>
+      {SOURCES.map((source) => (
+        <Button
+          key={source.name}
+          variant="tonal"
+          size="compact"
+          icon={source.icon}
+          label={t(`attachments.${source.name}`)}
+          aria-label={t(`attachments.${source.name}Label`)}
+          disabled={disabled}
+          onPress={() => void attachFrom(source)}
+          style={styles.button}
+        />
+      ))}
+      <RefusalDialog refusals={refusals} onClose={() => setRefusals([])} />
+      <ConfirmDialog
+        visible={isCameraDenied}
+        onClose={() => setIsCameraDenied(false)}
+        icon="camera-outline"
+        title={t("cameraDenied.title")}
+        message={t("cameraDenied.message")}
+        confirmLabel={t("common:openSettings")}
+        onConfirm={openSettings}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

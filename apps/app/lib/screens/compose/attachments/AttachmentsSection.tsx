@@ -1,0 +1,98 @@
+import { Fragment, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  Card,
+  Divider,
+  FieldError,
+  SectionHeader,
+  Text,
+} from "../../../components";
+import { sumSizeBytes } from "../../../drafts/attachments/attachmentLimits";
+import type { DraftContent } from "../../../drafts/draft";
+import { useDraft } from "../../../drafts/DraftsProvider";
+import { useFormatter } from "../../../i18n";
+import { spacing } from "../../../theme";
+import { AttachButtons } from "./AttachButtons";
+import { DraftAttachmentRow } from "./DraftAttachmentRow";
+import { useLimitTexts } from "./useLimitTexts";
+
+interface AttachmentsSectionProps {
+  draftId: string;
+  isLocked: boolean;
+  isAddingFiles: boolean;
+  onAddingFilesChange: (isAddingFiles: boolean) => void;
+}
+
+export function AttachmentsSection({
+  draftId,
+  isLocked,
+  isAddingFiles,
+  onAddingFilesChange,
+}: AttachmentsSectionProps): ReactElement {
+  const { t } = useTranslation("compose");
+  const { formatMegabytes } = useFormatter();
+  const limits = useLimitTexts();
+  const attachments = useDraft(draftId, (draft) => draft.attachments);
+  const isRefused = useDraft(draftId, ({ failure }) =>
+    failure?.fieldErrors.some(({ field }) => field === "attachmentIds"),
+  );
+  const canAttach =
+    useWatch<DraftContent, "recipientType">({ name: "recipientType" }) ===
+    "authority";
+  const hasFiles = attachments.length > 0;
+  const totals = t("attachments.totals", {
+    ...limits,
+    fileCount: attachments.length,
+    size: formatMegabytes(sumSizeBytes(attachments)),
+  });
+
+  return (
+    <View>
+      {(canAttach || hasFiles) && (
+        <SectionHeader
+          title={t("attachments.title")}
+          detail={hasFiles ? totals : undefined}
+        />
+      )}
+      <View style={styles.content}>
+        {hasFiles && (
+          <Card>
+            {attachments.map((attachment, index) => (
+              <Fragment key={attachment.id}>
+                {index > 0 && <Divider inset="tile" />}
+                <DraftAttachmentRow
+                  draftId={draftId}
+                  attachment={attachment}
+                  isLocked={isLocked}
+                />
+              </Fragment>
+            ))}
+          </Card>
+        )}
+        <FieldError
+          message={isRefused ? t("errors.attachments", limits) : undefined}
+        />
+        {canAttach && (
+          <AttachButtons
+            draftId={draftId}
+            disabled={isLocked || isAddingFiles}
+            onAddingFilesChange={onAddingFilesChange}
+          />
+        )}
+        {!(canAttach && hasFiles) && (
+          <Text variant="caption" color="textSecondary" style={styles.hint}>
+            {canAttach ? t("attachments.hint", limits) : t("forward.filesNote")}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  hint: { paddingHorizontal: spacing.xs },
+});

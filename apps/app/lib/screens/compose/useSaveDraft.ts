@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+
+import { useToast } from "../../components";
+import { isPristine } from "../../drafts/draft";
+import { useDraftManager } from "../../drafts/DraftsProvider";
+import { editDraft } from "../../drafts/editDraft";
+import { syncDraft } from "../../drafts/syncDraft";
+
+/** Saves without the usual pause, and says where the draft is saved. */
+export function useSaveDraft(draftId: string): () => void {
+  const { t } = useTranslation("compose");
+  const { showToast } = useToast();
+  const manager = useDraftManager();
+
+  return () => {
+    if (isPristine(manager.store.getDraft(draftId)))
+      editDraft(manager, draftId, {});
+    void syncDraft(manager, draftId);
+    const isOffline = manager.connectivity.isOffline();
+    showToast({
+      message: t(isOffline ? "toast.savedOnDevice" : "toast.saved"),
+    });
+  };
+}
