@@ -10,9 +10,9 @@ export const settings: typeof english = {
   notifications: {
     title: "Notifikationer",
     newPost: "Ny post",
-    newPostHint: "Viser kun postkassens navn",
+    newPostHint: "Viser aldrig indholdet",
     reminders: "Påmindelser",
-    remindersHint: "Én gang til, hvis et brev ikke bliver åbnet",
+    remindersHint: "Hvis et brev ikke åbnes",
     mailboxes: "Postkasser",
     mailboxCount: "{{enabledCount}} af {{totalCount}}",
     mailboxesHint: "Vælg, hvilke postkasser du får besked om på denne enhed.",

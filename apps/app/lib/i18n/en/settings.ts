@@ -8,9 +8,9 @@ export const settings = {
   notifications: {
     title: "Notifications",
     newPost: "New post",
-    newPostHint: "Shows only the name of the mailbox",
+    newPostHint: "Never shows the content",
     reminders: "Reminders",
-    remindersHint: "Once more if a letter stays unopened",
+    remindersHint: "If a letter stays unopened",
     mailboxes: "Mailboxes",
     mailboxCount: "{{enabledCount}} of {{totalCount}}",
     mailboxesHint: "Choose which mailboxes notify you on this device.",

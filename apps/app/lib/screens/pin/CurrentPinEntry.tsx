@@ -9,6 +9,7 @@ interface CurrentPinEntryProps {
   title: string;
   hint?: string;
   extraKey?: IconKey;
+  hasBrandMark?: boolean;
   checkPin: (pin: string) => Promise<PinCheck>;
   onCorrect?: () => void;
 }

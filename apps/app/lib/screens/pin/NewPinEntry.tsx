@@ -6,12 +6,14 @@ import { PinEntry } from "./PinEntry";
 
 interface NewPinEntryProps {
   title: string;
+  hasBrandMark?: boolean;
   onConfirm: (pin: string) => Promise<void>;
 }
 
 /** Takes a PIN twice, and starts over if the two differ. */
 export function NewPinEntry({
   title,
+  hasBrandMark,
   onConfirm,
 }: NewPinEntryProps): ReactElement {
   const { t } = useTranslation("session");
@@ -29,6 +31,7 @@ export function NewPinEntry({
     return (
       <PinEntry
         key="first"
+        hasBrandMark={hasBrandMark}
         title={title}
         hint={t("pin.chooseHint")}
         error={hasMismatch ? t("pin.mismatch") : undefined}
@@ -39,6 +42,7 @@ export function NewPinEntry({
   return (
     <PinEntry
       key="repeat"
+      hasBrandMark={hasBrandMark}
       title={t("pin.repeat")}
       hint={t("pin.repeatHint")}
       extraKey={{

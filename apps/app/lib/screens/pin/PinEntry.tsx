@@ -18,6 +18,7 @@ interface PinEntryProps {
   /** Replaces `hint`. */
   error?: string;
   extraKey?: IconKey;
+  hasBrandMark?: boolean;
   /** Called at the last digit. The keypad ignores presses until it settles. */
   onSubmit: (pin: string) => Promise<void>;
 }
@@ -27,6 +28,7 @@ export function PinEntry({
   hint,
   error,
   extraKey,
+  hasBrandMark,
   onSubmit,
 }: PinEntryProps): ReactElement {
   const { haptics } = useServices();
@@ -57,7 +59,7 @@ export function PinEntry({
 
   return (
     <View style={styles.container}>
-      {!isShortWindow && <BrandMark size={80} />}
+      {hasBrandMark && !isShortWindow && <BrandMark size={80} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -8,6 +8,7 @@ import { useServices } from "../../platform/ServicesProvider";
 import { useServiceInfo } from "../../support/useServiceInfo";
 import { createStyles, radii, spacing } from "../../theme";
 
+const NO_BREAK_SPACE = "\u00a0";
 const STEP_KEYS = [
   "security.lostStep1",
   "security.lostStep2",
@@ -55,7 +56,9 @@ export function LostDeviceSection(): ReactElement {
               onPress={() => openPortal(serviceInfo.portalUrl)}
             />
             <Text selectable variant="small" color="textSecondary">
-              {t("security.lostEid", { phone: serviceInfo.supportPhone })}
+              {t("security.lostEid", {
+                phone: serviceInfo.supportPhone.replaceAll(" ", NO_BREAK_SPACE),
+              })}
             </Text>
           </>
         )}

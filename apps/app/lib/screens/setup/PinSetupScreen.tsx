@@ -12,6 +12,7 @@ export function PinSetupScreen(): ReactElement {
   return (
     <EntryScreen>
       <NewPinEntry
+        hasBrandMark
         title={t("pin.choose")}
         onConfirm={session.completePinSetup}
       />

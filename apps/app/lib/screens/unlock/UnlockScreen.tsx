@@ -22,6 +22,7 @@ export function UnlockScreen(): ReactElement {
   return (
     <EntryScreen>
       <CurrentPinEntry
+        hasBrandMark
         title={t("pin.enter")}
         hint={hasEnrolmentChanged ? t("biometrics.changed") : undefined}
         extraKey={biometricKey}
