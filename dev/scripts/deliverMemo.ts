@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { postMemo } from "../backend/postMemo";
 import { DEV_SERVER_URL } from "../backend/settings";
+import { AUTHORITIES } from "../seed/authorities";
 import { runScript } from "./runScript";
 
 // The schema puts Sender before every other element that has a senderID.
@@ -22,10 +23,9 @@ runScript(async () => {
   const content = await readFile(
     path.resolve(process.env.INIT_CWD ?? ".", filePath),
   );
-  const senderId = findSenderId(content);
-  if (!senderId) {
-    throw new Error(`${filePath} has no senderID element with 8 digits.`);
-  }
+  // A file with no valid senderID is posted too, so that the server names the fault.
+  const senderId =
+    findSenderId(content) ?? AUTHORITIES.memoExampleSender.businessNumber;
 
   const response = await postMemo(DEV_SERVER_URL, senderId, content);
   const body = JSON.stringify(await response.json(), null, 2);

@@ -1,30 +1,14 @@
-import { hashSecret } from "../../apps/server/src/auth/secrets";
+import { storeApiKey } from "../../apps/server/src/authorities/apiKeys";
+import { saveAuthorities } from "../../apps/server/src/authorities/directory";
 import type { Context } from "../../apps/server/src/context";
 import { AUTHORITIES, getApiKey } from "./authorities";
 
 export async function seedAuthorities(context: Context): Promise<void> {
-  const authorities = Object.values(AUTHORITIES);
-  await context.db
-    .insertInto("authorities")
-    .values(
-      authorities.map(({ businessNumber, ...fields }) => ({
-        id: businessNumber,
-        ...fields,
-      })),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
-  // The server issues only random keys, so the known ones are inserted here.
-  await context.db
-    .insertInto("authorityKeys")
-    .values(
-      authorities.map(({ businessNumber }) => ({
-        authorityId: businessNumber,
-        keyHash: hashSecret(getApiKey(businessNumber)),
-        createdAt: context.getCurrentTime(),
-      })),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const authorities = Object.values(AUTHORITIES).map(
+    ({ businessNumber, ...fields }) => ({ id: businessNumber, ...fields }),
+  );
+  await saveAuthorities(context, authorities);
+  for (const { id } of authorities) {
+    await storeApiKey(context, id, getApiKey(id));
+  }
 }
