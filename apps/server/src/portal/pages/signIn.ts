@@ -5,6 +5,7 @@ import { createEidProvider, getEidMethods } from "../../auth/eidProvider.js";
 import {
   createPortalSession,
   endPortalSession,
+  findPortalUser,
 } from "../../auth/portalSessions.js";
 import { generateSecret, hashSecret } from "../../auth/secrets.js";
 import { startSignIn } from "../../auth/signIn.js";
@@ -24,9 +25,11 @@ export function createSignInPages(context: Context): Router {
   const router = express.Router();
   const provider = createEidProvider(context.config);
 
-  router.get("/", (request, response) => {
+  router.get("/", async (request, response) => {
     const page = createPage(context, request, response);
-    if (page.cookies.get("session")) return page.redirect("/devices");
+    const token = page.cookies.get("session");
+    if (token && (await findPortalUser(context, token)))
+      return page.redirect("/devices");
     page.render("welcome", {
       title: page.text.welcome.title,
       eidMethods: getEidMethods(context.config),

@@ -1,0 +1,330 @@
+import { describe, expect, test } from "vitest";
+
+import { deleteExpiredSignIns } from "../../src/auth/cleanup.js";
+import { blockDevice } from "../../src/devices/deviceState.js";
+import { createUser } from "../support/accounts.js";
+import { createClient } from "../support/client.js";
+import {
+  addAccount,
+  authorize,
+  refresh,
+  signIn,
+  startAuthorization,
+  startServerWithProvider,
+} from "../support/signIn.js";
+import { DAY_MS, MINUTE_MS } from "../support/testServer.js";
+
+const server = await startServerWithProvider();
+
+async function renew(session) {
+  const { body } = await refresh(server, session).expect(200);
+  return { ...session, ...body, ...createClient(server.url, body.accessToken) };
+}
+
+function signInAgain(account, { deviceId, deviceSecret }) {
+  return signIn(server, account, { deviceId, deviceSecret });
+}
+
+function selectRows(table) {
+  return server.db.selectFrom(table).selectAll().execute();
+}
+
+async function countRefreshTokens({ refreshToken }) {
+  const tokens = await selectRows("refreshTokens");
+  return tokens.filter(({ sessionId }) => refreshToken.startsWith(sessionId))
+    .length;
+}
+
+function getDevice({ deviceId }) {
+  return server.db
+    .selectFrom("devices")
+    .selectAll()
+    .where("id", "=", deviceId)
+    .executeTakeFirstOrThrow();
+}
+
+function savePushToken(session, pushToken) {
+  return session.post("/devices", { pushToken, language: "en" }).expect(204);
+}
+
+function confirmWipe({ deviceId, deviceSecret }) {
+  return server.anonymous
+    .post(`/devices/${deviceId}/wipe-confirmation`)
+    .set("X-Device-Secret", deviceSecret)
+    .expect(204);
+}
+
+describe("refresh tokens", () => {
+  test("renews an expired access token", async () => {
+    const session = await signIn(server);
+    server.clock.advance(15 * MINUTE_MS);
+
+    const renewed = await renew(session);
+
+    expect((await session.get("/me")).body.code).toBe("token_expired");
+    expect((await renewed.get("/me")).status).toBe(200);
+  });
+
+  test.each([0, 1])(
+    "accepts successor %i after a lost refresh response",
+    async (index) => {
+      const session = await signIn(server);
+      const successors = [await renew(session), await renew(session)];
+
+      expect((await refresh(server, successors[index])).status).toBe(200);
+    },
+  );
+
+  test("revokes the session when a superseded token is reused", async () => {
+    const first = await signIn(server);
+    const latest = await renew(await renew(first));
+
+    const { body } = await refresh(server, first).expect(401);
+
+    expect(body.code).toBe("session_revoked");
+    expect((await refresh(server, latest)).body.code).toBe("session_revoked");
+    expect((await latest.get("/me")).body.code).toBe("session_revoked");
+  });
+
+  test("answers ten concurrent renewals with one token", async () => {
+    const session = await signIn(server);
+
+    const successors = await Promise.all(
+      Array.from({ length: 10 }, () => renew(session)),
+    );
+
+    expect((await refresh(server, successors[4])).status).toBe(200);
+  });
+
+  test("accepts only one of two successors, also concurrently", async () => {
+    const session = await signIn(server);
+    const successors = [await renew(session), await renew(session)];
+
+    const responses = await Promise.all(
+      successors.map((successor) => refresh(server, successor)),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
+  });
+
+  test("keeps the session when the device secret is wrong", async () => {
+    const session = await signIn(server);
+
+    await refresh(server, session, { deviceSecret: "wrong" }).expect(401);
+
+    expect((await refresh(server, session)).status).toBe(200);
+  });
+
+  test("refuses a token from another device", async () => {
+    const account = addAccount(server);
+    const [phone, tablet] = [
+      await signIn(server, account),
+      await signIn(server, account),
+    ];
+
+    expect(
+      (await refresh(server, tablet, { refreshToken: phone.refreshToken }))
+        .status,
+    ).toBe(401);
+  });
+
+  test("keeps a new session when a renewal from the previous one arrives late", async () => {
+    const account = addAccount(server);
+    const previous = await signIn(server, account);
+    const current = await signInAgain(account, previous);
+
+    await refresh(server, previous).expect(401);
+
+    expect((await refresh(server, current)).status).toBe(200);
+  });
+
+  test("reports a block rather than the revoked session", async () => {
+    const session = await signIn(server);
+    await blockDevice(server.context, session.deviceId, null);
+
+    expect((await refresh(server, session)).body.code).toBe("device_blocked");
+  });
+
+  test("stores only the last used token and its successor", async () => {
+    const session = await renew(await renew(await renew(await signIn(server))));
+
+    expect(await countRefreshTokens(session)).toBe(2);
+  });
+
+  test("stores at most 50 successors of one token", async () => {
+    const session = await signIn(server);
+
+    await Promise.all(Array.from({ length: 52 }, () => renew(session)));
+
+    expect(await countRefreshTokens(session)).toBe(1 + 50);
+  });
+
+  test("expires after 180 days without use", async () => {
+    const [used, idle] = [await signIn(server), await signIn(server)];
+    server.clock.advance(179 * DAY_MS);
+    const renewed = await renew(used);
+    server.clock.advance(DAY_MS);
+
+    expect((await refresh(server, idle)).status).toBe(401);
+    expect((await refresh(server, renewed)).status).toBe(200);
+  });
+});
+
+describe("devices", () => {
+  test("adds no second row when the same user signs in again", async () => {
+    const account = addAccount(server);
+    const first = await signIn(server, account);
+
+    const second = await signInAgain(account, first);
+
+    expect((await second.get("/devices")).body.items).toMatchObject([
+      { id: first.deviceId, name: "Pixel 8", blocked: false },
+    ]);
+  });
+
+  test("gives another user on the same phone a new device", async () => {
+    const first = await signIn(server);
+
+    expect((await signInAgain(addAccount(server), first)).deviceId).not.toBe(
+      first.deviceId,
+    );
+  });
+
+  test("registers a found phone as a new device, and keeps the old one blocked", async () => {
+    const account = addAccount(server);
+    const lost = await signIn(server, account);
+    await blockDevice(server.context, lost.deviceId, null);
+
+    const found = await signInAgain(account, lost);
+
+    expect(found.deviceId).not.toBe(lost.deviceId);
+    expect((await lost.get("/me")).body.code).toBe("device_blocked");
+  });
+
+  test("tells a locked device that it is blocked", async () => {
+    const { deviceId, deviceSecret } = await createUser(server);
+    const getStatus = () =>
+      server.anonymous
+        .get(`/devices/${deviceId}/status`)
+        .set("X-Device-Secret", deviceSecret);
+    await getStatus().expect(200, { blocked: false });
+
+    await blockDevice(server.context, deviceId, null);
+
+    expect((await getStatus()).body).toEqual({ blocked: true });
+  });
+
+  test("gives a push token to one device only, also concurrently", async () => {
+    const users = [
+      await createUser(server),
+      await createUser(server),
+      await createUser(server),
+    ];
+
+    await Promise.all(users.map((user) => savePushToken(user, "shared-token")));
+
+    const devices = await Promise.all(users.map(getDevice));
+    expect(
+      devices.filter(({ pushToken }) => pushToken === "shared-token"),
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    [
+      "a block",
+      (session) => blockDevice(server.context, session.deviceId, null),
+    ],
+    ["a sign-out", (session) => session.delete("/auth/session").expect(204)],
+    ["a wipe confirmation", confirmWipe],
+  ])(
+    "%s ends the session and removes the push token",
+    async (_name, disconnect) => {
+      const session = await signIn(server);
+      await savePushToken(session, session.deviceId);
+
+      await disconnect(session);
+
+      expect((await getDevice(session)).pushToken).toBeNull();
+      expect((await session.get("/me")).ok).toBe(false);
+      expect((await refresh(server, session)).ok).toBe(false);
+    },
+  );
+
+  test("keeps the time of the first wipe confirmation", async () => {
+    const user = await createUser(server);
+    const firstTime = server.clock.getTime();
+    await confirmWipe(user);
+    server.clock.advance(MINUTE_MS);
+
+    await confirmWipe(user);
+
+    expect((await getDevice(user)).wipedAt).toEqual(firstTime);
+  });
+
+  test("stops listing a device that signed out and erased its data", async () => {
+    const account = addAccount(server);
+    await confirmWipe(await signIn(server, account));
+
+    const current = await signIn(server, account);
+
+    expect((await current.get("/devices")).body.items).toMatchObject([
+      { id: current.deviceId },
+    ]);
+  });
+});
+
+test.each([
+  [
+    "the last second before the 15th birthday",
+    "2012-06-15",
+    "2027-06-14T21:59:59Z",
+    true,
+  ],
+  [
+    "midnight in Denmark on the 15th birthday",
+    "2012-06-15",
+    "2027-06-14T22:00:00Z",
+    false,
+  ],
+  [
+    "28 February, born on 29 February",
+    "2012-02-29",
+    "2027-02-28T12:00:00Z",
+    true,
+  ],
+  ["1 March, born on 29 February", "2012-02-29", "2027-03-01T12:00:00Z", false],
+  ["29 February, born on 1 March", "2013-03-01", "2028-02-29T12:00:00Z", true],
+])("computes isMinor on %s", async (_name, birthDate, time, isMinor) => {
+  server.clock.setTime(time);
+
+  const session = await signIn(server, addAccount(server, { birthDate }));
+
+  expect((await session.get("/me")).body.isMinor).toBe(isMinor);
+});
+
+describe("cleanup", () => {
+  test("keeps unexpired sessions", async () => {
+    const session = await signIn(server);
+
+    await deleteExpiredSignIns(server.context);
+
+    expect((await refresh(server, session)).status).toBe(200);
+  });
+
+  test("deletes expired rows but not the idle device's push token", async () => {
+    const session = await signIn(server);
+    await savePushToken(session, "idle-token");
+    await startAuthorization(server);
+    await authorize(server, addAccount(server));
+    server.clock.advance(1000 * DAY_MS);
+
+    await deleteExpiredSignIns(server.context);
+
+    expect(
+      await Promise.all(
+        ["signInAttempts", "signInCodes", "refreshTokens"].map(selectRows),
+      ),
+    ).toEqual([[], [], []]);
+    expect((await getDevice(session)).pushToken).toBe("idle-token");
+  });
+});
