@@ -20,19 +20,19 @@ export async function runCli(...cliArguments: string[]): Promise<string> {
   return output;
 }
 
+/** The CLI accepts only people with a mailbox, which a sign-in creates. */
+async function registerPerson(person: Person): Promise<string[]> {
+  await createApiSession(person);
+  return [person.nationalId, person.name];
+}
+
 export async function grantReadingAccess(
   owner: Person,
   grantee: Person,
 ): Promise<void> {
-  // The owner needs a mailbox, which the first sign-in creates.
-  await createApiSession(owner);
-  await runCli(
-    "grant",
-    "add",
-    owner.nationalId,
-    grantee.nationalId,
-    grantee.name,
-  );
+  const ownerArguments = await registerPerson(owner);
+  const granteeArguments = await registerPerson(grantee);
+  await runCli("grant", "add", ...ownerArguments, ...granteeArguments);
 }
 
 /** Registers a new organisation and returns it as a delivery's `recipient`. */
@@ -42,15 +42,14 @@ export async function createOrganisation(
   accessLevel: "read" | "full",
 ) {
   const identifier = String(randomInt(20_000_000, 90_000_000));
+  const personArguments = await registerPerson(representative);
   await runCli("organisation", "add", identifier, name);
   await runCli(
     "organisation",
     "grant",
     identifier,
-    representative.nationalId,
-    representative.name,
-    "--access",
-    accessLevel,
+    ...personArguments,
+    `--access=${accessLevel}`,
   );
   return { type: "business", identifier, name } as const;
 }
