@@ -4,7 +4,7 @@ export interface FileMetadata {
   sizeBytes: number;
 }
 
-interface LocalFile extends FileMetadata {
+export interface LocalFile extends FileMetadata {
   /** The file's path in `FileStorage`. */
   path: string;
 }

@@ -11,12 +11,16 @@ export const attachments: typeof english = {
     title: "Åbn filen fra brevet",
     message: "Et link kan ikke åbne en fil direkte. Find brevet i din post.",
   },
-  noPreview:
-    "Kuvert kan ikke vise denne type fil. Del den for at åbne den i en anden app.",
+  noPreview: {
+    title: "Denne filtype kan ikke vises her",
+    message:
+      "Kuvert viser PDF-filer og billeder. Denne fil kræver en anden app.",
+  },
   openElsewhere: "Åbn i en anden app",
   page: "Side {{pageNumber}} af {{pageCount}}",
   zoomIn: "Zoom ind",
   zoomOut: "Zoom ud",
+  zoomLevel: "{{percentage}} %",
   password: {
     title: "Filen har en adgangskode",
     message:

@@ -32,19 +32,18 @@ export const messageDetail: typeof english = {
     offline:
       "Du skal have forbindelse for at åbne brevet, så tidspunktet bliver registreret.",
     open: "Åbn brevet",
-    sealed: "Indholdet vises, når du åbner brevet.",
     bannerTitle: "Forkyndelse.",
     served: "Forkyndt {{date}}",
     recording: "Tidspunktet for forkyndelsen bliver registreret.",
-    notServed:
+    notServed: "Endnu ikke forkyndt.",
+    notServedByDelegate:
       "Endnu ikke forkyndt. Det tæller ikke som forkyndelse, at du læser brevet.",
   },
   original: {
     title: "Officiel udgave",
-    open: "Åbn originalen, {{name}}, {{description}}",
     textTitle: "Tekst fra brevet",
     textNote:
-      "Hentet fra PDF-filen, så den er lettere at læse. Tabeller og billeder kan mangle, så se også den officielle udgave.",
+      "Teksten nedenfor er hentet fra PDF-filen. Tabeller og billeder kan mangle.",
     pending: "Teksten bliver gjort klar. Du kan åbne den officielle udgave nu.",
     noText: "Åbn den officielle udgave for at læse brevet.",
     sourceTitle: "Original fil",
@@ -57,14 +56,13 @@ export const messageDetail: typeof english = {
   seenBy: "Set af {{name}}",
   forward: {
     by: "Videresendt af {{name}}",
-    original: "Brevet fra {{sender}}",
+    original: "Brev fra {{sender}}, {{date}}",
   },
   quote: "{{name}} skrev den {{date}}",
   thread: { title: "Samtale", current: "Dette brev" },
   receipt: {
-    title: "Kvittering",
     sent: "Sendt",
-    writtenBy: "Skrevet af {{name}}",
+    sentBy: "Sendt af {{name}}",
     received: "Modtaget af {{name}}",
     waiting: "Venter på {{name}}",
     waitingDetail: "Tidspunktet vises her, når de har hentet beskeden.",

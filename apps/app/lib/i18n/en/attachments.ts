@@ -10,12 +10,16 @@ export const attachments = {
     message:
       "A link cannot open a file directly. Find the letter in your post.",
   },
-  noPreview:
-    "Kuvert cannot show this type of file. Share it to open it in another app.",
+  noPreview: {
+    title: "No preview for this type of file",
+    message:
+      "Kuvert shows PDF files and pictures. This file needs another app.",
+  },
   openElsewhere: "Open in another app",
   page: "Page {{pageNumber}} of {{pageCount}}",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
+  zoomLevel: "{{percentage}}%",
   password: {
     title: "This file has a password",
     message: "Enter the password from the person or authority that made it.",

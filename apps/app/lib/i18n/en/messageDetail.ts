@@ -29,18 +29,18 @@ export const messageDetail = {
       "If you cancel, the letter stays unopened. The sender can then serve it in another way.",
     offline: "You need a connection to open it, so that the time is recorded.",
     open: "Open the letter",
-    sealed: "The content is shown when you open the letter.",
     bannerTitle: "Legal notice.",
     served: "Served {{date}}",
     recording: "The time of service is being recorded.",
-    notServed: "Not served yet. It does not count as service that you read it.",
+    notServed: "Not served yet.",
+    notServedByDelegate:
+      "Not served yet. It does not count as service that you read it.",
   },
   original: {
     title: "Official version",
-    open: "Open the original, {{name}}, {{description}}",
     textTitle: "Text from the letter",
     textNote:
-      "Taken from the PDF to be easier to read. Tables and pictures may be missing, so check the official version.",
+      "The text below is taken from the PDF. Tables and pictures can be missing from it.",
     pending:
       "The text is being prepared. You can open the official version now.",
     noText: "Open the official version to read this letter.",
@@ -54,14 +54,13 @@ export const messageDetail = {
   seenBy: "Seen by {{name}}",
   forward: {
     by: "Forwarded by {{name}}",
-    original: "The letter from {{sender}}",
+    original: "Letter from {{sender}}, {{date}}",
   },
   quote: "{{name}} wrote on {{date}}",
   thread: { title: "Conversation", current: "This letter" },
   receipt: {
-    title: "Receipt",
     sent: "Sent",
-    writtenBy: "Written by {{name}}",
+    sentBy: "Sent by {{name}}",
     received: "Received by {{name}}",
     waiting: "Waiting for {{name}}",
     waitingDetail: "The time is shown here when they have collected it.",

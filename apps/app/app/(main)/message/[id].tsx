@@ -1,0 +1,1 @@
+export { MessageDetailScreen as default } from "../../../lib/screens/messageDetail/MessageDetailScreen";

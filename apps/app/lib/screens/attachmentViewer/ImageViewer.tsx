@@ -1,0 +1,62 @@
+import { Image } from "expo-image";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+
+import { createStyles } from "../../theme";
+import { useImageZoom } from "./useImageZoom";
+import { ZoomBar } from "./ZoomBar";
+
+interface ImageViewerProps {
+  uri: string;
+  label: string;
+  onError: () => void;
+}
+
+export function ImageViewer({
+  uri,
+  label,
+  onError,
+}: ImageViewerProps): ReactElement {
+  const styles = useStyles();
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const { scale, zoomTo, gesture, transformStyle } = useImageZoom(viewport);
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+          style={styles.viewport}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
+            <Image
+              accessible
+              accessibilityRole="image"
+              accessibilityLabel={label}
+              source={{ uri }}
+              contentFit="contain"
+              // A wipe would miss the library's disk cache.
+              cachePolicy="none"
+              // Zooming needs the full resolution.
+              allowDownscaling={false}
+              onError={onError}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <ZoomBar scale={scale} onScaleChange={zoomTo} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  viewport: {
+    flex: 1,
+    overflow: "hidden",
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, SectorTile, Skeleton, Text } from "../../components";
+import { useFormatter } from "../../i18n";
+import type { Message, MessageHeader } from "../../messages/types";
+import { layout, radii, spacing } from "../../theme";
+
+/** Renders from list data at once, and gains the full subject with the detail. */
+export function MessageHeading({
+  header,
+}: {
+  header: MessageHeader | Message;
+}): ReactElement {
+  const { t } = useTranslation("messageDetail");
+  const { formatDateTime } = useFormatter();
+  const { direction, senderName, recipientName } = header;
+  const detail = "fullSubject" in header ? header : undefined;
+  const isIncoming = direction === "in";
+  const recipient = t("header.to", {
+    name: [recipientName, !isIncoming && detail?.topic]
+      .filter(Boolean)
+      .join(" · "),
+  });
+  const title = isIncoming ? senderName : recipient;
+  const counterpart = isIncoming
+    ? recipient
+    : t("header.from", { name: senderName });
+  const date = formatDateTime(header.receivedAt);
+  const label = [title, isIncoming && t("header.verified"), counterpart, date]
+    .filter(Boolean)
+    .join(", ");
+
+  return (
+    <>
+      <Text selectable role="heading" variant="title">
+        {detail?.fullSubject ?? header.subject}
+      </Text>
+      <View accessible aria-label={label} style={styles.sender}>
+        <SectorTile sector={header.sector} />
+        <View style={styles.texts}>
+          <View style={styles.name}>
+            <Text weight="semibold" style={styles.nameText}>
+              {title}
+            </Text>
+            {isIncoming && (
+              <Icon name="shield-checkmark" size={16} color="primary" />
+            )}
+          </View>
+          <Text variant="caption" color="textSecondary">
+            {`${counterpart} · ${date}`}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** For a message that a link opened, which no list has cached. */
+export function MessageHeadingSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width="80%" height={30} />
+      <View style={styles.sender}>
+        <Skeleton
+          width={layout.tileSize}
+          height={layout.tileSize}
+          radius={radii.tile}
+        />
+        <View style={[styles.texts, styles.skeletonLines]}>
+          <Skeleton width="50%" />
+          <Skeleton width="70%" height={12} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sender: { flexDirection: "row", gap: spacing.md },
+  texts: { flex: 1, justifyContent: "center" },
+  name: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  nameText: { flexShrink: 1 },
+  skeletonLines: { gap: spacing.sm },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, SectionHeader } from "../../../components";
+import type { Message } from "../../../messages/types";
+import { Note } from "../Note";
+import { BodySkeleton } from "./BodySkeleton";
+import { HtmlBody } from "./HtmlBody";
+import { PlainText } from "./PlainText";
+
+interface MessageBodyProps {
+  message: Message;
+  /** True if the screen offers a file as the official version. */
+  hasOriginal: boolean;
+}
+
+export function MessageBody({
+  message,
+  hasOriginal,
+}: MessageBodyProps): ReactElement | null {
+  const { t } = useTranslation("messageDetail");
+  const { body, bodyHtml, bodyFormat, bodyPending, direction } = message;
+
+  if (bodyPending) {
+    return (
+      <>
+        <Note icon="time-outline" text={t("original.pending")} />
+        <BodySkeleton />
+      </>
+    );
+  }
+  if (body.trim() === "") {
+    // A forward can be sent without a note.
+    if (direction === "out") return null;
+    return (
+      <Note
+        icon="information-circle-outline"
+        text={t(hasOriginal ? "original.noText" : "noBody")}
+      />
+    );
+  }
+
+  const content = (
+    <Card padded>
+      {bodyHtml ? <HtmlBody html={bodyHtml} /> : <PlainText text={body} />}
+    </Card>
+  );
+  if (bodyFormat !== "pdf") return content;
+  return (
+    <>
+      <Note icon="information-circle-outline" text={t("original.textNote")} />
+      <View>
+        <SectionHeader title={t("original.textTitle")} />
+        {content}
+      </View>
+    </>
+  );
+}
