@@ -1,4 +1,4 @@
-const createKey = (fill) => Buffer.alloc(32, fill).toString("base64");
+const createKey = (fill: number) => Buffer.alloc(32, fill).toString("base64");
 
 /** A complete configuration, apart from DATABASE_URL. */
 export const TEST_ENVIRONMENT = {

@@ -26,6 +26,12 @@ export interface NewMessage {
   attachments: MessageAttachmentRow[];
 }
 
+/** A main file of text or HTML is shown as the body instead. */
+function isShownAsFile({ role, mimeType }: MessageAttachmentRow): boolean {
+  const isBody = role === "main" && /^text\/(plain|html)\b/.test(mimeType);
+  return role !== "technical" && !isBody;
+}
+
 /** Puts an incoming message in the Inbox and an outgoing one in Sent. */
 export async function insertMessage(
   transaction: Database,
@@ -39,7 +45,7 @@ export async function insertMessage(
         header.mailboxId,
         header.direction === "in" ? "inbox" : "sent",
       ),
-      hasAttachments: attachments.some(({ role }) => role !== "technical"),
+      hasAttachments: attachments.some(isShownAsFile),
     })
     .execute();
   await transaction
