@@ -1,0 +1,78 @@
+import { afterAll, afterEach, expect, test } from "vitest";
+import { createUser, createAuthority } from "../support/accounts.js";
+import { createClient } from "../support/client.js";
+import { getMessage, createSubmission, addressTo } from "../support/mailbox.js";
+import { PDF_BYTES } from "../support/messages.js";
+import { startTestServer } from "../support/testServer.js";
+import { startDatabaseProxy } from "../support/databaseProxy.js";
+import { createDeliveryBody, spawnServer } from "../support/processes.js";
+
+const server = await startTestServer();
+const authority = await createAuthority(server);
+const user = await createUser(server);
+const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
+const serverProcess = await spawnServer(server, { DATABASE_URL: proxy.url });
+const userClient = createClient(serverProcess.url, user.accessToken);
+const authorityClient = createClient(serverProcess.url, authority.apiKey);
+
+afterEach(() => proxy.reconnect());
+afterAll(async () => {
+  await serverProcess.stop();
+  proxy.close();
+});
+
+const deliver = () =>
+  authorityClient.post(
+    "/integration/messages",
+    createDeliveryBody(user, PDF_BYTES),
+  );
+const SENDERS = [
+  deliver,
+  () => userClient.get("/mailboxes"),
+  () =>
+    userClient.post(
+      "/messages",
+      createSubmission(user, { recipient: addressTo(authority) }),
+    ),
+];
+
+test("answers with a coded 503 when the connections are cut mid-traffic", async () => {
+  const refusals = await Promise.all(
+    [...SENDERS, ...SENDERS].map(async (sendRequest) => {
+      for (let requestCount = 1; ; requestCount++) {
+        const response = await sendRequest();
+        if (!response.ok) return response.body;
+        if (requestCount === 10) proxy.disconnect();
+      }
+    }),
+  );
+  expect(refusals).toEqual(
+    Array(6).fill(
+      expect.objectContaining({ status: 503, code: "service_unavailable" }),
+    ),
+  );
+});
+
+test("is healthy but not ready during an outage", async () => {
+  proxy.disconnect();
+  await userClient.get("/health").expect(200);
+  await userClient.get("/ready").expect(503);
+});
+
+test("serves requests and runs jobs again without a restart", async () => {
+  proxy.disconnect();
+  await deliver().expect(503);
+  proxy.reconnect();
+
+  const pdfLetter = { ...createDeliveryBody(user, PDF_BYTES), body: undefined };
+  pdfLetter.files[0].role = "main";
+  const { body } = await authorityClient
+    .post("/integration/messages", pdfLetter)
+    .expect(201);
+  await expect
+    .poll(
+      async () => (await getMessage(userClient, body.messageId)).bodyPending,
+      { timeout: 45_000 },
+    )
+    .toBe(false);
+});
