@@ -46,9 +46,6 @@ export function createFakeFileStorage(
         await contents.delete(sourcePath);
       },
       hasFile: async (path) => contents.get(path) !== undefined,
-      getSizeBytes: async (path) => readFile(contents, path).length,
-      readLeadingBytes: async (path, byteCount) =>
-        readFile(contents, path).slice(0, byteCount),
       async deleteFile(path) {
         await contents.delete(path);
       },

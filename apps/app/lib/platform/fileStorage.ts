@@ -10,9 +10,6 @@ export interface FileStorage {
   /** Moves the picker's temporary copy to `path`, replacing any file there. */
   importFile(file: PickedFile, path: string): Promise<void>;
   hasFile(path: string): Promise<boolean>;
-  getSizeBytes(path: string): Promise<number>;
-  /** At most `byteCount` bytes from the start of the file. */
-  readLeadingBytes(path: string, byteCount: number): Promise<Uint8Array>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Also deletes the copies that pickers, sharing and the PDF view leave. */

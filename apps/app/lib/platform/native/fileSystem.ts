@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 /** MMKV also lives in the document directory, so files get their own. */
 const STORAGE_DIRECTORY_NAME = "files";
@@ -42,13 +42,4 @@ export async function moveToStorage(
   const destination = getStoredFile(path);
   createParentDirectory(destination);
   await new File(sourceUri).move(destination, { overwrite: true });
-}
-
-export function readLeadingBytes(file: File, byteCount: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(Math.min(byteCount, file.size));
-  } finally {
-    handle.close();
-  }
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -9,7 +9,7 @@ import {
   type PickResult,
   replaceExtensionWithJpg,
 } from "../pickers";
-import { deleteIfExists, readLeadingBytes } from "./fileSystem";
+import { deleteIfExists } from "./fileSystem";
 
 const JPEG_QUALITY = 0.85;
 
@@ -61,6 +61,15 @@ async function convertToJpeg(image: PickedFile): Promise<PickedFile> {
   } finally {
     context.release();
     deleteIfExists(new File(image.uri));
+  }
+}
+
+function readLeadingBytes(file: File, byteCount: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(Math.min(byteCount, file.size));
+  } finally {
+    handle.close();
   }
 }
 
