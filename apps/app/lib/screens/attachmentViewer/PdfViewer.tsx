@@ -8,6 +8,8 @@ import { useServices } from "../../platform/ServicesProvider";
 import { createStyles, spacing } from "../../theme";
 import { MIN_SCALE, ZoomBar } from "./ZoomBar";
 
+const SCALE_EPSILON = 0.001;
+
 type PdfViewerProps = Pick<
   PdfViewProps,
   "uri" | "password" | "onPasswordRequired" | "onError"
@@ -25,7 +27,9 @@ export function PdfViewer(props: PdfViewerProps): ReactElement {
 
   function requestScale(nextScale: number): void {
     setScale(nextScale);
-    setRequestedScale(nextScale);
+    // After a pinch the prop can already hold `nextScale`, and only a change applies it.
+    const isUnchanged = nextScale === requestedScale;
+    setRequestedScale(isUnchanged ? nextScale + SCALE_EPSILON : nextScale);
   }
 
   return (

@@ -1,0 +1,277 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { removeMessages } from "../../../../dev/api-server/messages";
+import { getFolderId } from "../../../../dev/api-server/state";
+import { findUnlabelledControls } from "../accessibility";
+import { enterPin, pressButton, setUpTestApp } from "../testApp";
+
+const app = setUpTestApp();
+
+const SUBJECT = "Decision in your case";
+const BODY = "We have approved your application.";
+const APPOINTMENT = {
+  id: "eye-examination",
+  title: "Eye examination",
+  start: "2027-01-26T09:30:00.000Z",
+  end: "2027-01-26T10:15:00.000Z",
+  location: "Eye clinic, entrance J3",
+};
+
+function addLetter(fields = {}) {
+  return app.api.addMessage({ subject: SUBJECT, body: BODY, ...fields });
+}
+
+function pressRow() {
+  return pressButton(new RegExp(`pened, .*${SUBJECT}`));
+}
+
+async function openLetter(fields = {}) {
+  const letter = addLetter(fields);
+  await app.signIn();
+  await pressRow();
+  return letter;
+}
+
+function openLink({ id }) {
+  act(() => router.push(`/message/${id}`));
+}
+
+function queryButton(name) {
+  return screen.queryByRole("button", { name });
+}
+
+describe("reading", () => {
+  test("acceptance check 4: a letter that allows no reply has no Reply action", async () => {
+    await openLetter({ replyAllowed: false });
+
+    expect(await screen.findByText(BODY)).toBeVisible();
+    expect(queryButton("Forward")).toBeVisible();
+    expect(queryButton("Reply")).toBeNull();
+  });
+
+  test("shows the header at once, and marks the letter opened only after its one request", async () => {
+    const releaseResponse = app.api.holdNextResponse("GET /messages/{id}");
+    const letter = await openLetter();
+
+    await screen.findByRole("heading", { name: SUBJECT });
+    await waitFor(() =>
+      expect(app.countRequests("GET /messages/{id}")).toBe(1),
+    );
+    expect(letter.openedAt).toBeNull();
+
+    releaseResponse();
+    await screen.findByText(BODY);
+    await waitFor(() => expect(letter.openedAt).not.toBeNull());
+    expect(app.countRequests("GET /messages/{id}")).toBe(1);
+  });
+
+  test("leaves a letter that arrives behind the lock unopened until unlock", async () => {
+    const releaseResponse = app.api.holdNextResponse("GET /messages/{id}");
+    const letter = await openLetter();
+    await waitFor(() =>
+      expect(app.countRequests("GET /messages/{id}")).toBe(1),
+    );
+    act(() => {
+      app.controls.appState.setStatus("background");
+      app.controls.clock.advance(5 * 60_000);
+      app.controls.appState.setStatus("active");
+    });
+
+    releaseResponse();
+    await screen.findByText(BODY, { includeHiddenElements: true });
+    expect(
+      screen.getByLabelText(/^Unopened/, { includeHiddenElements: true }),
+    ).toBeTruthy();
+
+    await enterPin("Enter your PIN");
+    await waitFor(() => expect(letter.openedAt).not.toBeNull());
+  });
+
+  test("says why an uncached letter cannot open offline, and leaves it unopened", async () => {
+    addLetter();
+    await app.signIn();
+    await screen.findByText(SUBJECT);
+    await app.setOnline(false);
+
+    await pressRow();
+    await screen.findByText("This letter is not saved on this device");
+    await pressButton("Back");
+
+    expect(
+      await screen.findByRole("button", { name: /^Unopened/ }),
+    ).toBeVisible();
+  });
+
+  test("says that a cached letter is gone once it is purged", async () => {
+    const letter = await openLetter();
+    await screen.findByText(BODY);
+    await waitFor(() => expect(letter.openedAt).not.toBeNull());
+    removeMessages(app.api.state, [letter.id]);
+
+    await app.restart(`/message/${letter.id}`);
+
+    expect(await screen.findByText("This letter is gone")).toBeVisible();
+    expect(screen.queryByText(BODY)).toBeNull();
+  });
+
+  test("renders HTML with https links only and no images", async () => {
+    await openLetter({
+      bodyFormat: "html",
+      bodyHtml: `<p><a href="https://example.org/case">Your case</a> <a href="javascript:run()">Run</a></p>
+        <img src="https://example.org/pixel.png" alt="Pixel">
+        <table><tr><th>Month</th><td>1,200 kr.</td></tr></table>`,
+    });
+
+    fireEvent.press(await screen.findByRole("link", { name: "Your case" }));
+
+    expect(app.controls.links.getOpenedUrls()).toEqual([
+      "https://example.org/case",
+    ]);
+    expect(screen.queryByRole("link", { name: "Run" })).toBeNull();
+    expect(screen.queryByLabelText("Pixel")).toBeNull();
+    expect(screen.getByText("1,200 kr.")).toBeVisible();
+  });
+
+  test("shows a linked letter of another mailbox only after a switch, with that mailbox's rights", async () => {
+    const letter = addLetter({ mailboxId: app.api.state.mailboxes[2].id });
+    await app.signIn();
+
+    openLink(letter);
+    await screen.findByText(/It belongs to Inger Holm/);
+    expect(screen.queryByText(BODY)).toBeNull();
+    await pressButton("Switch mailbox");
+
+    await screen.findByText(BODY);
+    expect(screen.getByText("Reading access only")).toBeVisible();
+    expect(queryButton(/^(Reply|Forward|Move|Delete)$/)).toBeNull();
+  });
+
+  test("gives every control a role and a label", async () => {
+    const { threadId } = addLetter({ subject: "An earlier letter" });
+    await openLetter({
+      threadId,
+      appointments: [APPOINTMENT],
+      actionLinks: [{ label: "Book", url: "https://example.org/book" }],
+      files: [{ fileName: "Map.pdf" }],
+    });
+
+    await screen.findByRole("link", { name: "Book, example.org" });
+
+    expect(findUnlabelledControls()).toEqual([]);
+  });
+
+  test("restores a letter from Trash", async () => {
+    const letter = addLetter({
+      folderId: getFolderId(app.api.state, "trash"),
+      trashedAt: new Date().toISOString(),
+    });
+    await app.signIn();
+
+    openLink(letter);
+    await screen.findByText(/deleted for good in 30 days/);
+    await pressButton("Restore");
+
+    await waitFor(() => expect(letter.trashedAt).toBeNull());
+  });
+});
+
+describe("a legal notice", () => {
+  test("stays unopened and shows no content after Cancel", async () => {
+    const letter = addLetter({ legalNotification: true });
+    await app.signIn();
+
+    openLink(letter);
+    await screen.findByText("This is a legal notice");
+    expect(
+      screen.queryByText(BODY, { includeHiddenElements: true }),
+    ).toBeNull();
+    await pressButton("Cancel");
+
+    expect(
+      await screen.findByRole("button", { name: /^Unopened/ }),
+    ).toBeVisible();
+    expect(app.countRequests("PATCH /messages/{id}")).toBe(0);
+  });
+
+  test("shows its content and the time of service after consent", async () => {
+    await openLetter({ legalNotification: true });
+
+    await pressButton("Open the letter");
+
+    expect(await screen.findByText(BODY)).toBeVisible();
+    expect(await screen.findByText(/Served \d/)).toBeVisible();
+  });
+
+  test("cannot be opened offline, even when it is cached", async () => {
+    const letter = addLetter({ legalNotification: true });
+    await app.signIn();
+    openLink(letter);
+    await screen.findByText("This is a legal notice");
+
+    await app.setOnline(false);
+
+    await screen.findByText(/You need a connection to open it/);
+    expect(queryButton("Open the letter")).toBeDisabled();
+  });
+});
+
+test("shares a receipt with the time, recipient, text and file names", async () => {
+  const message = addLetter({
+    direction: "out",
+    status: "sent",
+    senderName: "Mette Holm",
+    recipientName: "Aarhus Kommune",
+    recipient: {
+      type: "authority",
+      identifier: "55133018",
+      displayName: "Aarhus Kommune",
+    },
+    receivedAt: "2027-01-08T10:59:30.000Z",
+    acknowledgedAt: "2027-01-08T11:05:00.000Z",
+    files: [{ fileName: "Appeal.pdf" }],
+  });
+  await app.signIn();
+
+  openLink(message);
+  await screen.findByText("Received by Aarhus Kommune");
+  await pressButton("Share receipt");
+
+  await waitFor(() =>
+    expect(app.controls.sharing.getSharedTexts()).toHaveLength(1),
+  );
+  expect(app.controls.sharing.getSharedTexts()[0].text.split("\n")).toEqual(
+    expect.arrayContaining([
+      "Sent: 8 Jan 2027, 11:59 (2027-01-08T10:59:30.000Z)",
+      "To: Aarhus Kommune",
+      BODY,
+      "- Appeal.pdf",
+    ]),
+  );
+});
+
+describe("an appointment", () => {
+  test("acceptance check 10: Add to calendar creates an event with the start, end and location", async () => {
+    await openLetter({ appointments: [APPOINTMENT] });
+
+    await pressButton("Add to calendar");
+
+    await screen.findByRole("button", { name: "Update in calendar" });
+    const { title, start, end, location } = APPOINTMENT;
+    expect(app.controls.calendar.getEvents()).toMatchObject([
+      { title, start, end, location },
+    ]);
+  });
+
+  test("links to the system settings on every denial", async () => {
+    app.controls.calendar.setPermission("denied");
+    await openLetter({ appointments: [APPOINTMENT] });
+
+    await pressButton("Add to calendar");
+    await pressButton("Cancel");
+    await pressButton("Add to calendar");
+    await pressButton("Open settings");
+
+    expect(app.controls.links.getSystemSettingsOpenCount()).toBe(1);
+  });
+});
