@@ -93,7 +93,7 @@ export function isDeviceOnly(draft: Draft): boolean {
   );
 }
 
-/** Gives the draft a new server identity; its files are uploaded again. */
+/** Makes it a draft that the server does not have yet, under `messageId`. */
 export function detachFromServer(draft: Draft, messageId: string): Draft {
   return {
     ...draft,
@@ -103,9 +103,5 @@ export function detachFromServer(draft: Draft, messageId: string): Draft {
     editCount: draft.editCount + 1,
     revision: null,
     unconfirmedSave: null,
-    attachments: draft.attachments.map((attachment) => ({
-      ...attachment,
-      uploadId: null,
-    })),
   };
 }

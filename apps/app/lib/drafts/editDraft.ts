@@ -65,7 +65,7 @@ export function removeOriginal(manager: DraftManager, id: string): void {
   });
 }
 
-/** A server draft belongs to one mailbox, so this replaces it with another. */
+/** The server's draft and uploads belong to one mailbox, so both are replaced. */
 export async function moveDraft(
   manager: DraftManager,
   id: string,
@@ -80,6 +80,10 @@ export async function moveDraft(
   store.setDraft({
     ...detachFromServer(draft, services.crypto.createUuid()),
     mailboxId,
+    attachments: draft.attachments.map((attachment) => ({
+      ...attachment,
+      uploadId: null,
+    })),
   });
   store.setDraft({ ...draft, id: replacedId, attachments: [] });
   closeDraft(manager, replacedId, "discarded");

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Dialog, useToast } from "../../components";
 import { useDraftManager } from "../../drafts/DraftsProvider";
 import { discardDraft } from "../../drafts/editDraft";
-import { leaveCompose } from "./leaveCompose";
+import { goBack } from "../../navigation/goBack";
 import { useSaveDraft } from "./useSaveDraft";
 
 interface CloseDialogProps {
@@ -26,14 +26,14 @@ export function CloseDialog({
   function handleKeep(): void {
     onClose();
     saveDraft();
-    leaveCompose();
+    goBack();
   }
 
   function handleDiscard(): void {
     onClose();
     discardDraft(manager, draftId);
     showToast({ message: t("toast.discarded") });
-    leaveCompose();
+    goBack();
   }
 
   return (

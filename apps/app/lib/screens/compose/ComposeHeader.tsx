@@ -8,10 +8,10 @@ import type { ComposeKind } from "../../drafts/composeSchema";
 import { type Draft, isPristine } from "../../drafts/draft";
 import { useDraft } from "../../drafts/DraftsProvider";
 import { useBackHandler } from "../../hooks";
+import { goBack } from "../../navigation/goBack";
 import { useIsOffline } from "../../query";
 import { useIsLocked } from "../../session";
 import { CloseDialog } from "./CloseDialog";
-import { leaveCompose } from "./leaveCompose";
 
 function getVisibleStatus(draft: Draft): "draft" | "sending" | "failed" | null {
   const { status } = draft;
@@ -42,9 +42,9 @@ export function ComposeHeader({
 
   function requestClose(): void {
     Keyboard.dismiss();
-    if (status === "draft" || status === "failed")
+    if (status === "draft" || status === "failed") {
       setIsCloseDialogVisible(true);
-    else leaveCompose();
+    } else goBack();
   }
 
   useBackHandler(isFocused && !isLocked, requestClose);

@@ -8,7 +8,7 @@ import {
   SkeletonGroup,
 } from "../../components";
 import { ErrorView } from "../../errors";
-import { leaveCompose } from "./leaveCompose";
+import { goBack } from "../../navigation/goBack";
 
 interface ComposePlaceholderProps {
   /** Null while the draft or the original loads. */
@@ -21,7 +21,7 @@ export function ComposePlaceholder({
   onRetry,
 }: ComposePlaceholderProps): ReactElement {
   return (
-    <ScrollScreen header={<HeaderBar onClose={leaveCompose} />}>
+    <ScrollScreen header={<HeaderBar onClose={goBack} />}>
       {error ? (
         <ErrorView error={error} onRetry={onRetry} />
       ) : (

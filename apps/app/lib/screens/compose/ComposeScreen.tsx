@@ -32,8 +32,9 @@ export function ComposeScreen(params: ComposeParams): ReactElement {
   const original = getOriginal(params);
 
   if (localDraft) return <DraftEditor createDraft={() => localDraft} />;
-  if (!canWrite)
+  if (!canWrite) {
     return <ComposePlaceholder error={new AppError("read_only_access")} />;
+  }
   if (params.draftId) return <ServerDraftLoader messageId={params.draftId} />;
   if (original) return <OriginalLoader original={original} />;
   return <DraftEditor createDraft={(id) => createEmptyDraft(id, mailboxId)} />;
@@ -41,8 +42,9 @@ export function ComposeScreen(params: ComposeParams): ReactElement {
 
 function ServerDraftLoader({ messageId }: { messageId: string }): ReactElement {
   const { data: message, error, refetch } = useServerDraft(messageId);
-  if (!message)
+  if (!message) {
     return <ComposePlaceholder error={error} onRetry={() => void refetch()} />;
+  }
   if (message.status !== "draft") {
     return <MessageRedirect messageId={messageId} />;
   }
@@ -64,15 +66,18 @@ function OriginalLoader({
   const [header, setHeader] = useState(cachedHeader);
   if (!header && cachedHeader) setHeader(cachedHeader);
 
-  if (!header)
+  if (!header) {
     return <ComposePlaceholder error={error} onRetry={() => void refetch()} />;
-  if (needsLegalConsent(header, "full"))
+  }
+  if (needsLegalConsent(header, "full")) {
     return <MessageRedirect messageId={header.id} />;
+  }
   if (original.kind === "forward") {
     return <DraftEditor createDraft={(id) => createForwardDraft(id, header)} />;
   }
-  if (!header.replyAllowed)
+  if (!header.replyAllowed) {
     return <ComposePlaceholder error={new AppError("reply_not_allowed")} />;
+  }
   return <DraftEditor createDraft={(id) => createReplyDraft(id, header)} />;
 }
 

@@ -13,8 +13,9 @@ export function useSaveDraft(draftId: string): () => void {
   const manager = useDraftManager();
 
   return () => {
-    if (isPristine(manager.store.getDraft(draftId)))
+    if (isPristine(manager.store.getDraft(draftId))) {
       editDraft(manager, draftId, {});
+    }
     void syncDraft(manager, draftId);
     const isOffline = manager.connectivity.isOffline();
     showToast({

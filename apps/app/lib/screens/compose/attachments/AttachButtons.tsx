@@ -43,8 +43,9 @@ export function AttachButtons({
     try {
       const result = await pickers[source.picker]();
       setIsCameraDenied(result.status === "denied");
-      if (result.status === "picked")
+      if (result.status === "picked") {
         setRefusals(await addAttachments(manager, draftId, result.files));
+      }
     } catch (error) {
       showError(
         toAppError(error, "picker_failed"),

@@ -46,9 +46,9 @@ export function DraftAttachmentRow({
     const { mailboxId, messageId } = manager.store.getDraft(draftId);
     const file = { fileName, mimeType, sizeBytes };
     if (path !== null) openAttachment({ ...file, path });
-    else if (uploadId !== null)
+    else if (uploadId !== null) {
       openAttachment({ ...file, id: uploadId, mailboxId, messageId });
-    else showError(new AppError("file_missing"));
+    } else showError(new AppError("file_missing"));
   }
 
   const actions = (

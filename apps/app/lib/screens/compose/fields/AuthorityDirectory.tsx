@@ -9,6 +9,7 @@ import {
   summarizeTopics,
 } from "../../../authorities/searchAuthorities";
 import {
+  Icon,
   ListRow,
   SearchField,
   SectionHeader,
@@ -70,9 +71,17 @@ export function AuthorityDirectory({
                 ? summarizeTopics(authority, query)
                 : t("directory.acceptsNoMessages")
             }
-            disabled={!authority.acceptsMessages}
             selected={authority.id === selectedId}
-            onPress={() => handleSelect(authority)}
+            trailing={
+              !authority.acceptsMessages && (
+                <Icon name="ban-outline" size={18} />
+              )
+            }
+            onPress={
+              authority.acceptsMessages
+                ? () => handleSelect(authority)
+                : undefined
+            }
             style={styles.row}
           />
         ))}
@@ -80,8 +89,9 @@ export function AuthorityDirectory({
     );
   }
 
-  if (!authorities && error)
+  if (!authorities && error) {
     return <ErrorView error={error} onRetry={() => void refetch()} />;
+  }
   if (!authorities) {
     return (
       <SkeletonGroup style={styles.skeletons}>

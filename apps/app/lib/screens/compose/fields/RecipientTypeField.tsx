@@ -28,13 +28,15 @@ export function RecipientTypeField({
   function selectType(type: RecipientType): void {
     if (type === selectedType) return;
     // A typed number carries over between person and business.
-    if (type === "authority" || selectedType === "authority")
+    if (type === "authority" || selectedType === "authority") {
       setValue("recipient", "");
+    }
     setValue("recipientType", type);
     setValue("recipientName", "");
     setValue("topic", null);
-    if (type !== "authority" && original)
+    if (type !== "authority" && original) {
       setValue("subject", prefixSubject("forward", original.subject));
+    }
     clearErrors();
   }
 

@@ -1,0 +1,126 @@
+import { screen } from "@testing-library/react-native";
+
+import { removeMessages } from "../../../../dev/api-server/messages";
+import { findUnlabelledControls } from "../accessibility";
+import { findSentHeading, typeText } from "../composeQueries";
+import { pressButton, setUpTestApp } from "../testApp";
+
+const app = setUpTestApp();
+
+async function startFromLetter(action: "Reply" | "Forward", fields = {}) {
+  const letter = app.api.addMessage({
+    subject: "Day care",
+    body: "We offer a place.",
+    ...fields,
+  });
+  await app.signIn();
+  await pressButton(/, Day care, /);
+  await pressButton(action);
+  await screen.findByRole("heading", { name: action });
+  return letter;
+}
+
+function listSentMessages() {
+  return app.api.state.messages.filter(({ status }) => status === "sent");
+}
+
+test("a reply has the subject, the quote and the deadline, and leads to Sent", async () => {
+  const letter = await startFromLetter("Reply", {
+    replyDeadline: "2099-01-19T11:00:00Z",
+  });
+  expect(screen.getByLabelText("Subject")).toHaveDisplayValue("Re: Day care");
+  expect(
+    screen.getByText("Reply by Monday 19 January, 12:00"),
+  ).toBeOnTheScreen();
+  await pressButton(/^Aarhus Kommune wrote on/);
+  expect(screen.getByText("We offer a place.")).toBeOnTheScreen();
+
+  await typeText("Message", "We accept.");
+  await pressButton("Send");
+
+  await findSentHeading();
+  expect(listSentMessages()).toMatchObject([
+    { replyToId: letter.id, body: "We accept." },
+  ]);
+});
+
+test("a reply whose original is gone keeps its text as a new message", async () => {
+  const letter = await startFromLetter("Reply");
+  await typeText("Message", "We accept.");
+  removeMessages(app.api.state, [letter.id]);
+  await pressButton("Send");
+
+  await pressButton("Make it a new message");
+
+  await screen.findByRole("heading", { name: "New message" });
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("We accept.");
+});
+
+test("acceptance check 7: a 9-digit ID shows an error and blocks the forward", async () => {
+  await startFromLetter("Forward");
+  await typeText("CPR number", "050348123");
+
+  await pressButton("Send");
+
+  await screen.findByText("A CPR number has 10 digits.");
+  expect(screen.queryByText("Forward to this number?")).toBeNull();
+  expect(listSentMessages()).toEqual([]);
+});
+
+test("a forward repeats the typed number before it is sent", async () => {
+  const letter = await startFromLetter("Forward", {
+    files: [{ fileName: "Offer.pdf" }],
+  });
+  await screen.findByText("Offer.pdf");
+  expect(findUnlabelledControls()).toEqual([]);
+  await pressButton("Business");
+  await typeText("CVR number", "DK11223344");
+
+  await pressButton("Send");
+  await screen.findByText("11 22 33 44");
+  expect(listSentMessages()).toEqual([]);
+  await pressButton("Forward");
+
+  await findSentHeading();
+  expect(listSentMessages()).toMatchObject([
+    {
+      forwardOfId: letter.id,
+      recipient: { type: "business", identifier: "11223344" },
+    },
+  ]);
+});
+
+test("the server's refusal of a number lands on its field", async () => {
+  await startFromLetter("Forward");
+  await typeText("CPR number", "010101-0000");
+  await pressButton("Send");
+  await screen.findByText("Forward to this number?");
+  // Both, because the draft's delayed save may come first.
+  const fieldErrors = [
+    {
+      field: "recipient",
+      code: "unknown_recipient" as const,
+      message: "has no mailbox",
+    },
+  ];
+  app.api.refuseNext("POST /messages", "validation_failed", { fieldErrors });
+  app.api.refuseNext("POST /messages", "validation_failed", { fieldErrors });
+
+  await pressButton("Forward");
+
+  await screen.findByText(/There is no mailbox with this number/);
+  expect(screen.getByLabelText("CPR number")).toHaveProp(
+    "accessibilityHint",
+    expect.stringContaining("no mailbox"),
+  );
+});
+
+test("a sent message can be forwarded only to an authority", async () => {
+  const { id } = app.api.addMessage({ direction: "out", status: "sent" });
+  await app.signIn();
+
+  await app.restart(`/compose?forwardOfId=${id}`);
+
+  await screen.findByText(/can only be forwarded to an authority/);
+  expect(screen.queryByRole("button", { name: "Person" })).toBeNull();
+});
