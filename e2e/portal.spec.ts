@@ -97,7 +97,7 @@ test("an owner gives and ends reading access, in dark mode", async ({
 test("an owner downloads the mailbox", async ({ page, person }) => {
   await deliverLetter(person, { body: "Your permit is valid for one year." });
   await signInToPortal(page, person);
-  await page.getByRole("link", { name: "Download" }).click();
+  await page.getByRole("link", { name: "Export" }).click();
   await expectAccessiblePage(page, "Download your post");
 
   const downloadStarted = page.waitForEvent("download");

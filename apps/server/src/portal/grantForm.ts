@@ -43,8 +43,9 @@ async function isWithinMissLimit(
     await consumeRateLimit(context, MISS_LIMIT, userId);
     return true;
   } catch (error) {
-    if (error instanceof ApiError && error.code === "rate_limited")
+    if (error instanceof ApiError && error.code === "rate_limited") {
       return false;
+    }
     throw error;
   }
 }
@@ -63,8 +64,9 @@ export async function submitGrantForm(
   if (form.endDate.trim() && !expiresAt) errors.endDate = "invalidEndDate";
   if (!nationalId || errors.name || errors.endDate) return errors;
 
-  if (!(await isWithinMissLimit(context, user.id)))
+  if (!(await isWithinMissLimit(context, user.id))) {
     return { form: "tooManyAttempts" };
+  }
   const grantee = await findPerson(context, { nationalId, name: form.name });
   if (!grantee) return { form: "unknownPerson" };
   await refundRateLimit(context, MISS_LIMIT, user.id);

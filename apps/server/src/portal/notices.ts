@@ -9,7 +9,7 @@ const NOTICE_TONES: Record<NoticeName, Tone> = {
   sessionExpired: "warning",
   signInCancelled: "warning",
   signInFailed: "danger",
-  eidUnavailable: "danger",
+  signInUnavailable: "danger",
   nationalIdMissing: "danger",
   deviceBlocked: "success",
   allDevicesBlocked: "success",

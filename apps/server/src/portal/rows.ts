@@ -11,7 +11,7 @@ export interface Row {
     | "envelope"
     | "download";
   title: string;
-  detail: string;
+  details: string[];
   action?: { label: string; path: string };
   status?: { label: string; tone: "success" | "warning" };
 }

@@ -22,11 +22,13 @@ function describeGrant(
   { text, dates }: Page,
   { granteeName, createdAt, expiresAt }: GrantRow,
 ): Row {
-  const lastDay = expiresAt && dates.formatDate(getLastDay(expiresAt));
+  const end = expiresAt
+    ? text.access.until(dates.formatDate(getLastDay(expiresAt)))
+    : text.access.noEndDate;
   return {
     icon: "person",
     title: granteeName,
-    detail: text.access.period(dates.formatDate(createdAt), lastDay),
+    details: [text.access.since(dates.formatDate(createdAt)), end],
   };
 }
 

@@ -62,7 +62,7 @@ function describeEvent({ text, dates }: Page, event: AuditEventRow): Row {
   ];
   return {
     ...summarizeEvent(text, event),
-    detail: details.filter(Boolean).join(" · "),
+    details: details.filter((detail) => typeof detail === "string"),
   };
 }
 

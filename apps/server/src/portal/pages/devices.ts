@@ -17,17 +17,16 @@ const PLATFORM_NAMES = { ios: "iOS", android: "Android" };
 
 function describeDevice({ text, dates }: Page, device: DeviceRow): Row {
   const { blockedAt, wipedAt } = device;
-  const usage = text.devices.usage(
-    dates.formatRecentTime(device.lastUsedAt),
-    dates.formatDate(device.registeredAt),
-  );
-  const state = blockedAt
-    ? text.devices.blockedAt(dates.formatDateTime(blockedAt))
-    : usage;
+  const history = blockedAt
+    ? [text.devices.blockedAt(dates.formatDateTime(blockedAt))]
+    : [
+        text.devices.lastUsed(dates.formatRecentTime(device.lastUsedAt)),
+        text.devices.added(dates.formatDate(device.registeredAt)),
+      ];
   const row = {
     icon: device.formFactor,
     title: device.name,
-    detail: `${PLATFORM_NAMES[device.platform]} · ${state}`,
+    details: [PLATFORM_NAMES[device.platform], ...history],
   };
   if (!blockedAt) return row;
   const status: Row["status"] = wipedAt
@@ -48,11 +47,12 @@ async function getRequestedDevice(
   const device = (await selectDevices(db, user.id)).find(
     ({ id }) => id === deviceId,
   );
-  if (!device)
+  if (!device) {
     throw new ApiError(
       "device_not_found",
       "The user has no device with this id.",
     );
+  }
   return device;
 }
 

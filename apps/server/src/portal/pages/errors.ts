@@ -22,8 +22,9 @@ export function createErrorPage(context: Context): ErrorRequestHandler {
     if (response.headersSent) return next(error);
 
     const apiError = convertToApiError(error);
-    if (apiError.status >= 500)
+    if (apiError.status >= 500) {
       context.logger.error({ error }, "Portal request failed");
+    }
     response.locals.errorCode = apiError.code;
     response.status(apiError.status);
     const page = createPage(context, request, response);

@@ -17,7 +17,9 @@ import { requirePortalSession } from "../session.js";
 
 const ERROR_NOTICES = new Map<unknown, NoticeName>([
   ["access_denied", "signInCancelled"],
-  ["eid_unavailable", "eidUnavailable"],
+  ["eid_unavailable", "signInUnavailable"],
+  ["service_unavailable", "signInUnavailable"],
+  ["rate_limited", "signInUnavailable"],
   ["national_id_missing", "nationalIdMissing"],
 ]);
 
@@ -28,8 +30,9 @@ export function createSignInPages(context: Context): Router {
   router.get("/", async (request, response) => {
     const page = createPage(context, request, response);
     const token = page.cookies.get("session");
-    if (token && (await findPortalUser(context, token)))
+    if (token && (await findPortalUser(context, token))) {
       return page.redirect("/devices");
+    }
     page.render("welcome", {
       title: page.text.welcome.title,
       eidMethods: getEidMethods(context.config),
@@ -60,8 +63,9 @@ export function createSignInPages(context: Context): Router {
     const { code, error } = request.query;
     const codeVerifier = page.cookies.get("sign-in");
     page.cookies.clear("sign-in");
-    if (typeof code !== "string" || !codeVerifier)
+    if (typeof code !== "string" || !codeVerifier) {
       return page.redirect("", ERROR_NOTICES.get(error) ?? "signInFailed");
+    }
 
     page.cookies.set(
       "session",

@@ -32,6 +32,11 @@
   line-height: 1.25rem;
 }
 
+/* A line breaks between phrases rather than within a date. */
+.phrase {
+  display: inline-block;
+}
+
 .footnote {
   margin: 0.75rem 0.25rem;
 }

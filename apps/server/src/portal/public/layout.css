@@ -12,11 +12,17 @@ body {
   color: var(--text);
   font: 400 1rem/1.5 var(--body-font);
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 :focus-visible {
   outline: 3px solid var(--primary);
   outline-offset: 2px;
+}
+
+h1,
+h2 {
+  text-wrap: balance;
 }
 
 h1 {
@@ -160,7 +166,9 @@ footer {
   .sections {
     order: 1;
     flex-basis: 100%;
-    column-gap: clamp(0.5rem, 7vw - 0.9rem, 1.75rem);
+    padding-right: max(0rem, 100% - 24rem);
+    justify-content: space-between;
+    column-gap: 0.5rem;
     margin-bottom: -0.5rem;
     font-size: 0.875rem;
   }

@@ -24,12 +24,13 @@ export const da: typeof en = {
     signInCancelled: "Login blev afbrudt.",
     signInFailed:
       "Vi kunne ikke logge dig ind. Prøv igen i denne browser, og tillad cookies.",
-    eidUnavailable: "eID-tjenesten svarer ikke. Prøv igen om et par minutter.",
+    signInUnavailable:
+      "Du kan ikke logge ind lige nu. Prøv igen om et par minutter.",
     nationalIdMissing:
       "Dit eID har ikke et CPR-nummer og har derfor ingen postkasse her. Ring til supporten for at få hjælp.",
     deviceBlocked: "Enheden er spærret og har mistet adgangen.",
     allDevicesBlocked: "Alle dine enheder er spærret og har mistet adgangen.",
-    accessGranted: "Læseadgangen er givet.",
+    accessGranted: "Personen kan nu læse din post.",
     accessRevoked: "Læseadgangen er fjernet.",
   },
   welcome: {
@@ -45,7 +46,8 @@ export const da: typeof en = {
     title: "Dine enheder",
     introduction:
       "Har du mistet en telefon eller tablet? Spær den her. Den mister adgangen med det samme, og den gemte post slettes, næste gang appen åbnes online.",
-    usage: (lastUsed, added) => `Sidst brugt ${lastUsed} · tilføjet ${added}`,
+    lastUsed: (time) => `Sidst brugt ${time}`,
+    added: (date) => `tilføjet ${date}`,
     block: "Spær enhed",
     blockAll: "Spær alle enheder",
     blockedHeading: "Spærret",
@@ -67,8 +69,9 @@ export const da: typeof en = {
     title: "Læseadgang",
     introduction:
       "Lad en, du stoler på, læse din post i sin egen Kuvert-app. Personen kan ikke skrive, flytte eller slette noget, og et brev, som personen læser, står stadig som uåbnet hos dig.",
-    period: (since, until) =>
-      `Siden ${since} · ${until ? `til og med ${until}` : "ingen slutdato"}`,
+    since: (date) => `Siden ${date}`,
+    until: (date) => `til og med ${date}`,
+    noEndDate: "ingen slutdato",
     revoke: "Fjern adgang",
     emptyTitle: "Kun du kan læse din post",
     empty: "De personer, du giver læseadgang, vises her.",
@@ -121,7 +124,7 @@ export const da: typeof en = {
     mailboxExported: "En hentning af din post blev startet",
   },
   export: {
-    navigation: "Hent post",
+    navigation: "Eksport",
     title: "Hent din post",
     introduction:
       "Gem din egen kopi af hele din postkasse. Intet bliver markeret som åbnet, når du henter den.",

@@ -22,13 +22,13 @@ export const en = {
     signInCancelled: "The sign-in was cancelled.",
     signInFailed:
       "We could not sign you in. Try again in this browser, with cookies allowed.",
-    eidUnavailable:
-      "The eID service is not answering. Try again in a few minutes.",
+    signInUnavailable:
+      "Sign-in is not available right now. Try again in a few minutes.",
     nationalIdMissing:
       "Your eID has no CPR number, so it has no mailbox here. Call support for help.",
     deviceBlocked: "The device is blocked and has lost access.",
     allDevicesBlocked: "All your devices are blocked and have lost access.",
-    accessGranted: "Reading access is given.",
+    accessGranted: "The person can now read your post.",
     accessRevoked: "The reading access has ended.",
   },
   welcome: {
@@ -44,8 +44,8 @@ export const en = {
     title: "Your devices",
     introduction:
       "Lost a phone or tablet? Block it here. It loses access at once, and its saved post is erased the next time the app is opened online.",
-    usage: (lastUsed: string, added: string): string =>
-      `Last used ${lastUsed} · added ${added}`,
+    lastUsed: (time: string): string => `Last used ${time}`,
+    added: (date: string): string => `added ${date}`,
     block: "Block device",
     blockAll: "Block all devices",
     blockedHeading: "Blocked",
@@ -67,8 +67,9 @@ export const en = {
     title: "Reading access",
     introduction:
       "Let someone you trust read your post in their own Kuvert app. They cannot write, move or delete anything, and a letter they read stays unopened for you.",
-    period: (since: string, until: string | null): string =>
-      `Since ${since} · ${until ? `until ${until}` : "no end date"}`,
+    since: (date: string): string => `Since ${date}`,
+    until: (date: string): string => `until ${date}`,
+    noEndDate: "no end date",
     revoke: "End access",
     emptyTitle: "Only you can read your post",
     empty: "People you give reading access show here.",
@@ -122,7 +123,7 @@ export const en = {
     mailboxExported: "A download of your post was started",
   },
   export: {
-    navigation: "Download",
+    navigation: "Export",
     title: "Download your post",
     introduction:
       "Keep your own copy of your whole mailbox. Downloading marks nothing as opened.",
