@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-const DANISH_TIME_ZONE = "Europe/Copenhagen";
+export const DANISH_TIME_ZONE = "Europe/Copenhagen";
 
 /** Reads ISO 8601 text. Without an offset it is Danish time. */
 export function parseDanishTime(text: string): Date {

@@ -40,12 +40,16 @@ export const requiredLineSchema = limitInputLength(
 );
 
 export const nationalIdSchema = lineSchema
-  .transform(normalizeNationalId)
-  .pipe(z.string({ error: "must be a national ID (CPR) of 10 digits" }));
+  .transform((text) => normalizeNationalId(text) ?? text)
+  .pipe(
+    z.string().regex(/^\d{10}$/, "must be a national ID (CPR) of 10 digits"),
+  );
 
 export const businessNumberSchema = lineSchema
-  .transform(normalizeBusinessNumber)
-  .pipe(z.string({ error: "must be a business number (CVR) of 8 digits" }));
+  .transform((text) => normalizeBusinessNumber(text) ?? text)
+  .pipe(
+    z.string().regex(/^\d{8}$/, "must be a business number (CVR) of 8 digits"),
+  );
 
 export const dateTimeSchema = z.iso
   .datetime({
@@ -64,23 +68,15 @@ export const dateSchema = z.iso
 export const httpsUrlSchema = z
   .string()
   .max(DELIVERY_LIMITS.urlMaxCharacters)
-  .transform((text) => URL.parse(text)?.href ?? "")
-  .pipe(z.string().startsWith("https://", "must be an https URL"));
+  .refine(
+    (text) => URL.parse(text)?.protocol === "https:",
+    "must be an https URL",
+  )
+  .transform((text) => new URL(text).href);
 
-/** Buffer.from skips invalid characters, which would store a damaged file. */
-function decodeBase64(text: string): Buffer | null {
-  const paddingIndex = text.indexOf("=");
-  const hasDataAfterPadding =
-    paddingIndex >= 0 && /[^=\s]/.test(text.slice(paddingIndex));
-  if (hasDataAfterPadding || /[^A-Za-z0-9+/= \t\r\n]/.test(text)) return null;
-  return Buffer.from(text, "base64");
-}
-
-export const fileContentSchema = z
-  .string()
-  .meta({ contentEncoding: "base64" })
-  .transform(decodeBase64)
-  .pipe(z.instanceof(Buffer, { error: "must be base64" }))
+/** Checks the result of a Base64Decoder. */
+export const decodedContentSchema = z
+  .custom<Buffer>((bytes) => bytes instanceof Buffer, "must be base64")
   .refine((bytes) => bytes.length > 0, "must not be empty");
 
 function isStorableJson(value: unknown, depth: number): boolean {

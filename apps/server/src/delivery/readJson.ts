@@ -1,3 +1,5 @@
+import { TextDecoder } from "node:util";
+
 import { ApiError } from "../errors/ApiError.js";
 import { DELIVERY_LIMITS } from "./limits.js";
 
@@ -12,9 +14,10 @@ function countDelimiters(chunk: Buffer): number {
   return count;
 }
 
-function decodeUtf8(bytes: Buffer): string {
+/** Without `chunk`, it ends the stream. */
+function decodeUtf8(decoder: TextDecoder, chunk?: Buffer): string {
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return decoder.decode(chunk, { stream: chunk !== undefined });
   } catch {
     throw new ApiError("malformed_request", "A JSON body must be UTF-8.");
   }
@@ -23,7 +26,8 @@ function decodeUtf8(bytes: Buffer): string {
 export async function readJson(
   chunks: AsyncIterable<Buffer>,
 ): Promise<unknown> {
-  const buffers: Buffer[] = [];
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  let text = "";
   let delimiterCount = 0;
   for await (const chunk of chunks) {
     // Millions of small values would take gigabytes once parsed.
@@ -34,10 +38,10 @@ export async function readJson(
         `The JSON body has more than ${DELIVERY_LIMITS.jsonMaxDelimiterCount} commas and opening brackets.`,
       );
     }
-    buffers.push(chunk);
+    text += decodeUtf8(decoder, chunk);
   }
+  text += decodeUtf8(decoder);
 
-  const text = decodeUtf8(Buffer.concat(buffers.splice(0)));
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -24,11 +24,21 @@ const extractPdfText = createPdfExtractor({
   maxMemoryBytes: 600 * BYTES_PER_MEGABYTE,
 });
 
-async function getPdfText({ db }: Context, file: StoredFile): Promise<string> {
+async function getPdfText(
+  { db, logger }: Context,
+  file: StoredFile,
+): Promise<string> {
   const cachedText = await findExtractedText(db, file.contentId);
   if (cachedText !== null) return cachedText;
   if (file.sizeBytes > PDF_MAX_BYTES) return "";
   const text = await extractPdfText(await buffer(readContent(db, file)));
+  if (text === null) {
+    logger.warn(
+      { contentId: file.contentId },
+      "PDF exceeded the time or memory limit",
+    );
+    return "";
+  }
   await saveExtractedText(db, file.contentId, text);
   return text;
 }

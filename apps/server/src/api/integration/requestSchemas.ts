@@ -1,11 +1,12 @@
 import { z } from "zod";
 
+import { Base64Decoder } from "../../delivery/base64.js";
 import type { Delivery } from "../../delivery/delivery.js";
 import {
   businessNumberSchema,
   dateSchema,
   dateTimeSchema,
-  fileContentSchema,
+  decodedContentSchema,
   httpsUrlSchema,
   limitInputLength,
   lineSchema,
@@ -40,7 +41,11 @@ const fileSchema = z.strictObject({
   role: z.enum(["main", "additional", "technical"]).default("additional"),
   fileName: requiredLineSchema,
   mimeType: requiredLineSchema,
-  content: fileContentSchema,
+  content: z
+    .string()
+    .meta({ contentEncoding: "base64" })
+    .transform((text) => new Base64Decoder().write(text).end())
+    .pipe(decodedContentSchema),
 });
 
 const appointmentSchema = z

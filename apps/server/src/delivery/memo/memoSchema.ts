@@ -6,7 +6,7 @@ import {
   businessNumberSchema,
   dateSchema,
   dateTimeSchema,
-  fileContentSchema,
+  decodedContentSchema,
   lineSchema,
   nationalIdSchema,
   referenceSchema,
@@ -70,7 +70,7 @@ const actionSchema = z.object({
 const fileSchema = z.object({
   encodingFormat: lineSchema,
   filename: lineSchema,
-  content: fileContentSchema,
+  content: decodedContentSchema,
 });
 
 const documentSchema = z.object({

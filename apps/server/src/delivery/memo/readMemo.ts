@@ -24,7 +24,13 @@ function getKey({ namespace, name }: XmlElement): string {
 }
 
 /** A leaf becomes its text, any other element an object keyed by its children's names. */
-function convertElement({ name, text, children }: XmlElement): unknown {
+function convertElement({
+  name,
+  text,
+  decoder,
+  children,
+}: XmlElement): unknown {
+  if (decoder) return children.length === 0 ? decoder.end() : null;
   // A code list value; all other text keeps its white space.
   if (name === "idType") return text.trim();
   if (children.length === 0) return text;

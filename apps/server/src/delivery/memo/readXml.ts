@@ -1,83 +1,123 @@
-import { DecodeStream } from "encoding-sniffer";
-import { SaxesParser } from "saxes";
+import { SaxesParser, type SaxesTagNS } from "saxes";
 
 import { ApiError } from "../../errors/ApiError.js";
+import { Base64Decoder } from "../base64.js";
 import { DELIVERY_LIMITS } from "../limits.js";
+import { decodeChunks } from "./decodeChunks.js";
 
 export interface XmlElement {
   namespace: string;
   name: string;
   text: string;
+  /** For a file's content, which is decoded as it arrives and has no `text`. */
+  decoder?: Base64Decoder;
   children: XmlElement[];
 }
 
 const { maxDepth, xmlMaxNodeCount } = DELIVERY_LIMITS;
 
+// Longer than any entity reference, so the text cannot end inside one.
+const PLAIN_TEXT_END = /^[^&]{16}$/;
+
 function refuseDocument(detail: string): never {
   throw new ApiError("memo_malformed", detail);
 }
 
-async function* decodeChunks(
-  chunks: AsyncIterable<Buffer>,
-  charset: string | undefined,
-): AsyncGenerator<string> {
-  // Fed by hand, because a pipeline would keep reading `chunks` after a refusal.
-  const decoder = new DecodeStream({
-    transportLayerEncodingLabel: charset,
-    defaultEncoding: "utf-8",
-  });
-  for await (const chunk of chunks) {
-    decoder.write(chunk);
-    yield decoder.read() ?? "";
+class TreeBuilder {
+  private readonly parser = new SaxesParser({ xmlns: true });
+  private readonly openElements: XmlElement[] = [];
+  private root: XmlElement | undefined;
+  private nodeCount = 0;
+  /** No markup has begun since the start tag of a file's content. */
+  private isInFileContent = false;
+
+  constructor() {
+    // A seventh handler puts the parser in V8's dictionary mode, which is several
+    // times slower. So errors are caught in `parse` and have no handler.
+    this.parser.on("doctype", () =>
+      refuseDocument("A DOCTYPE declaration is not allowed."),
+    );
+    this.parser.on("attribute", () => this.countNode());
+    this.parser.on("text", (text) => this.appendText(text));
+    this.parser.on("cdata", (text) => this.appendText(text));
+    this.parser.on("opentag", (tag) => this.openElement(tag));
+    this.parser.on("closetag", () => this.openElements.pop());
   }
-  yield* decoder.end();
-}
 
-/** Returns a parser that appends the root element to `document`. */
-function createParser(document: XmlElement): SaxesParser<{ xmlns: true }> {
-  const parser = new SaxesParser({ xmlns: true });
-  const ancestors: XmlElement[] = [];
-  let current = document;
-  let nodeCount = 0;
+  write(text: string): void {
+    // The decoder substitutes U+FFFD for invalid bytes, which would garble æ, ø and å.
+    const invalidIndex = text.indexOf("\ufffd");
+    if (invalidIndex >= 0) {
+      this.parse(text.slice(0, invalidIndex));
+      refuseDocument(
+        `Line ${this.parser.line} has bytes that are invalid in the declared encoding (UTF-8 by default).`,
+      );
+    }
 
-  function countNode(): void {
-    if (++nodeCount > xmlMaxNodeCount) {
+    const lastMarkupIndex = text.lastIndexOf("<");
+    if (lastMarkupIndex >= 0) {
+      this.parse(text.slice(0, lastMarkupIndex));
+      this.isInFileContent = false;
+    }
+    this.parse(text.slice(Math.max(lastMarkupIndex, 0)));
+
+    // saxes holds text back until markup follows. An empty comment releases it,
+    // so that a 100 MB file never exists as one string.
+    if (this.isInFileContent && PLAIN_TEXT_END.test(text.slice(-16)))
+      this.parse("<!---->");
+  }
+
+  end(): XmlElement {
+    this.parse(null);
+    return this.root ?? refuseDocument("The document has no root element.");
+  }
+
+  /** `null` ends the document. */
+  private parse(text: string | null): void {
+    try {
+      this.parser.write(text);
+    } catch (error) {
+      if (error instanceof ApiError || !(error instanceof Error)) throw error;
+      refuseDocument(
+        `The XML is truncated or not well-formed. Line and column ${error.message.slice(0, 200)}`,
+      );
+    }
+  }
+
+  private countNode(): void {
+    if (++this.nodeCount > xmlMaxNodeCount) {
       refuseDocument(
         `The document has more than ${xmlMaxNodeCount} elements and attributes.`,
       );
     }
   }
 
-  function appendText(text: string): void {
-    current.text += text;
+  private appendText(text: string): void {
+    const element = this.openElements.at(-1);
+    if (element?.decoder) element.decoder.write(text);
+    else if (element) element.text += text;
   }
 
-  parser.on("error", ({ message }) =>
-    refuseDocument(
-      `The XML is truncated or not well-formed. Line and column ${message.slice(0, 200)}`,
-    ),
-  );
-  parser.on("doctype", () =>
-    refuseDocument("A DOCTYPE declaration is not allowed."),
-  );
-  parser.on("attribute", countNode);
-  parser.on("text", appendText);
-  parser.on("cdata", appendText);
-  parser.on("opentag", ({ uri, local }) => {
-    countNode();
-    if (ancestors.push(current) > maxDepth) {
+  private openElement({ uri, local }: SaxesTagNS): void {
+    this.countNode();
+    if (this.openElements.length >= maxDepth) {
       refuseDocument(
-        `Line ${parser.line}: elements are nested deeper than ${maxDepth} levels.`,
+        `Line ${this.parser.line}: elements are nested deeper than ${maxDepth} levels.`,
       );
     }
-    const element = { namespace: uri, name: local, text: "", children: [] };
-    current.children.push(element);
-    current = element;
-  });
-  parser.on("closetag", () => {
-    current = ancestors.pop() ?? document;
-  });
-  return parser;
+    const element: XmlElement = {
+      namespace: uri,
+      name: local,
+      text: "",
+      children: [],
+    };
+    this.isInFileContent =
+      local === "content" && this.openElements[1]?.name === "MessageBody";
+    if (this.isInFileContent) element.decoder = new Base64Decoder();
+    this.root ??= element;
+    this.openElements.at(-1)?.children.push(element);
+    this.openElements.push(element);
+  }
 }
 
 /** Parses chunk by chunk and returns the root element, or throws `memo_malformed`. */
@@ -85,26 +125,7 @@ export async function readXml(
   chunks: AsyncIterable<Buffer>,
   charset: string | undefined,
 ): Promise<XmlElement> {
-  const document: XmlElement = {
-    namespace: "",
-    name: "",
-    text: "",
-    children: [],
-  };
-  const parser = createParser(document);
-  for await (const text of decodeChunks(chunks, charset)) {
-    // The decoder substitutes U+FFFD, which would turn "Afgørelse" into "Afg�relse".
-    const invalidIndex = text.indexOf("\ufffd");
-    if (invalidIndex >= 0) {
-      parser.write(text.slice(0, invalidIndex));
-      refuseDocument(
-        `Line ${parser.line} has bytes that are invalid in the declared encoding (UTF-8 by default).`,
-      );
-    }
-    parser.write(text);
-  }
-  parser.close();
-  return (
-    document.children[0] ?? refuseDocument("The document has no root element.")
-  );
+  const builder = new TreeBuilder();
+  for await (const text of decodeChunks(chunks, charset)) builder.write(text);
+  return builder.end();
 }

@@ -1,10 +1,14 @@
 import { type ChildProcess, fork } from "node:child_process";
-import { extname, join } from "node:path";
+import { join } from "node:path";
 
 import { Mutex } from "async-mutex";
 
+import { DELIVERY_LIMITS } from "../../delivery/limits.js";
+import { truncateText } from "../../text/characters.js";
+import { reflowPages, type TextPage } from "./reflow.js";
+
 export interface ExtractorResponse {
-  text: string;
+  pages: TextPage[];
   needsRestart: boolean;
 }
 
@@ -13,11 +17,11 @@ interface ExtractorLimits {
   maxMemoryBytes: number;
 }
 
+const { bodyMaxCharacters } = DELIVERY_LIMITS;
 const START_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
-// ".ts" when the server runs from source, ".js" when it is built.
-const EXTENSION = extname(import.meta.filename);
+const ENTRY_PATH = join(import.meta.dirname, "extractorProcess.js");
 
 /** Resolves to null if the process ends first, or is killed after `timeoutMs`. */
 function waitForResponse(
@@ -41,11 +45,10 @@ function waitForResponse(
 
 async function startProcess(maxMemoryBytes: number): Promise<ChildProcess> {
   const child = fork(
-    join(import.meta.dirname, `extractorProcess${EXTENSION}`),
-    [String(maxMemoryBytes)],
+    ENTRY_PATH,
+    [String(maxMemoryBytes), String(bodyMaxCharacters)],
     {
-      cwd: import.meta.dirname,
-      execArgv: EXTENSION === ".ts" ? ["--import", "tsx"] : [],
+      execArgv: [],
       // It parses untrusted files, so it gets no secrets and cannot write to the log.
       env: {},
       stdio: "ignore",
@@ -65,11 +68,11 @@ async function startProcess(maxMemoryBytes: number): Promise<ChildProcess> {
 /**
  * Returns a function that reads PDFs one at a time in a child process, which is
  * reused because loading pdf.js takes far longer than reading a letter. A PDF
- * that is unreadable or exceeds a limit gives "".
+ * that is unreadable gives "", and one that exceeds a limit gives null.
  */
 export function createPdfExtractor(
   limits: ExtractorLimits,
-): (bytes: Buffer) => Promise<string> {
+): (bytes: Buffer) => Promise<string | null> {
   const mutex = new Mutex();
   let child: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
@@ -79,14 +82,16 @@ export function createPdfExtractor(
     child = undefined;
   }
 
-  async function extractPdfText(bytes: Buffer): Promise<string> {
+  async function extractPdfText(bytes: Buffer): Promise<string | null> {
     clearTimeout(idleTimer);
     if (!child?.connected) child = await startProcess(limits.maxMemoryBytes);
     child.send(bytes);
     const response = await waitForResponse(child, limits.timeoutMs);
     if (!response || response.needsRestart) stopProcess();
     idleTimer = setTimeout(stopProcess, IDLE_TIMEOUT_MS).unref();
-    return response?.text ?? "";
+    return (
+      response && truncateText(reflowPages(response.pages), bodyMaxCharacters)
+    );
   }
 
   return (bytes) => mutex.runExclusive(() => extractPdfText(bytes));

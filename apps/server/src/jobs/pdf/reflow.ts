@@ -1,3 +1,5 @@
+import { normalizeLine } from "../../text/characters.js";
+
 /** A line of a page. Coordinates are in points, and `baseline` grows downwards. */
 export interface TextLine {
   text: string;
@@ -5,6 +7,11 @@ export interface TextLine {
   right: number;
   baseline: number;
   fontSize: number;
+}
+
+export interface TextPage {
+  width: number;
+  lines: TextLine[];
 }
 
 interface PageLayout {
@@ -84,13 +91,26 @@ function terminateLine(
   return isHyphenated ? text.slice(0, -1) : text;
 }
 
-/** Joins the lines that only the page's width broke, so that the text wraps at any size. */
-export function reflowPage(lines: TextLine[], pageWidth: number): string {
-  const layout = measurePage(lines, pageWidth);
+/** Symbol fonts map bullets to the private use area, and PostgreSQL refuses NUL. */
+function cleanLine(line: TextLine): TextLine {
+  const text = line.text
+    .replace(/^\p{Co}/u, "• ")
+    .replace(/[\p{Cc}\p{Co}\p{Surrogate}]/gu, " ");
+  return { ...line, text: normalizeLine(text) };
+}
+
+function reflowPage(page: TextPage): string {
+  const lines = page.lines.map(cleanLine).filter(({ text }) => text !== "");
+  const layout = measurePage(lines, page.width);
   return lines
     .map((line, index) => {
       const next = lines[index + 1];
       return next ? terminateLine(line, next, layout) : line.text;
     })
     .join("");
+}
+
+/** Joins the lines that only the page's width broke, so that the text wraps at any size. */
+export function reflowPages(pages: TextPage[]): string {
+  return pages.map(reflowPage).filter(Boolean).join("\n\n");
 }

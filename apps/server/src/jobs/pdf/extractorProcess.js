@@ -1,8 +1,11 @@
-// The child process of pdfExtractor.ts. Its argument is the memory limit in bytes.
+// The child process of pdfExtractor.ts. It is JavaScript so that it runs without
+// a TypeScript loader, under which pdf.js takes five times the time and memory.
+import process from "node:process";
 import { Worker } from "node:worker_threads";
 
-import type { ExtractorResponse } from "./pdfExtractor.js";
-import { readPdfText } from "./readPdfText.js";
+import { readPdfPages } from "./readPdfPages.js";
+
+/** @import { ExtractorResponse } from "./pdfExtractor.js" */
 
 // V8's heap limit ignores buffers, which is where a decompression bomb goes, and
 // parsing blocks this thread. So a second thread watches the process's memory.
@@ -16,27 +19,25 @@ const WATCHDOG_SOURCE = `
   }, 50);`;
 
 const maxMemoryBytes = Number(process.argv[2]);
+const maxCharacters = Number(process.argv[3]);
 
 new Worker(WATCHDOG_SOURCE, {
   eval: true,
-  execArgv: [],
   workerData: { maxMemoryBytes, parentId: process.ppid },
 }).unref();
 
-function respond(text: string): void {
-  const response: ExtractorResponse = {
-    text,
-    // Otherwise the next file would be blamed for the memory that this one took.
-    needsRestart: process.memoryUsage.rss() > maxMemoryBytes / 2,
-  };
-  process.send?.(response);
+/** @param {ExtractorResponse["pages"]} pages */
+function respond(pages) {
+  // Otherwise the next file would be blamed for the memory that this one took.
+  const needsRestart = process.memoryUsage.rss() > maxMemoryBytes / 2;
+  process.send?.({ pages, needsRestart });
 }
 
-// A signal to the whole process group must not make a readable PDF count as unreadable.
+// A signal to the whole process group must not fail the PDF in progress.
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
 process.on("disconnect", () => process.exit());
-process.on("message", (bytes: Uint8Array) => {
-  readPdfText(bytes).then(respond, () => respond(""));
+process.on("message", (/** @type {Uint8Array} */ bytes) => {
+  readPdfPages(bytes, maxCharacters).then(respond, () => respond([]));
 });
 // The first response says that pdf.js is loaded.
-respond("");
+respond([]);

@@ -1,0 +1,31 @@
+const GROUP_LENGTH = 4;
+
+/** Decodes base64 piece by piece. Unlike Buffer.from, it does not skip invalid characters. */
+export class Base64Decoder {
+  private readonly buffers: Buffer[] = [];
+  /** The last group, which may be incomplete or padded. */
+  private remainder = "";
+  private isValid = true;
+
+  write(text: string): this {
+    const characters = this.remainder + text.replace(/[ \t\r\n]+/g, "");
+    const splitIndex =
+      characters.length - (characters.length % GROUP_LENGTH || GROUP_LENGTH);
+    const completeGroups = characters.slice(0, splitIndex);
+    this.remainder = characters.slice(splitIndex);
+    this.isValid &&= !/[^A-Za-z0-9+/]/.test(completeGroups);
+    this.buffers.push(Buffer.from(completeGroups, "base64"));
+    return this;
+  }
+
+  /** Returns null if the text was not base64. Padding is optional. */
+  end(): Buffer | null {
+    const isValid =
+      this.isValid && /^([A-Za-z0-9+/]{2,4}={0,2})?$/.test(this.remainder);
+    if (!isValid) return null;
+    return Buffer.concat([
+      ...this.buffers.splice(0),
+      Buffer.from(this.remainder, "base64"),
+    ]);
+  }
+}

@@ -1,0 +1,270 @@
+import { randomUUID } from "node:crypto";
+import { request as createHttpRequest } from "node:http";
+import { json } from "node:stream/consumers";
+
+import { beforeEach, describe, expect, test } from "vitest";
+
+import { DELIVERY_LIMITS } from "../../src/delivery/limits.js";
+import { runDueJobs } from "../../src/jobs/runner.js";
+import {
+  createAuthority,
+  createOrganisation,
+  createUser,
+  generateNationalId,
+  grantAccess,
+} from "../support/accounts.js";
+import { createClient } from "../support/client.js";
+import {
+  createDelivery,
+  createFile,
+  deliver,
+  getMessage,
+  listInbox,
+} from "../support/deliveries.js";
+import { MINUTE_MS, startTestServer } from "../support/testServer.js";
+
+const server = await startTestServer();
+const PATH = "/integration/messages";
+let authority, user;
+
+beforeEach(async () => {
+  authority = await createAuthority(server);
+  user = await createUser(server);
+});
+
+describe("delivery", () => {
+  test("puts the message in the Inbox under the directory's sender name", async () => {
+    const id = await deliver(authority, user);
+    expect(await listInbox(user)).toMatchObject([
+      { id, senderName: authority.name, openedAt: null, replyAllowed: false },
+    ]);
+  });
+
+  test("keeps a first message until its recipient signs in", async () => {
+    const nationalId = generateNationalId();
+    const id = await deliver(authority, {
+      nationalId: `${nationalId.slice(0, 6)}-${nationalId.slice(6)}`,
+    });
+    expect(
+      await listInbox(await createUser(server, { nationalId })),
+    ).toMatchObject([{ id }]);
+  });
+
+  test("delivers to an organisation by its business number", async () => {
+    const organisation = await createOrganisation(server);
+    await grantAccess(server, organisation, user);
+    const id = await deliver(authority, organisation);
+    expect(await getMessage(user, id)).toMatchObject({
+      mailboxId: organisation.mailboxId,
+    });
+  });
+
+  test("keeps a file's name and bytes", async () => {
+    const bytes = Buffer.from([0, 255, 13, 10, 128]);
+    const fileName = "Afgørelse på klage (1).pdf";
+    const { attachments } = await getMessage(
+      user,
+      await deliver(authority, user, {
+        files: [createFile(bytes, { fileName })],
+      }),
+    );
+    const download = await user
+      .get(`/attachments/${attachments[0].id}`)
+      .responseType("blob");
+    expect([attachments[0].fileName, download.body]).toEqual([fileName, bytes]);
+  });
+
+  test.each([
+    [{ fileName: "../../x.pdf" }, { fileName: ".._.._x.pdf" }],
+    [{ fileName: ".." }, { fileName: "Dokument" }],
+    [
+      { mimeType: "Application/PDF; version=1.7" },
+      { mimeType: "application/pdf" },
+    ],
+    [
+      { mimeType: "image/png\r\nX-Header: 1" },
+      { mimeType: "application/octet-stream" },
+    ],
+  ])("stores the file properties %j as %j", async (declared, expected) => {
+    const id = await deliver(authority, user, {
+      files: [createFile("x", declared)],
+    });
+    expect((await getMessage(user, id)).attachments).toMatchObject([expected]);
+  });
+});
+
+describe("idempotency", () => {
+  test("gives concurrent repeats one message and one receipt", async () => {
+    const delivery = createDelivery(user);
+    const responses = await Promise.all(
+      Array.from({ length: 8 }, () =>
+        authority.post(PATH, delivery).expect(201),
+      ),
+    );
+    expect(new Set(responses.map(({ text }) => text)).size).toBe(1);
+    expect(await listInbox(user)).toHaveLength(1);
+  });
+
+  test("treats a later repeat with another key order and letter case as the same", async () => {
+    const delivery = createDelivery(user, { contactPoint: { a: 1, b: 2 } });
+    const first = await authority.post(PATH, delivery);
+    server.clock.advance(MINUTE_MS);
+    const messageUUID = delivery.messageUUID.toUpperCase();
+    await authority
+      .post(PATH, { ...delivery, messageUUID, contactPoint: { b: 2, a: 1 } })
+      .expect(201, first.body);
+  });
+
+  test.each([
+    ["subject", { subject: "Andet emne" }],
+    ["recipient", { recipient: { type: "person", identifier: "0101019999" } }],
+    ["file", { files: [createFile("other")] }],
+  ])("refuses the same UUID with another %s", async (_name, change) => {
+    const delivery = createDelivery(user, { files: [createFile("first")] });
+    await authority.post(PATH, delivery).expect(201);
+    const { body } = await authority
+      .post(PATH, { ...delivery, ...change })
+      .expect(409);
+    expect(body.code).toBe("message_uuid_conflict");
+  });
+
+  test("keeps the UUIDs of two authorities apart", async () => {
+    const messageUUID = randomUUID();
+    await deliver(authority, user, { messageUUID });
+    await deliver(await createAuthority(server), user, { messageUUID });
+    expect(await listInbox(user)).toHaveLength(2);
+  });
+});
+
+describe("scheduled delivery", () => {
+  const doNotDeliverUntilDate = "2027-01-12";
+
+  test("shows nothing before Danish midnight", async () => {
+    await deliver(authority, user, { doNotDeliverUntilDate });
+    server.clock.setTime("2027-01-11T22:59:00Z");
+    await runDueJobs(server.context);
+    expect(await listInbox(user)).toEqual([]);
+  });
+
+  test("delivers the whole message once at Danish midnight", async () => {
+    const appointment = {
+      title: "Møde",
+      start: "2027-02-01T09:00:00.000Z",
+      end: "2027-02-01T10:00:00.000Z",
+    };
+    const id = await deliver(authority, user, {
+      doNotDeliverUntilDate,
+      replyDeadline: appointment.end,
+      appointments: [appointment],
+      files: [createFile("x", { mimeType: "image/png" })],
+    });
+    server.clock.setTime("2027-01-11T23:00:00Z");
+    await Promise.all([runDueJobs(server.context), runDueJobs(server.context)]);
+    expect(await listInbox(user)).toMatchObject([
+      {
+        id,
+        receivedAt: "2027-01-11T23:00:00.000Z",
+        replyDeadline: appointment.end,
+      },
+    ]);
+    expect(await getMessage(user, id)).toMatchObject({
+      appointments: [appointment],
+      attachments: [{ sizeBytes: 1 }],
+    });
+  });
+});
+
+describe("refusals", () => {
+  test("refuses an unknown key", async () => {
+    await createClient(server.url, "unknown")
+      .post(PATH, createDelivery(user))
+      .expect(401);
+  });
+
+  test("refuses a key that is over its rate limit", async () => {
+    await deliver(authority, user);
+    await server.db.updateTable("rateLimits").set({ points: 60_000 }).execute();
+    await authority.post(PATH, createDelivery(user)).expect(429);
+  });
+
+  test.each([
+    [
+      "recipient.identifier",
+      { recipient: { type: "person", identifier: "123456789" } },
+    ],
+    ["subject", { subject: "x".repeat(257) }],
+    ["subject", { subject: "a\0b" }],
+    ["body", { body: " " }],
+    [
+      "files.0.content",
+      { files: [{ ...createFile("x"), content: "not base64!" }] },
+    ],
+    [
+      "actionLinks.0.url",
+      { actionLinks: [{ label: "Betal", url: "http://example.dk" }] },
+    ],
+    ["replyDeadline", { replyDeadline: "2027-02-30T12:00:00Z" }],
+    [
+      "contactPoint",
+      { contactPoint: JSON.parse("[".repeat(40) + "]".repeat(40)) },
+    ],
+    ["", { legalNotice: true }],
+  ])("names the invalid field %j", async (field, fields) => {
+    const { body } = await authority
+      .post(PATH, createDelivery(user, fields))
+      .expect(422);
+    expect(body.fieldErrors).toMatchObject([{ field }]);
+  });
+
+  test.each([
+    ["truncated JSON", "application/json", '{"subject":', 400],
+    ["too many values", "application/json", `[${"0,".repeat(200_001)}0]`, 413],
+    ["another media type", "text/plain", "{}", 415],
+  ])("refuses %s", async (_name, mediaType, text, status) => {
+    await authority.post(PATH).type(mediaType).send(text).expect(status);
+  });
+});
+
+describe("large requests", () => {
+  function startRequest(contentLength) {
+    const request = createHttpRequest(server.url + PATH, {
+      method: "POST",
+      headers: {
+        Authorization: `Bearer ${authority.apiKey}`,
+        "Content-Type": "application/json",
+        "Content-Length": contentLength,
+      },
+    });
+    request.on("error", () => {}).write("{");
+    return request;
+  }
+
+  test("refuses more than 150 MB before the body arrives", async () => {
+    const request = startRequest(DELIVERY_LIMITS.requestMaxBytes + 1);
+    const problem = await new Promise((resolve) =>
+      request.on("response", (response) => resolve(json(response))),
+    );
+    request.destroy();
+    expect(problem.code).toBe("request_too_large");
+  });
+
+  test("delivers a small message while a large one is incomplete", async () => {
+    const request = startRequest(DELIVERY_LIMITS.largeRequestMinBytes);
+    await deliver(authority, user);
+    request.destroy();
+    expect(await listInbox(user)).toHaveLength(1);
+  });
+
+  test("delivers a large message after another was aborted", async () => {
+    const request = startRequest(DELIVERY_LIMITS.largeRequestMinBytes);
+    await deliver(authority, user);
+    request.destroy();
+    const bytes = Buffer.alloc(DELIVERY_LIMITS.largeRequestMinBytes);
+    const id = await deliver(authority, user, {
+      files: [createFile(bytes, { mimeType: "image/png" })],
+    });
+    expect((await getMessage(user, id)).attachments).toMatchObject([
+      { sizeBytes: bytes.length },
+    ]);
+  });
+});
