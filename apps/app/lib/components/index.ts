@@ -27,6 +27,7 @@ export type { ToastOptions } from "./overlay/Toast";
 export { useToast } from "./overlay/ToastProvider";
 export { useToastClearance } from "./overlay/useToastClearance";
 export { ProgressBar } from "./ProgressBar";
+export { RowSection } from "./RowSection";
 export { Screen } from "./Screen";
 export { ScreenTitle } from "./ScreenTitle";
 export { ScrollScreen } from "./ScrollScreen";

@@ -1,0 +1,5 @@
+import { TabStackLayout } from "../../../../lib/navigation/TabStackLayout";
+
+export const unstable_settings = { anchor: "index" };
+
+export default TabStackLayout;

@@ -1,0 +1,23 @@
+import { createFolder, createHeader } from "../../test/mailFixtures";
+import { getMoveTargets } from "./getMoveTargets";
+
+const FOLDERS = ["inbox", "sent", "archive", "trash", "custom"].map((kind) =>
+  createFolder(kind),
+);
+const received = (kind) => createHeader(0, { folderId: `${kind}-id` });
+const sent = (kind) =>
+  createHeader(1, { folderId: `${kind}-id`, direction: "out" });
+
+test.each([
+  ["a letter in the Inbox", [received("inbox")], ["archive", "custom"]],
+  ["an archived sent message", [sent("archive")], ["sent", "custom"]],
+  [
+    "a mixed selection",
+    [received("inbox"), sent("archive")],
+    ["inbox", "archive", "custom"],
+  ],
+])("offers the folders that suit %s", (_name, messages, expected) => {
+  expect(getMoveTargets(FOLDERS, messages).map(({ kind }) => kind)).toEqual(
+    expected,
+  );
+});

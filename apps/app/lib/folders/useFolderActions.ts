@@ -1,0 +1,66 @@
+import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
+import { invalidateMailbox } from "../messages/invalidateMailbox";
+import { useUserScope } from "../session";
+import { folderKeys } from "./folderKeys";
+import type { Folder } from "./types";
+
+export interface FolderActions {
+  createFolder(name: string): Promise<Folder>;
+  renameFolder(folderId: string, name: string): Promise<Folder>;
+  /** Resolves with the number of messages that moved to the Inbox. */
+  deleteFolder(folderId: string): Promise<number>;
+}
+
+/** Each action waits for the server, and then updates the cached folders. */
+export function useFolderActions(): FolderActions {
+  const { api, queryClient } = useUserScope();
+  const mailboxId = useActiveMailboxId();
+  const queryKey = folderKeys.list(mailboxId);
+
+  function removeCachedFolder(folderId: string): void {
+    queryClient.setQueryData<Folder[]>(queryKey, (folders) =>
+      folders?.filter(({ id }) => id !== folderId),
+    );
+  }
+
+  function cacheFolder(folder: Folder): Folder {
+    queryClient.setQueryData<Folder[]>(queryKey, (folders) => {
+      const others = folders?.filter(({ id }) => id !== folder.id);
+      return (
+        others && [
+          ...others.slice(0, folder.sortOrder),
+          folder,
+          ...others.slice(folder.sortOrder),
+        ]
+      );
+    });
+    void queryClient.invalidateQueries({ queryKey });
+    return folder;
+  }
+
+  return {
+    createFolder: (name) =>
+      api
+        .post("/mailboxes/{id}/folders", {
+          path: { id: mailboxId },
+          body: { name },
+        })
+        .then(cacheFolder),
+    renameFolder: (id, name) =>
+      api
+        .patch("/folders/{id}", { path: { id }, body: { name } })
+        .then(cacheFolder),
+    async deleteFolder(id) {
+      try {
+        const { movedCount } = await api.delete("/folders/{id}", {
+          path: { id },
+        });
+        removeCachedFolder(id);
+        return movedCount;
+      } finally {
+        // Also after a failure: the folder may be gone although the response was lost.
+        void invalidateMailbox(queryClient, mailboxId);
+      }
+    },
+  };
+}
