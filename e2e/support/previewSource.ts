@@ -5,7 +5,8 @@ import { promisify } from "node:util";
 import { ROOT_DIRECTORY } from "../../dev/backend/settings";
 import type { PreviewSource } from "../../dev/preview-proxy/startPreviewProxy";
 
-const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/dist");
+const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
+const EXPORT_DIRECTORY = path.join(PREVIEW_DIRECTORY, "dist");
 
 /** Exports the preview, unless a variable selects an existing build. */
 export async function preparePreviewSource(): Promise<PreviewSource> {
@@ -15,8 +16,8 @@ export async function preparePreviewSource(): Promise<PreviewSource> {
   if (!process.env.E2E_REUSE_EXPORT) {
     await promisify(execFile)(
       "npx",
-      ["expo", "export", "dev", "--platform", "web", "--no-minify"],
-      { cwd: ROOT_DIRECTORY },
+      ["expo", "export", "--platform", "web", "--no-minify"],
+      { cwd: PREVIEW_DIRECTORY },
     );
   }
   return { type: "export", directory: EXPORT_DIRECTORY };
