@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-export const DANISH_TIME_ZONE = "Europe/Copenhagen";
+import { DANISH_TIME_ZONE } from "../time.js";
 
 /** Reads ISO 8601 text. Without an offset it is Danish time. */
 export function parseDanishTime(text: string): Date {

@@ -1,11 +1,18 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 
-import { Logger, run, type RunnerOptions, runOnce } from "graphile-worker";
+import {
+  Logger,
+  run,
+  type RunnerOptions,
+  runOnce,
+  type WorkerEvents,
+} from "graphile-worker";
 
 import type { Context } from "../context.js";
 import { createDatabase } from "../db/database.js";
 import { createPool } from "../db/pool.js";
+import { unlockJobs } from "../db/repositories/jobs.js";
 import {
   createCronItems,
   createTaskList,
@@ -42,20 +49,40 @@ function getRunnerOptions(context: Context): RunnerOptions {
   };
 }
 
-/** graphile-worker stops when it cannot reach the database at start or after a job. */
+/**
+ * graphile-worker 0.17 does not recover from every lost connection: it caches a
+ * failed first query, and after a failed job update it never finishes stopping.
+ * So a runner that fails is abandoned, and its successor unlocks its jobs.
+ */
 async function runUntilAborted(
   context: Context,
   signal: AbortSignal,
 ): Promise<void> {
   const aborted = once(signal, "abort");
+  const abandonedPoolIds: string[] = [];
   while (!signal.aborted) {
+    const events: WorkerEvents = new EventEmitter();
+    events.on("pool:create", ({ workerPool }) =>
+      abandonedPoolIds.push(workerPool.id),
+    );
+    const failed = new Promise((_resolve, reject) => {
+      events.on("worker:getJob:error", ({ error }) => reject(error));
+      events.on("pool:fatalError", ({ error }) => reject(error));
+    }).catch((error) => context.logger.error({ error }, "Job runner failed"));
+
     try {
+      await unlockJobs(context.db, abandonedPoolIds);
+      abandonedPoolIds.length = 0;
       const runner = await run({
         ...getRunnerOptions(context),
         concurrency: context.config.jobConcurrency,
         parsedCronItems: createCronItems(),
+        events,
+        // Without batching, a failed job update is an unhandled rejection.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
-      await Promise.race([runner.promise, aborted.then(() => runner.stop())]);
+      await Promise.race([runner.promise, failed, aborted]);
+      await Promise.race([runner.stop(), failed]);
     } catch (error) {
       context.logger.error({ error }, "Job runner failed");
     }

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -9,6 +8,7 @@ import { saveAuthorities } from "../../src/authorities/directory.js";
 import { createUser, generateBusinessNumber } from "../support/accounts.js";
 import { runCli } from "../support/cli.js";
 import { createClient } from "../support/client.js";
+import { addressTo, submitMessage } from "../support/mailbox.js";
 import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
@@ -37,17 +37,7 @@ describe("GET /authorities", () => {
 
   test("lists a recent recipient first, for the author only", async () => {
     const author = await createUser(server);
-    const recipient = { type: "authority", identifier: "10000002" };
-    await author
-      .post("/messages", {
-        id: randomUUID(),
-        mailboxId: author.mailboxId,
-        submitMode: "send",
-        recipient,
-        subject: "Emne",
-        body: "Tekst",
-      })
-      .expect(201);
+    await submitMessage(author, { recipient: addressTo({ id: "10000002" }) });
     expect((await searchDirectory("", author))[0].id).toBe("10000002");
     expect((await searchDirectory(""))[0].id).toBe("10000001");
   });

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { runDueJobs } from "../../src/jobs/runner.js";
@@ -9,7 +7,14 @@ import {
   createUser,
   grantAccess,
 } from "../support/accounts.js";
-import { deliver, getMessage, listInbox } from "../support/deliveries.js";
+import { deliver } from "../support/deliveries.js";
+import {
+  getMessage,
+  listMessages,
+  addressTo,
+  submitMessage,
+  uploadFile,
+} from "../support/mailbox.js";
 import { createMemo, createMemoFile, postMemo } from "../support/memos.js";
 import { PDF_BYTES } from "../support/messages.js";
 import { DAY_MS, MINUTE_MS, startTestServer } from "../support/testServer.js";
@@ -31,26 +36,16 @@ async function deliverMemo(options) {
   return (await postMemo(authority, xml).expect(201)).body.messageId;
 }
 
-async function sendMessage(fields = {}) {
-  const submission = {
-    id: randomUUID(),
-    mailboxId: user.mailboxId,
-    submitMode: "send",
-    recipient: { type: "authority", identifier: authority.id },
-    subject: "Klage",
+function sendMessage(fields = {}) {
+  return submitMessage(user, {
+    recipient: addressTo(authority),
     body: "Jeg er uenig.",
     ...fields,
-  };
-  return (await user.post("/messages", submission).expect(201)).body;
+  });
 }
 
 async function sendWithAttachment() {
-  const upload = await user
-    .post(`/mailboxes/${user.mailboxId}/attachments`)
-    .field("fileName", "Bilag.pdf")
-    .attach("file", PDF_BYTES, "file.pdf")
-    .expect(201);
-  await sendMessage({ attachmentIds: [upload.body.id] });
+  await sendMessage({ attachmentIds: [await uploadFile(user)] });
   const [entry] = await listEntries();
   return {
     entry,
@@ -229,7 +224,7 @@ describe("an authority's answer", () => {
   test("joins the thread through inReplyTo", async () => {
     const { id, threadId } = await sendMessage();
     await deliver(authority, user, { inReplyTo: id });
-    expect(await listInbox(user)).toMatchObject([{ threadId }]);
+    expect(await listMessages(user)).toMatchObject([{ threadId }]);
   });
 
   test("joins the thread through MeMo's ReplyData", async () => {
@@ -237,7 +232,7 @@ describe("an authority's answer", () => {
     await deliverMemo({
       header: `<ReplyData><messageUUID>${id.toUpperCase()}</messageUUID></ReplyData>`,
     });
-    expect(await listInbox(user)).toMatchObject([{ threadId }]);
+    expect(await listMessages(user)).toMatchObject([{ threadId }]);
   });
 
   test("does not join a thread in another mailbox", async () => {

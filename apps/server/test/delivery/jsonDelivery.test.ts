@@ -5,6 +5,7 @@ import { json } from "node:stream/consumers";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { DELIVERY_LIMITS } from "../../src/delivery/limits.js";
+import { deliverScheduledMessage } from "../../src/delivery/scheduledDelivery.js";
 import { runDueJobs } from "../../src/jobs/runner.js";
 import {
   createAuthority,
@@ -14,13 +15,8 @@ import {
   grantAccess,
 } from "../support/accounts.js";
 import { createClient } from "../support/client.js";
-import {
-  createDelivery,
-  createFile,
-  deliver,
-  getMessage,
-  listInbox,
-} from "../support/deliveries.js";
+import { createDelivery, createFile, deliver } from "../support/deliveries.js";
+import { getMessage, listMessages, downloadFile } from "../support/mailbox.js";
 import { MINUTE_MS, startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
@@ -35,7 +31,7 @@ beforeEach(async () => {
 describe("delivery", () => {
   test("puts the message in the Inbox under the directory's sender name", async () => {
     const id = await deliver(authority, user);
-    expect(await listInbox(user)).toMatchObject([
+    expect(await listMessages(user)).toMatchObject([
       { id, senderName: authority.name, openedAt: null, replyAllowed: false },
     ]);
   });
@@ -46,7 +42,7 @@ describe("delivery", () => {
       nationalId: `${nationalId.slice(0, 6)}-${nationalId.slice(6)}`,
     });
     expect(
-      await listInbox(await createUser(server, { nationalId })),
+      await listMessages(await createUser(server, { nationalId })),
     ).toMatchObject([{ id }]);
   });
 
@@ -68,9 +64,7 @@ describe("delivery", () => {
         files: [createFile(bytes, { fileName })],
       }),
     );
-    const download = await user
-      .get(`/attachments/${attachments[0].id}`)
-      .responseType("blob");
+    const download = await downloadFile(user, attachments[0].id);
     expect([attachments[0].fileName, download.body]).toEqual([fileName, bytes]);
   });
 
@@ -102,7 +96,7 @@ describe("idempotency", () => {
       ),
     );
     expect(new Set(responses.map(({ text }) => text)).size).toBe(1);
-    expect(await listInbox(user)).toHaveLength(1);
+    expect(await listMessages(user)).toHaveLength(1);
   });
 
   test("treats a later repeat with another key order and letter case as the same", async () => {
@@ -132,7 +126,7 @@ describe("idempotency", () => {
     const messageUUID = randomUUID();
     await deliver(authority, user, { messageUUID });
     await deliver(await createAuthority(server), user, { messageUUID });
-    expect(await listInbox(user)).toHaveLength(2);
+    expect(await listMessages(user)).toHaveLength(2);
   });
 });
 
@@ -143,10 +137,19 @@ describe("scheduled delivery", () => {
     await deliver(authority, user, { doNotDeliverUntilDate });
     server.clock.setTime("2027-01-11T22:59:00Z");
     await runDueJobs(server.context);
-    expect(await listInbox(user)).toEqual([]);
+    expect(await listMessages(user)).toEqual([]);
   });
 
-  test("delivers the whole message once at Danish midnight", async () => {
+  test("delivers once when the job runs twice", async () => {
+    const id = await deliver(authority, user, { doNotDeliverUntilDate });
+    await Promise.all([
+      deliverScheduledMessage(server.context, id),
+      deliverScheduledMessage(server.context, id),
+    ]);
+    expect(await listMessages(user)).toMatchObject([{ id }]);
+  });
+
+  test("delivers the whole message at Danish midnight", async () => {
     const appointment = {
       title: "Møde",
       start: "2027-02-01T09:00:00.000Z",
@@ -159,8 +162,8 @@ describe("scheduled delivery", () => {
       files: [createFile("x", { mimeType: "image/png" })],
     });
     server.clock.setTime("2027-01-11T23:00:00Z");
-    await Promise.all([runDueJobs(server.context), runDueJobs(server.context)]);
-    expect(await listInbox(user)).toMatchObject([
+    await runDueJobs(server.context);
+    expect(await listMessages(user)).toMatchObject([
       {
         id,
         receivedAt: "2027-01-11T23:00:00.000Z",
@@ -252,7 +255,7 @@ describe("large requests", () => {
     const request = startRequest(DELIVERY_LIMITS.largeRequestMinBytes);
     await deliver(authority, user);
     request.destroy();
-    expect(await listInbox(user)).toHaveLength(1);
+    expect(await listMessages(user)).toHaveLength(1);
   });
 
   test("delivers a large message after another was aborted", async () => {

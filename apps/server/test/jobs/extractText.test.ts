@@ -1,16 +1,12 @@
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { extractText } from "../../src/jobs/extractText.js";
 import { createPdfExtractor } from "../../src/jobs/pdf/pdfExtractor.js";
 import { reflowPages } from "../../src/jobs/pdf/reflow.js";
 import { runDueJobs } from "../../src/jobs/runner.js";
 import { createAuthority, createUser } from "../support/accounts.js";
-import {
-  createFile,
-  createPdf,
-  deliver,
-  getMessage,
-  listInbox,
-} from "../support/deliveries.js";
+import { createFile, createPdf, deliver } from "../support/deliveries.js";
+import { getMessage, listMessages } from "../support/mailbox.js";
 import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
@@ -61,9 +57,23 @@ describe("the job", () => {
       files: [file],
     });
     expect(message.body).toBe("Se bilaget.");
-    expect(await listInbox(user, "q=kloak")).toMatchObject([
+    expect(await listMessages(user, { q: "kloak" })).toMatchObject([
       { id: message.id },
     ]);
+  });
+
+  test("has one effect when it runs twice", async () => {
+    const message = await deliverAndExtract({
+      files: [createFile(await createPdf("Tekst"))],
+    });
+    const searchTexts = server.db
+      .selectFrom("searchTexts")
+      .selectAll()
+      .where("messageId", "=", message.id);
+    const expectedRows = await searchTexts.execute();
+    await extractText(server.context, message.id);
+    expect(await getMessage(user, message.id)).toEqual(message);
+    expect(await searchTexts.execute()).toEqual(expectedRows);
   });
 
   test("ends the pending state of a damaged PDF", async () => {

@@ -8,6 +8,7 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 
 import { runDueJobs } from "../../src/jobs/runner.js";
 import { notifyRecipients } from "../../src/push/notifications.js";
+import { sendReminder } from "../../src/push/reminders.js";
 import { createDevice, createUser, grantAccess } from "../support/accounts.js";
 import { receiveMessage } from "../support/messages.js";
 import { START_TIME, startTestServer } from "../support/testServer.js";
@@ -213,6 +214,17 @@ describe("reminders", () => {
       .patch(`/messages/${await receiveAnnouncedMessage()}`, { opened: true })
       .expect(200);
     expect(await runJobsAt(SEVEN_DAYS_LATER)).toEqual([pushToken]);
+  });
+
+  test("sends once when the job runs twice", async () => {
+    await addDevice(user);
+    const payload = {
+      notificationId: randomUUID(),
+      messageIds: [await receiveMessage(server, user)],
+    };
+    await sendReminder(server.context, payload);
+    await sendReminder(server.context, payload);
+    expect(accepted).toHaveLength(1);
   });
 
   test("has its own toggle", async () => {

@@ -36,29 +36,17 @@ export async function deliver(authority, recipient, fields = {}) {
   return body.messageId;
 }
 
-export async function getMessage(user, messageId) {
-  return (await user.get(`/messages/${messageId}`).expect(200)).body;
-}
-
-export async function listInbox(user, query = "folder=inbox") {
-  return (
-    await user.get(`/mailboxes/${user.mailboxId}/messages?${query}`).expect(200)
-  ).body.items;
-}
-
 /** A PDF with one page per text, wrapped at the margin. */
 export async function createPdf(...pageTexts) {
   const document = await PDFDocument.create();
   for (const text of pageTexts) {
-    document
-      .addPage()
-      .drawText(text, {
-        x: 60,
-        y: 760,
-        size: 11,
-        lineHeight: 15,
-        maxWidth: 470,
-      });
+    document.addPage().drawText(text, {
+      x: 60,
+      y: 760,
+      size: 11,
+      lineHeight: 15,
+      maxWidth: 470,
+    });
   }
   return Buffer.from(await document.save());
 }

@@ -22,3 +22,12 @@ export async function unlockStaleJobs(db: Database): Promise<void> {
       select distinct locked_by from graphile_worker.jobs
       where locked_at < now() - interval '3 minutes'))`.execute(db);
 }
+
+export async function unlockJobs(
+  db: Database,
+  workerPoolIds: string[],
+): Promise<void> {
+  await sql`select graphile_worker.force_unlock_workers(${workerPoolIds})`.execute(
+    db,
+  );
+}
