@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 
+import { useIsNarrow } from "../hooks";
 import { Text } from "./Text";
 
 export function ScreenTitle({ children }: { children: string }): ReactElement {
   return (
-    <Text role="heading" variant="largeTitle">
+    <Text role="heading" variant={useIsNarrow() ? "title" : "largeTitle"}>
       {children}
     </Text>
   );

@@ -1,4 +1,5 @@
 export { useAnnouncement } from "./useAnnouncement";
 export { useBackHandler } from "./useBackHandler";
 export { useDebouncedValue } from "./useDebouncedValue";
+export { useIsNarrow } from "./useIsNarrow";
 export { type LayoutSize, useLayoutSize } from "./useLayoutSize";

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { useLayoutSize } from "../hooks";
 import { SwitcherControls } from "./SwitcherControls";
 
-/** Renders nothing beside the sidebar, which has the same controls. */
-export function MailboxHeader(): ReactElement | null {
-  return useLayoutSize() === "threePane" ? null : <SwitcherControls />;
+/** Beside the sidebar, which has the same controls, it only keeps its gap. */
+export function MailboxHeader(): ReactElement {
+  return useLayoutSize() === "threePane" ? <View /> : <SwitcherControls />;
 }

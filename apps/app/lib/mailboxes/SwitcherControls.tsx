@@ -30,7 +30,7 @@ export function SwitcherControls(): ReactElement {
         <Text
           variant="subject"
           weight="medium"
-          numberOfLines={2}
+
           style={styles.name}
         >
           {ownerName}
@@ -63,11 +63,11 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     maxWidth: "100%",
     padding: 6,
     paddingRight: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   elsewhere: {
     justifyContent: "center",
     maxWidth: "100%",

@@ -40,8 +40,8 @@ export function ListTitle({ title, list }: ListTitleProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  title: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  title: { flexGrow: 1, flexShrink: 1 },
   button: {
     alignItems: "center",
     justifyContent: "center",

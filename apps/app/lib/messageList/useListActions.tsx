@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from "react";
 import { PurgeDialog } from "../messages/PurgeDialog";
 import type { MessageHeader } from "../messages/types";
 import { useMessageActions } from "../messages/useMessageActions";
+import { MoveSheet } from "../folders/MoveSheet";
 import type { MessageAction } from "./messageActions";
 
 interface ListActions {
@@ -35,6 +36,11 @@ export function useListActions(onDone: () => void): ListActions {
 
   const prompts = (
     <>
+      <MoveSheet
+        messages={messagesToMove}
+        onClose={() => setMessagesToMove(null)}
+        onMoved={onDone}
+      />
       <PurgeDialog
         messages={messagesToPurge}
         onClose={() => setMessagesToPurge(null)}

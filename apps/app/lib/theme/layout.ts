@@ -8,6 +8,7 @@ export const layout = {
   maxColumnWidth: 680,
   maxSheetWidth: 560,
   maxDialogWidth: 420,
+  listPaneWidth: 384,
   twoPaneMinWidth: 768,
   threePaneMinWidth: 1024,
 } as const;

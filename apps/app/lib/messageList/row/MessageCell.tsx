@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Column, Divider, SectionHeader } from "../../components";
 import { useFormatter } from "../../i18n";
 import { createStyles, radii, spacing } from "../../theme";
+import { useIsNarrow } from "../../hooks";
 import { MessageRow, type MessageRowProps } from "./MessageRow";
 
 interface MessageCellProps extends MessageRowProps {
@@ -23,6 +24,7 @@ export const MessageCell = memo(function MessageCell({
 }: MessageCellProps): ReactElement {
   const { formatDateGroup } = useFormatter();
   const styles = useStyles();
+  const dividerInset = useIsNarrow() ? "text" : "tile";
   const { header, now } = rowProps;
   const groupTitle = formatDateGroup(header.receivedAt, now);
   const isFirst =
@@ -35,7 +37,7 @@ export const MessageCell = memo(function MessageCell({
       <View
         style={[styles.slice, isFirst && styles.first, isLast && styles.last]}
       >
-        {!isFirst && <Divider inset="tile" />}
+        {!isFirst && <Divider inset={dividerInset} />}
         <MessageRow {...rowProps} />
       </View>
     </Column>

@@ -1,10 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type AccessibilityActionEvent,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { type AccessibilityActionEvent, View } from "react-native";
 
 import { Icon, SectorTile, Touchable } from "../../components";
 import { getFolderIcon, useFolderName } from "../../folders/folderDisplay";
@@ -13,13 +9,11 @@ import { useFormatter } from "../../i18n";
 import type { MessageHeader } from "../../messages/types";
 import { createStyles, layout, spacing } from "../../theme";
 import { getAvailableActions, type MessageAction } from "../messageActions";
+import { useIsNarrow } from "../../hooks";
 import { describeRow } from "./describeRow";
 import type { MessageTag } from "./messageTags";
 import { RowContent } from "./RowContent";
 import { SwipeableRow } from "./SwipeableRow";
-
-/** The window width, in points at 100% text size, below which a row stacks. */
-const MIN_COLUMN_LAYOUT_WIDTH = 330;
 
 export type RowAction = MessageAction | "open" | "select";
 
@@ -51,9 +45,8 @@ export function MessageRow({
   const formatter = useFormatter();
   const getFolderName = useFolderName();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrow();
 
-  const isStacked = width / fontScale < MIN_COLUMN_LAYOUT_WIDTH;
   const isSelecting = isSelected !== undefined;
   const folderTag: MessageTag | null = folder
     ? {

@@ -97,7 +97,7 @@ export function RowContent({
 const styles = StyleSheet.create({
   content: { flex: 1 },
   line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   date: { paddingTop: 3 },
   excerpt: { paddingTop: spacing.xs },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: 6, paddingTop: 6 },

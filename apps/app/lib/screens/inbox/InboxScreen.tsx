@@ -6,6 +6,7 @@ import { MailboxHeader } from "../../mailboxes/MailboxHeader";
 import { FolderMessageList } from "../../messageList/FolderMessageList";
 import { FailedMessageBanner } from "../drafts/FailedMessageBanner";
 import { MinorBanner } from "../minor/MinorBanner";
+import { UpcomingCard } from "../../upcoming/UpcomingCard";
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation("navigation");
@@ -21,6 +22,7 @@ export function InboxScreen(): ReactElement {
             <MinorBanner />
           </>
         }
+        pinnedContent={<UpcomingCard />}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar, CountBadge, Icon, ListRow } from "../../components";
 import type { Mailbox } from "../../mailboxes/types";
+import { useIsNarrow } from "../../hooks";
 import { radii, spacing, type Tone } from "../../theme";
 
 function getAvatarTone({ ownerType, accessLevel }: Mailbox): Tone | undefined {
@@ -24,6 +25,7 @@ export const MailboxOption = memo(function MailboxOption({
   onSelect,
 }: MailboxOptionProps): ReactElement {
   const { t } = useTranslation("mailboxes");
+  const isNarrow = useIsNarrow();
   const { ownerName, ownerType, accessLevel, unreadCount } = mailbox;
   const subtitle =
     ownerType === "self" ? t("ownPost") : t(`access.${accessLevel}`);
@@ -35,7 +37,9 @@ export const MailboxOption = memo(function MailboxOption({
       subtitle={subtitle}
       aria-label={[ownerName, subtitle, unreadLabel].filter(Boolean).join(", ")}
       selected={isActive}
-      leading={<Avatar name={ownerName} tone={getAvatarTone(mailbox)} />}
+      leading={
+        !isNarrow && <Avatar name={ownerName} tone={getAvatarTone(mailbox)} />
+      }
       trailing={
         <View style={styles.trailing}>
           <CountBadge count={unreadCount} />

@@ -8,6 +8,7 @@ import {
   useMailboxStore,
 } from "../../mailboxes/useMailboxStore";
 import { createStyles } from "../../theme";
+import { MessageDetail } from "../messageDetail/MessageDetail";
 
 export function DetailPane(): ReactElement {
   const { t } = useTranslation("navigation");
@@ -17,7 +18,14 @@ export function DetailPane(): ReactElement {
 
   return (
     <View style={styles.pane}>
-      {messageId ? null : (
+      {messageId ? (
+        <MessageDetail
+          key={messageId}
+          messageId={messageId}
+          variant="pane"
+          onClose={() => mailboxStore.setState({ paneMessageId: null })}
+        />
+      ) : (
         <ScrollScreen>
           <StatusView
             icon="document-text-outline"

@@ -51,7 +51,7 @@ export function Sidebar(): ReactElement {
       contentContainerStyle={[
         styles.content,
         {
-          paddingTop: insets.top + spacing.sm,
+          paddingTop: insets.top + spacing.lg,
           paddingBottom: insets.bottom + spacing.lg,
         },
       ]}
@@ -108,7 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { flexGrow: 1, paddingHorizontal: layout.screenMargin },
-  controls: { gap: spacing.md, paddingBottom: spacing.lg },
+  controls: { gap: spacing.sm, paddingBottom: spacing.lg },
   heading: { paddingHorizontal: spacing.md, paddingTop: spacing.lg },
   spacer: { flexGrow: 1, minHeight: spacing.lg },
 }));

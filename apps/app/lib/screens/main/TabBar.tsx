@@ -6,12 +6,14 @@ import { View } from "react-native";
 import { Icon, Text, Touchable, useToastClearance } from "../../components";
 import { createStyles, spacing } from "../../theme";
 
-const TABS = [
-  { name: "index", icon: "file-tray" },
-  { name: "folders", icon: "folder" },
-  { name: "search", icon: "search" },
-  { name: "settings", icon: "settings" },
-] as const;
+const TAB_ICONS = {
+  index: "file-tray",
+  folders: "folder",
+  search: "search",
+  settings: "settings",
+} as const;
+
+type TabName = keyof typeof TAB_ICONS;
 
 export function TabBar({
   state,
@@ -23,11 +25,35 @@ export function TabBar({
   const handleLayout = useToastClearance();
   const activeName = state.routes[state.index]?.name;
 
-  function selectTab(name: string): void {
+  function selectTab(name: TabName): void {
     // The tab's stack returns to its first screen on this event.
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: "tabPress", target, canPreventDefault: true });
     if (name !== activeName) navigation.navigate(name);
+  }
+
+  function renderTab(name: TabName): ReactElement {
+    const isActive = name === activeName;
+    const icon = TAB_ICONS[name];
+    const color = isActive ? "primary" : "textSecondary";
+    return (
+      <Touchable
+        role="tab"
+        aria-label={t(`tab.${name}`)}
+        aria-selected={isActive}
+        onPress={() => selectTab(name)}
+        style={styles.tab}
+      >
+        <Icon
+          name={isActive ? icon : `${icon}-outline`}
+          size={24}
+          color={color}
+        />
+        <Text variant="tabLabel" color={color} align="center">
+          {t(`tab.${name}`)}
+        </Text>
+      </Touchable>
+    );
   }
 
   return (
@@ -39,29 +65,15 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, spacing.xs) },
       ]}
     >
-      {TABS.map(({ name, icon }) => {
-        const isActive = name === activeName;
-        const color = isActive ? "primary" : "textSecondary";
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={t(`tab.${name}`)}
-            aria-selected={isActive}
-            onPress={() => selectTab(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={isActive ? icon : `${icon}-outline`}
-              size={24}
-              color={color}
-            />
-            <Text variant="tabLabel" color={color} align="center">
-              {t(`tab.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {/* With large text the bar wraps by pairs, into two even rows. */}
+      <View style={styles.pair}>
+        {renderTab("index")}
+        {renderTab("folders")}
+      </View>
+      <View style={styles.pair}>
+        {renderTab("search")}
+        {renderTab("settings")}
+      </View>
     </View>
   );
 }
@@ -74,9 +86,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  pair: { flexDirection: "row", flexGrow: 1, minWidth: "49%" },
   tab: {
     flexGrow: 1,
-    minWidth: "24%",
+    flexShrink: 1,
+    minWidth: "49%",
     alignItems: "center",
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

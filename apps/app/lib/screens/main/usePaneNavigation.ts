@@ -12,11 +12,21 @@ const MESSAGE_PATH = /^\/message\/([^/]+)$/;
  * Keeps the open message across a resize: it moves between the detail pane and
  * its own route, once no other screen, such as Compose, is on top of it.
  */
-export function usePaneNavigation(isWide: boolean): void {
+export function usePaneNavigation({
+  isWide,
+  isInSettings,
+}: {
+  isWide: boolean;
+  isInSettings: boolean;
+}): void {
   const mailboxStore = useMailboxStore();
   const paneMessageId = useMailboxState((state) => state.paneMessageId);
   const areTabsFocused = useIsFocused();
   const routeMessageId = MESSAGE_PATH.exec(usePathname())?.[1];
+
+  useEffect(() => {
+    if (isInSettings) mailboxStore.setState({ paneMessageId: null });
+  }, [isInSettings, mailboxStore]);
 
   useEffect(() => {
     if (!isWide || !routeMessageId) return;
