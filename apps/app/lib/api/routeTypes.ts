@@ -3,7 +3,7 @@ import type { paths } from "./generated/schema";
 export type Method = "get" | "post" | "patch" | "delete";
 
 /** The routes that support `M`. */
-export type Route<M extends Method> = {
+type Route<M extends Method> = {
   [R in keyof paths]: paths[R][M] extends undefined ? never : R;
 }[keyof paths];
 
@@ -29,7 +29,7 @@ type RequestOptions<M extends Method, R extends keyof paths> = ParametersOf<
     signal?: AbortSignal;
   };
 
-export type ResponseBody<M extends Method, R extends keyof paths> =
+type ResponseBody<M extends Method, R extends keyof paths> =
   Operation<M, R> extends {
     responses:
       { 200: JsonResponse<infer Body> } | { 201: JsonResponse<infer Body> };

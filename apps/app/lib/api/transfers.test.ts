@@ -1,16 +1,18 @@
 import type { TransferResponse } from "../platform/fileTransfer";
 import { runTransfer } from "./transfers";
 
+interface NativeTransfer {
+  signal: AbortSignal;
+  reportProgress(): void;
+  respond(response: TransferResponse): void;
+  fail(error: Error): void;
+}
+
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 
 function startTransfer(signal = new AbortController().signal) {
-  const native = {
-    signal,
-    reportProgress: () => {},
-    respond: (_response: TransferResponse) => {},
-    fail: (_error: Error) => {},
-  };
+  const native = {} as NativeTransfer;
   const result = runTransfer(
     (controls) =>
       new Promise((resolve, reject) => {

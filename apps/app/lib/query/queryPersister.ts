@@ -10,7 +10,7 @@ const DEFAULT_LIMITS: QueryStoreLimits = {
   maxCharacterCount: 16_000_000,
 };
 
-export interface QueryPersister {
+interface QueryPersister {
   /** Writes pending changes now. */
   flush(): void;
   /** Flushes, and ignores later changes. */

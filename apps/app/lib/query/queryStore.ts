@@ -6,7 +6,7 @@ import { readJson, writeJson } from "../session/jsonStorage";
 const ENTRY_PREFIX = "query:";
 const USAGE_ORDER_KEY = "queryUsageOrder";
 
-export interface QueryEntry {
+interface QueryEntry {
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
@@ -17,7 +17,7 @@ export interface QueryStoreLimits {
   maxCharacterCount: number;
 }
 
-export interface QueryStore {
+interface QueryStore {
   /** Call it once, before any other method. */
   loadEntries(): QueryEntry[];
   saveEntry(queryHash: string, entry: QueryEntry): void;

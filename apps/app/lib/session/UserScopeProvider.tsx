@@ -9,7 +9,6 @@ import {
 
 import type { Api } from "../api";
 import type { User } from "../api/generated/schema";
-import type { KeyValueStore } from "../platform/cacheStorage";
 import { ServicesProvider, useServices } from "../platform/ServicesProvider";
 import { createSessionFileStorage } from "./sessionFileStorage";
 import type { UserScope } from "./userScope";
@@ -60,8 +59,4 @@ export function useCurrentUser(): User {
 
 export function useApi(): Api {
   return useUserScope().api;
-}
-
-export function useUserStorage(): KeyValueStore {
-  return useUserScope().storage;
 }

@@ -1,7 +1,2 @@
 export { useIsLocked } from "./SessionProvider";
-export {
-  useApi,
-  useCurrentUser,
-  useUserScope,
-  useUserStorage,
-} from "./UserScopeProvider";
+export { useApi, useCurrentUser, useUserScope } from "./UserScopeProvider";

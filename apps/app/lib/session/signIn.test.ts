@@ -1,8 +1,8 @@
 import {
   OTHER_PIN,
   PIN,
-  SIGN_IN_OPTIONS,
   setUpTestSession,
+  SIGN_IN_OPTIONS,
 } from "../../test/testSession";
 
 const harness = setUpTestSession();

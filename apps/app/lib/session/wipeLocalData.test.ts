@@ -1,6 +1,6 @@
 import {
-  SIGN_IN_OPTIONS,
   setUpTestSession,
+  SIGN_IN_OPTIONS,
   waitUntil,
 } from "../../test/testSession";
 
@@ -211,6 +211,15 @@ describe("an interrupted wipe", () => {
 
     expect(inspectDevice(await app.restart())).toEqual(EMPTY_DEVICE);
   });
+});
+
+test("unreadable device credentials do not stop the wipe", async () => {
+  const { session, services, controls } = await harness.launchSignedIn();
+  jest.spyOn(services.secureStorage, "getItem").mockRejectedValue(new Error());
+
+  await expect(session.signOut()).rejects.toThrow("storage_failed");
+
+  expect(controls.secureStorage.getEntries()).toEqual({});
 });
 
 test("a reinstall wipes what the keychain kept", async () => {

@@ -10,11 +10,15 @@ import {
 import { PLAIN_KEYS, SECURE_KEYS } from "./storageKeys";
 
 async function deleteSecrets({ secureStorage }: Services): Promise<void> {
-  const credentials = await readDeviceCredentials(secureStorage);
-  if (credentials) await addUnconfirmedWipe(secureStorage, credentials);
-  await Promise.all(
-    Object.values(SECURE_KEYS).map((key) => secureStorage.deleteItem(key)),
-  );
+  try {
+    const credentials = await readDeviceCredentials(secureStorage);
+    if (credentials) await addUnconfirmedWipe(secureStorage, credentials);
+  } finally {
+    // Deleting the secrets matters more than confirming it.
+    await Promise.all(
+      Object.values(SECURE_KEYS).map((key) => secureStorage.deleteItem(key)),
+    );
+  }
 }
 
 async function clearNotifications({

@@ -1,9 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { i18n } from "../../lib/i18n";
 import { findUnlabelledControls } from "../accessibility";
 import { enterPin, pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
+
+beforeEach(() => i18n.changeLanguage("en"));
 
 function findHeading(name: string) {
   return screen.findByRole("heading", { name });
@@ -77,6 +80,24 @@ test("the language chosen on Welcome survives a restart", async () => {
   app.launch();
 
   expect(await findHeading("Din post fra det offentlige")).toBeOnTheScreen();
+});
+
+test("a rendering error is reported and offers a retry", async () => {
+  const { device, crashReporter } = app.services;
+  const consoleError = jest.spyOn(console, "error").mockReturnValue();
+  const recordError = jest.spyOn(crashReporter, "recordError");
+  const error = new Error("A defect");
+  jest.spyOn(device, "getPreferredLanguage").mockImplementationOnce(() => {
+    throw error;
+  });
+
+  app.launch();
+  await screen.findByText("Error code APP-01");
+  consoleError.mockRestore();
+  await pressButton("Try again");
+
+  await findHeading("Your post from public authorities");
+  expect(recordError).toHaveBeenCalledWith("APP-01", error);
 });
 
 test("acceptance check 2: the under-15 notice appears once, before the Inbox", async () => {

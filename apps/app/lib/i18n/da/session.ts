@@ -21,7 +21,7 @@ export const session: typeof english = {
     mismatch: "Pinkoderne var ikke ens. Prøv igen.",
     startOver: "Start forfra",
     enter: "Indtast din pinkode",
-    enterCurrent: "Indtast din nuværende pinkode",
+    enterCurrent: "Nuværende pinkode",
     wrong_one: "Forkert pinkode. Ved næste fejl bliver du logget ud.",
     wrong_other: "Forkert pinkode. {{count}} forsøg tilbage.",
     progress: "{{enteredCount}} af {{length}} cifre indtastet",
@@ -48,7 +48,7 @@ export const session: typeof english = {
       "Enhedens ansigter eller fingeraftryk er ændret. Brug din pinkode.",
   },
   notifications: {
-    title: "Få besked, når der er post",
+    title: "Få besked om ny post",
     message:
       "Breve kan have frister, så Kuvert giver dig besked, når der kommer et, uden at vise indholdet.",
     enable: "Slå notifikationer til",
@@ -62,7 +62,7 @@ export const session: typeof english = {
       "Fra den dag du fylder 15, kommer din post her, og du har pligt til at læse den.",
     confirm: "Det er forstået",
     bannerTitle: "Under 15 år.",
-    bannerMessage: "Se, hvad det betyder for din post.",
+    bannerMessage: "Se, hvad det betyder.",
   },
   offline: {
     title: "Offline.",

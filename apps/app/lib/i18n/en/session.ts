@@ -60,7 +60,7 @@ export const session = {
       "From the day you turn 15, your post arrives here, and you must read it.",
     confirm: "I understand",
     bannerTitle: "Under 15.",
-    bannerMessage: "See what that means for your post.",
+    bannerMessage: "See what that means.",
   },
   offline: {
     title: "Offline.",

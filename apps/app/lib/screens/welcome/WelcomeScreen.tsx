@@ -26,6 +26,7 @@ export function WelcomeScreen({
 }: WelcomeScreenProps): ReactElement {
   const { t } = useTranslation("session");
   const isShortWindow = useIsShortWindow();
+  const hasRoomForBenefits = !(isShortWindow && signedOutReason);
 
   return (
     <EntryScreen header={<WelcomeHeader />}>
@@ -36,12 +37,13 @@ export function WelcomeScreen({
         </View>
         <View style={styles.texts}>
           <ScreenTitle>{t("welcome.title")}</ScreenTitle>
-          {BENEFITS.map(({ icon, key }) => (
-            <View key={key} style={styles.benefit}>
-              <Icon name={icon} color="primary" />
-              <Text style={styles.benefitText}>{t(key)}</Text>
-            </View>
-          ))}
+          {hasRoomForBenefits &&
+            BENEFITS.map(({ icon, key }) => (
+              <View key={key} style={styles.benefit}>
+                <Icon name={icon} color="primary" />
+                <Text style={styles.benefitText}>{t(key)}</Text>
+              </View>
+            ))}
         </View>
       </View>
       <SignInActions label={t("signIn")} />
