@@ -61,8 +61,9 @@ export function createAppointmentSaver({
       if (updateResult === "updated") return "updated";
     }
     const result = await calendar.createEvent(event);
-    if (result.status === "noWritableCalendar")
+    if (result.status === "noWritableCalendar") {
       throw new AppError("no_writable_calendar");
+    }
     storage.setItem(storageKey, result.eventId);
     return "created";
   }

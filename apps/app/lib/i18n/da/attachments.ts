@@ -22,7 +22,7 @@ export const attachments: typeof english = {
   zoomOut: "Zoom ud",
   zoomLevel: "{{percentage}} %",
   password: {
-    title: "Filen har en adgangskode",
+    title: "Filen er låst",
     message:
       "Skriv adgangskoden fra den person eller myndighed, der har lavet filen.",
     label: "Adgangskode",

@@ -45,9 +45,11 @@ export const messageDetail: typeof english = {
     textNote:
       "Teksten nedenfor er hentet fra PDF-filen. Tabeller og billeder kan mangle.",
     pending: "Teksten bliver gjort klar. Du kan åbne den officielle udgave nu.",
-    noText: "Åbn den officielle udgave for at læse brevet.",
-    sourceTitle: "Original fil",
+    noText: "Brevet er et dokument uden tekst, der kan vises her.",
+    read: "Læs dokumentet",
+    source: "Original fil: {{name}}",
   },
+  wideTable: "Rul til siden for at se hele tabellen.",
   noBody: "Brevet har ingen tekst.",
   noReply: "Afsenderen tager ikke imod svar på dette brev.",
   links: "Links fra afsenderen",

@@ -11,7 +11,7 @@ export const attachments = {
       "A link cannot open a file directly. Find the letter in your post.",
   },
   noPreview: {
-    title: "No preview for this type of file",
+    title: "This file has no preview",
     message:
       "Kuvert shows PDF files and pictures. This file needs another app.",
   },

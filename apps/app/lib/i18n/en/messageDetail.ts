@@ -16,8 +16,8 @@ export const messageDetail = {
   },
   trash: {
     title: "In Trash.",
-    daysLeft_one: "It is deleted for good within {{count}} day.",
-    daysLeft_other: "It is deleted for good in {{count}} days.",
+    daysLeft_one: "It will be deleted for good within {{count}} day.",
+    daysLeft_other: "It will be deleted for good in {{count}} days.",
   },
   legalNotice: {
     title: "This is a legal notice",
@@ -43,9 +43,11 @@ export const messageDetail = {
       "The text below is taken from the PDF. Tables and pictures can be missing from it.",
     pending:
       "The text is being prepared. You can open the official version now.",
-    noText: "Open the official version to read this letter.",
-    sourceTitle: "Original file",
+    noText: "This letter is a document with no text that can be shown here.",
+    read: "Read the document",
+    source: "Original file: {{name}}",
   },
+  wideTable: "Scroll sideways to see the whole table.",
   noBody: "This letter has no text.",
   noReply: "The sender does not accept replies to this letter.",
   links: "Links from the sender",

@@ -40,8 +40,9 @@ export function ViewerFrame({
     />
   );
 
-  if (isScrollable)
+  if (isScrollable) {
     return <ScrollScreen header={header}>{children}</ScrollScreen>;
+  }
   return (
     <Screen>
       {header}

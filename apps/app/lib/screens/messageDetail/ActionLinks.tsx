@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ActionLink } from "../../api/generated/schema";
-import { Icon, IconTile, ListRow } from "../../components";
+import { Icon, IconTile, ListRow, RowSection } from "../../components";
 import { parseHttpsUrl } from "./parseHttpsUrl";
-import { RowSection } from "./RowSection";
 import { useOpenLink } from "./useOpenLink";
 
 /** Each link shows its host, so the user knows where a tap leads. */
@@ -13,7 +12,7 @@ export function ActionLinks({ links }: { links: ActionLink[] }): ReactElement {
   const openLink = useOpenLink();
 
   return (
-    <RowSection title={t("links")}>
+    <RowSection leading="tile" title={t("links")}>
       {links.map((link, index) => {
         const url = parseHttpsUrl(link.url);
         return (

@@ -4,9 +4,8 @@ import type { Attachment } from "../../api/generated/schema";
 import { AttachmentRow } from "../../attachments/AttachmentRow";
 import { getFileIcon } from "../../attachments/fileTypes";
 import { useOpenAttachment } from "../../attachments/useOpenAttachment";
-import { IconTile } from "../../components";
+import { IconTile, RowSection } from "../../components";
 import type { Tone } from "../../theme";
-import { RowSection } from "./RowSection";
 
 interface FileSectionProps {
   title: string;
@@ -23,7 +22,7 @@ export function FileSection({
 }: FileSectionProps): ReactElement {
   const openAttachment = useOpenAttachment();
   return (
-    <RowSection title={title}>
+    <RowSection leading="tile" title={title}>
       {files.map((file) => (
         <AttachmentRow
           key={file.id}

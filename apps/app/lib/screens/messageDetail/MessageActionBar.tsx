@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionBar, ActionBarButton, Button } from "../../components";
+import { MoveSheet } from "../../folders/MoveSheet";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import { PurgeDialog } from "../../messages/PurgeDialog";
 import type { MessageHeader } from "../../messages/types";
@@ -75,6 +76,11 @@ export function MessageActionBar({
             onPress={() => openCompose({ forwardOfId: id })}
           />
         )}
+        <ActionBarButton
+          icon="folder-outline"
+          label={t("messageList:action.move")}
+          onPress={() => setOverlay("move")}
+        />
         {trashedAt ? (
           <ActionBarButton
             icon="trash-outline"
@@ -90,6 +96,11 @@ export function MessageActionBar({
           />
         )}
       </ActionBar>
+      <MoveSheet
+        messages={overlay === "move" ? [header] : null}
+        onClose={closeOverlay}
+        onMoved={onClose}
+      />
       <PurgeDialog
         messages={overlay === "purge" ? [header] : null}
         onClose={closeOverlay}

@@ -7,6 +7,7 @@ import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import type { Message } from "../../messages/types";
 import { ActionLinks } from "./ActionLinks";
 import { MessageBody } from "./body/MessageBody";
+import { BodySourceButton } from "./BodySourceButton";
 import { FileSection } from "./FileSection";
 import { ForwardNote } from "./ForwardNote";
 import { groupAttachments } from "./groupAttachments";
@@ -52,7 +53,7 @@ export function MessageContent({
         mailboxId={mailboxId}
         files={originals}
       />
-      <MessageBody message={message} hasOriginal={originals.length > 0} />
+      <MessageBody message={message} original={originals[0]} />
       {quote && <QuoteCard quote={quote} />}
       <ActionLinks links={message.actionLinks} />
       <FileSection
@@ -61,11 +62,6 @@ export function MessageContent({
         files={attachments}
       />
       <ThreadSection message={message} />
-      <FileSection
-        title={t("original.sourceTitle")}
-        mailboxId={mailboxId}
-        files={bodySources}
-      />
       {message.seenBy.map(({ name, seenAt }) => (
         <Note
           key={`${name} ${seenAt}`}
@@ -76,6 +72,9 @@ export function MessageContent({
       {isReplyRefused && (
         <Note icon="information-circle-outline" text={t("noReply")} />
       )}
+      {bodySources.map((file) => (
+        <BodySourceButton key={file.id} file={{ ...file, mailboxId }} />
+      ))}
     </>
   );
 }

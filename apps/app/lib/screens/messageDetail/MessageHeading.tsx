@@ -2,10 +2,20 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, SectorTile, Skeleton, Text } from "../../components";
+import { Icon, IconTile, SectorTile, Skeleton, Text } from "../../components";
 import { useFormatter } from "../../i18n";
 import type { Message, MessageHeader } from "../../messages/types";
 import { layout, radii, spacing } from "../../theme";
+
+/** The no-break space keeps the mark on the line of the name's last word. */
+function VerifiedMark(): ReactElement {
+  return (
+    <>
+      {"\u00a0"}
+      <Icon name="shield-checkmark" size={16} color="primary" />
+    </>
+  );
+}
 
 /** Renders from list data at once, and gains the full subject with the detail. */
 export function MessageHeading({
@@ -38,16 +48,16 @@ export function MessageHeading({
         {detail?.fullSubject ?? header.subject}
       </Text>
       <View accessible aria-label={label} style={styles.sender}>
-        <SectorTile sector={header.sector} />
+        {isIncoming || header.sector ? (
+          <SectorTile sector={header.sector} />
+        ) : (
+          <IconTile icon="person-outline" />
+        )}
         <View style={styles.texts}>
-          <View style={styles.name}>
-            <Text weight="semibold" style={styles.nameText}>
-              {title}
-            </Text>
-            {isIncoming && (
-              <Icon name="shield-checkmark" size={16} color="primary" />
-            )}
-          </View>
+          <Text weight="semibold">
+            {title}
+            {isIncoming && <VerifiedMark />}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {`${counterpart} · ${date}`}
           </Text>
@@ -80,7 +90,5 @@ export function MessageHeadingSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   sender: { flexDirection: "row", gap: spacing.md },
   texts: { flex: 1, justifyContent: "center" },
-  name: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  nameText: { flexShrink: 1 },
   skeletonLines: { gap: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName, Text } from "../../components";
 import { spacing } from "../../theme";
 
-/** A quiet remark on the canvas. */
+/** A quiet remark. */
 export function Note({
   icon,
   text,

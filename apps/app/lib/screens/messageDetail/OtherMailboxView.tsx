@@ -25,12 +25,13 @@ export function OtherMailboxView({
     mailboxStore.setState({ paneMessageId });
   }
 
-  if (!mailbox)
+  if (!mailbox) {
     return error ? (
       <ErrorView error={error} onRetry={() => void refetch()} />
     ) : (
       <BodySkeleton />
     );
+  }
   return (
     <StatusView
       icon="people-outline"

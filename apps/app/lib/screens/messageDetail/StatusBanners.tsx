@@ -22,10 +22,11 @@ export function StatusBanners({
   const { legalNotification, servedAt, openedAt, trashedAt } = header;
 
   function describeService(): string {
-    if (servedAt)
+    if (servedAt) {
       return t("legalNotice.served", {
         date: formatDanishDateTime(servedAt, "dayMonthYear"),
       });
+    }
     if (!canWrite) return t("legalNotice.notServedByDelegate");
     return t(openedAt ? "legalNotice.recording" : "legalNotice.notServed");
   }

@@ -2,12 +2,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ThreadEntry } from "../../api/generated/schema";
-import { type IconName, IconTile, ListRow, Tag } from "../../components";
+import {
+  type IconName,
+  IconTile,
+  ListRow,
+  Tag,
+  RowSection,
+} from "../../components";
 import { useFormatter } from "../../i18n";
 import { useMessageHeader } from "../../messages/queries";
 import type { Message } from "../../messages/types";
 import { useOpenMessage } from "../../messages/useOpenMessage";
-import { RowSection } from "./RowSection";
 
 type EntryStatus = "sent" | "opened" | "unopened";
 
@@ -70,7 +75,7 @@ export function ThreadSection({
   if (message.thread.length < 2) return null;
 
   return (
-    <RowSection title={t("thread.title")}>
+    <RowSection leading="tile" title={t("thread.title")}>
       {message.thread.map((entry) => (
         <ThreadRow
           key={entry.id}

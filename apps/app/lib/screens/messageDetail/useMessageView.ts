@@ -57,8 +57,9 @@ export function useMessageView(messageId: string): MessageView {
     };
   }, [isNotFound, mailboxId, messageId, queryClient]);
 
-  if (error instanceof OtherMailboxError)
+  if (error instanceof OtherMailboxError) {
     return { status: "otherMailbox", mailboxId: error.mailboxId };
+  }
   if (isNotFound) return { status: "gone" };
   if (error && !message) {
     const isUnreachable = hasErrorCode(error, "no_connection");

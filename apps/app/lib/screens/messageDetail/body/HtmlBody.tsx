@@ -1,10 +1,9 @@
 import {
-  type CustomRendererProps,
   defaultSystemFonts,
   type DomVisitorCallbacks,
+  HTMLContentModel,
+  HTMLElementModel,
   RenderHTML,
-  type TBlock,
-  TNodeChildrenRenderer,
 } from "@native-html/render";
 import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,31 +17,24 @@ import {
 } from "../../../theme";
 import { parseHttpsUrl } from "../parseHttpsUrl";
 import { useOpenLink } from "../useOpenLink";
-import { containsTag } from "./htmlNodes";
+import { HtmlList } from "./HtmlList";
+import { HtmlParagraph } from "./HtmlParagraph";
 import { createTagStyles } from "./htmlStyles";
 import { HtmlTable } from "./HtmlTable";
-import { SelectableText } from "./SelectableText";
 
-/** A link inside `SelectableText` cannot be tapped on iOS. */
-function HtmlParagraph({
-  TDefaultRenderer,
-  ...props
-}: CustomRendererProps<TBlock>): ReactElement {
-  const { tnode } = props;
-  const isPlainText =
-    tnode.children.every(({ type }) => type !== "block") &&
-    !containsTag(tnode, "a");
-  if (!isPlainText) return <TDefaultRenderer {...props} />;
-  return (
-    <TDefaultRenderer {...props}>
-      <SelectableText>
-        <TNodeChildrenRenderer tnode={tnode} />
-      </SelectableText>
-    </TDefaultRenderer>
-  );
-}
-
-const RENDERERS = { p: HtmlParagraph, table: HtmlTable };
+const RENDERERS = {
+  p: HtmlParagraph,
+  ol: HtmlList,
+  ul: HtmlList,
+  table: HtmlTable,
+};
+/** The library drops a table's caption by default. */
+const ELEMENT_MODELS = {
+  caption: HTMLElementModel.fromCustomModel({
+    tagName: "caption",
+    contentModel: HTMLContentModel.block,
+  }),
+};
 const FONTS = [...defaultSystemFonts, ...Object.values(fontFamilies)];
 const TEXT_PROPS = { selectable: true };
 /** The only tag that makes the library send a request. */
@@ -88,6 +80,7 @@ export const HtmlBody = memo(function HtmlBody({
         domVisitors={DOM_VISITORS}
         systemFonts={FONTS}
         defaultTextProps={TEXT_PROPS}
+        customHTMLElementModels={ELEMENT_MODELS}
         renderers={RENDERERS}
         renderersProps={renderersProps}
       />
@@ -95,5 +88,5 @@ export const HtmlBody = memo(function HtmlBody({
   );
 });
 
-// Offsets half of the last block's margin, which text outside a block does not have.
+// Offsets most of the last block's margin.
 const styles = StyleSheet.create({ body: { marginBottom: -spacing.sm } });

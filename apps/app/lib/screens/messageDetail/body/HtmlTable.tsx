@@ -4,6 +4,7 @@ import {
   TChildrenRenderer,
 } from "@native-html/render";
 import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 import {
   ScrollView,
   useWindowDimensions,
@@ -12,17 +13,19 @@ import {
 } from "react-native";
 
 import { createStyles, radii, spacing } from "../../../theme";
+import { Note } from "../Note";
 import { containsTag, readTable } from "./htmlNodes";
 import { layOutTable, type TableColumn } from "./tableLayout";
 
-/** The width of a digit in the table's type, at the default text size. */
-const CHARACTER_WIDTH = 9.5;
+/** The width of a digit in letter text, at the default text size. */
+const CHARACTER_WIDTH = 10.8;
 const CELL_PADDING = spacing.sm;
 
 /** Columns are never narrower than their longest word; the table scrolls instead. */
 export function HtmlTable({
   tnode,
 }: CustomRendererProps<TBlock>): ReactElement {
+  const { t } = useTranslation("messageDetail");
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
@@ -55,6 +58,9 @@ export function HtmlTable({
     };
   }
 
+  const minWidth = getMinWidth(columns);
+  const isScrollable = availableWidth > 0 && minWidth > availableWidth;
+
   return (
     <View style={styles.table}>
       <TChildrenRenderer tchildren={otherNodes} />
@@ -68,7 +74,7 @@ export function HtmlTable({
         >
           <View
             role="table"
-            style={{ width: Math.max(availableWidth, getMinWidth(columns)) }}
+            style={{ width: Math.max(availableWidth, minWidth) }}
           >
             {rows.map((slots, rowIndex) => (
               <View
@@ -94,12 +100,13 @@ export function HtmlTable({
           </View>
         </ScrollView>
       </View>
+      {isScrollable && <Note icon="swap-horizontal" text={t("wideTable")} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  table: { marginBottom: spacing.md },
+  table: { gap: spacing.xs, marginBottom: spacing.md },
   frame: {
     overflow: "hidden",
     borderWidth: 1,

@@ -2,22 +2,24 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { Attachment } from "../../../api/generated/schema";
 import { Card, SectionHeader } from "../../../components";
 import type { Message } from "../../../messages/types";
 import { Note } from "../Note";
 import { BodySkeleton } from "./BodySkeleton";
+import { DocumentCard } from "./DocumentCard";
 import { HtmlBody } from "./HtmlBody";
 import { PlainText } from "./PlainText";
 
 interface MessageBodyProps {
   message: Message;
-  /** True if the screen offers a file as the official version. */
-  hasOriginal: boolean;
+  /** The first file that the screen offers as the official version. */
+  original: Attachment | undefined;
 }
 
 export function MessageBody({
   message,
-  hasOriginal,
+  original,
 }: MessageBodyProps): ReactElement | null {
   const { t } = useTranslation("messageDetail");
   const { body, bodyHtml, bodyFormat, bodyPending, direction } = message;
@@ -33,12 +35,11 @@ export function MessageBody({
   if (body.trim() === "") {
     // A forward can be sent without a note.
     if (direction === "out") return null;
-    return (
-      <Note
-        icon="information-circle-outline"
-        text={t(hasOriginal ? "original.noText" : "noBody")}
-      />
-    );
+    if (original)
+      return (
+        <DocumentCard file={{ ...original, mailboxId: message.mailboxId }} />
+      );
+    return <Note icon="information-circle-outline" text={t("noBody")} />;
   }
 
   const content = (

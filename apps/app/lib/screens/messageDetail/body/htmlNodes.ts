@@ -20,7 +20,8 @@ function getText(node: TNode): string {
     : node.children.map(getText).join(" ");
 }
 
-function parseSpan(attribute: string | undefined): number {
+/** Gives 1 for a missing or invalid attribute. */
+export function parsePositiveInteger(attribute: string | undefined): number {
   return Math.max(1, Number.parseInt(attribute ?? "", 10) || 1);
 }
 
@@ -28,8 +29,8 @@ function toCell(node: TNode): HtmlCell {
   return {
     node,
     text: getText(node),
-    columnSpan: parseSpan(node.attributes.colspan),
-    rowSpan: parseSpan(node.attributes.rowspan),
+    columnSpan: parsePositiveInteger(node.attributes.colspan),
+    rowSpan: parsePositiveInteger(node.attributes.rowspan),
   };
 }
 

@@ -30,7 +30,6 @@ export function createTagStyles(
   };
   // Without an italic face, iOS shows emphasis only through the weight.
   const emphasis = { fontFamily: fontFamilies.medium };
-  const list = { ...BLOCK, paddingLeft: spacing.lg };
   const cell = { flex: undefined, padding: 0 };
 
   return {
@@ -41,9 +40,6 @@ export function createTagStyles(
     h5: subheading,
     h6: subheading,
     p: BLOCK,
-    ul: list,
-    ol: list,
-    li: { paddingLeft: spacing.xs, marginBottom: spacing.xs },
     dl: BLOCK,
     dt: SEMIBOLD,
     b: SEMIBOLD,
@@ -61,9 +57,9 @@ export function createTagStyles(
       borderLeftWidth: 3,
       borderLeftColor: colors.border,
     },
-    table: typography.subject,
     caption: { ...SEMIBOLD, marginBottom: spacing.xs },
-    tr: { flexDirection: "column" },
+    // Applies only to layout tables; `HtmlTable` draws the rows of a data table.
+    tr: { ...BLOCK, flexDirection: "column", gap: spacing.md },
     td: cell,
     th: { ...cell, ...SEMIBOLD },
   };
