@@ -1,6 +1,10 @@
-import { notifyManager, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useSyncExternalStore } from "react";
-import { useShallow } from "zustand/react/shallow";
+import {
+  notifyManager,
+  type QueryClient,
+  replaceEqualDeep,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useCallback, useMemo, useSyncExternalStore } from "react";
 
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { getCachedHeaders } from "../messages/messageCache";
@@ -12,6 +16,20 @@ import {
 import { useIsOffline } from "../query";
 import { searchCachedHeaders } from "./searchCachedHeaders";
 
+/** The reader returns the same array for as long as the matches are unchanged. */
+function createMatchReader(
+  queryClient: QueryClient,
+  mailboxId: string,
+  query: string,
+): () => MessageHeader[] {
+  let matches: MessageHeader[] = [];
+  return () => {
+    const headers = query ? getCachedHeaders(queryClient, mailboxId) : [];
+    matches = replaceEqualDeep(matches, searchCachedHeaders(headers, query));
+    return matches;
+  };
+}
+
 /** Follows the cache, so that a flag set on a result shows at once. */
 function useCachedMatches(query: string): MessageHeader[] {
   const queryClient = useQueryClient();
@@ -21,13 +39,11 @@ function useCachedMatches(query: string): MessageHeader[] {
       queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
     [queryClient],
   );
-  // useShallow keeps the array's identity while its headers are unchanged.
-  const selectMatches = useShallow((text: string) =>
-    text
-      ? searchCachedHeaders(getCachedHeaders(queryClient, mailboxId), text)
-      : [],
+  const readMatches = useMemo(
+    () => createMatchReader(queryClient, mailboxId, query),
+    [queryClient, mailboxId, query],
   );
-  return useSyncExternalStore(subscribe, () => selectMatches(query));
+  return useSyncExternalStore(subscribe, readMatches);
 }
 
 /** The server's results, or while offline the matches among cached headers. */

@@ -1,0 +1,113 @@
+import { renderPdf } from "../dev/seed/documents/renderPdf";
+import { deliverLetter } from "./support/authority";
+import { swipeHorizontally } from "./support/gestures";
+import { createApiSession } from "./support/people";
+import { signIn } from "./support/signIn";
+import { expect, test } from "./support/test";
+
+const getButton = (page, name) =>
+  page.getByRole("button", { name, exact: true });
+const getRows = (page) =>
+  page.getByRole("button", { name: /^(Opened|Unopened), / });
+
+test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", async ({
+  page,
+  person,
+}) => {
+  for (const number of [1, 2, 3])
+    await deliverLetter(person, { subject: `Assessment ${number}` });
+  await signIn(page, person);
+  await getRows(page).first().click({ delay: 800 });
+  await page.getByText("Assessment 2").click();
+  await page.getByText("Assessment 1").click();
+  await getButton(page, "Move").click();
+  await getButton(page, "New folder").click();
+  await page.getByLabel("Folder name").fill("Tax");
+  await getButton(page, "Create and move").click();
+  await expect(page.getByText("3 letters moved to Tax")).toBeVisible();
+
+  await page.getByRole("tab", { name: "Folders" }).click();
+  await getButton(page, "Edit Tax").click();
+  await getButton(page, "Delete folder").click();
+  await page
+    .getByRole("dialog", { name: "Delete “Tax”?" })
+    .getByRole("button", { name: "Delete folder" })
+    .click();
+  await page.getByRole("tab", { name: "Inbox" }).click();
+
+  await expect(getRows(page)).toHaveCount(3);
+});
+
+test("Undo brings back a letter that was moved by swipe", async ({
+  page,
+  person,
+}) => {
+  await deliverLetter(person);
+  await signIn(page, person);
+  await swipeHorizontally(getRows(page), -200);
+  await getButton(page, "Archive").click();
+  await expect(page.getByText("No post yet")).toBeVisible();
+
+  await getButton(page, "Undo").click();
+
+  await expect(getRows(page)).toHaveCount(1);
+});
+
+test("a word that is only on page 3 of a PDF finds its letter", async ({
+  page,
+  person,
+  request,
+}) => {
+  const pdf = await renderPdf("Aarhus Kommune", [
+    ["Side et."],
+    ["Side to."],
+    ["Du har ret til kørselsgodtgørelse."],
+  ]);
+  const file = {
+    role: "main",
+    fileName: "Afgørelse.pdf",
+    mimeType: "application/pdf",
+    content: Buffer.from(pdf).toString("base64"),
+  };
+  const { messageId } = await deliverLetter(person, {
+    subject: "Afgørelse",
+    body: "",
+    files: [file],
+  });
+  await deliverLetter(person);
+  const headers = {
+    Authorization: `Bearer ${(await createApiSession(person)).accessToken}`,
+  };
+  const getLetter = async () =>
+    (await request.get(`/api/messages/${messageId}`, { headers })).json();
+  await expect
+    .poll(getLetter, { timeout: 60_000 })
+    .toMatchObject({ bodyPending: false });
+  await signIn(page, person);
+
+  await page.getByRole("tab", { name: "Search" }).click();
+  await page.getByLabel("Search your post").fill("godtgørelse");
+
+  await expect(getRows(page)).toContainText([
+    "Du har ret til kørselsgodtgørelse.",
+  ]);
+});
+
+test("a deadline leaves Upcoming when the user has replied", async ({
+  page,
+  person,
+}) => {
+  const replyDeadline = new Date(Date.now() + 5 * 86_400_000).toISOString();
+  await deliverLetter(person, { replyAllowed: true, replyDeadline });
+  await signIn(page, person);
+  await page.getByRole("button", { name: /^In \d days, Reply by/ }).click();
+  await getButton(page, "Reply").click();
+  await page.getByRole("textbox", { name: "Message" }).fill("I agree.");
+  await getButton(page, "Send").click();
+  await expect(page.getByText("Message sent")).toBeVisible();
+
+  await page.getByRole("tab", { name: "Inbox" }).click();
+
+  await expect(getRows(page)).toContainText(["Replied"]);
+  await expect(page.getByText("Upcoming")).toBeHidden();
+});
