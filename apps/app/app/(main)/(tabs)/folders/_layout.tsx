@@ -1,5 +1,14 @@
-import { TabStackLayout } from "../../../../lib/navigation/TabStackLayout";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
 
 export const unstable_settings = { anchor: "index" };
 
-export default TabStackLayout;
+export default function FoldersLayout(): ReactElement {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      {/* Opening a folder from another tab replaces the list that is open. */}
+      <Stack.Screen name="[id]" dangerouslySingular={(name) => name} />
+    </Stack>
+  );
+}
