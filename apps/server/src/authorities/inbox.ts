@@ -75,8 +75,9 @@ export async function getInboxAttachment(
   attachmentId: string,
 ): Promise<StoredFile> {
   const file = await findInboxAttachment(db, authorityId, attachmentId);
-  if (!file)
+  if (!file) {
     throw new ApiError("attachment_not_found", "No attachment has this id.");
+  }
   return file;
 }
 
@@ -92,8 +93,9 @@ export async function acknowledgeInboxEntry(
     entryId,
     context.getCurrentTime(),
   );
-  if (!acknowledgedAt)
+  if (!acknowledgedAt) {
     throw new ApiError("inbox_entry_not_found", "No inbox entry has this id.");
+  }
   return acknowledgedAt;
 }
 

@@ -29,8 +29,9 @@ export async function getAuthority(
     businessNumber,
   );
   const authority = await findAuthority(db, id);
-  if (!authority)
+  if (!authority) {
     throw new CliError(`No authority has the business number ${id}.`);
+  }
   return authority;
 }
 

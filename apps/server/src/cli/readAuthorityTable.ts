@@ -112,8 +112,9 @@ export function readAuthorityTable(
   encoding: string,
 ): AuthorityInput[] {
   const [header, ...rows] = parseRows(decodeLines(bytes, encoding));
-  if (!header || rows.length === 0)
+  if (!header || rows.length === 0) {
     throw new CliError("The file has no rows below its header.");
+  }
   const fields = header.cells.map(getField);
   const repeatedIndex = fields.findIndex(
     (field, index) => field && fields.indexOf(field) < index,
@@ -142,7 +143,8 @@ export function readAuthorityTable(
       authorities.push(result);
     }
   }
-  if (faults.length > 0)
+  if (faults.length > 0) {
     throw new CliError([...faults, "Nothing was imported."].join("\n"));
+  }
   return authorities;
 }

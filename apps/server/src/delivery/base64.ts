@@ -13,8 +13,12 @@ export class Base64Decoder {
       characters.length - (characters.length % GROUP_LENGTH || GROUP_LENGTH);
     const completeGroups = characters.slice(0, splitIndex);
     this.remainder = characters.slice(splitIndex);
-    this.isValid &&= !/[^A-Za-z0-9+/]/.test(completeGroups);
-    this.buffers.push(Buffer.from(completeGroups, "base64"));
+    const bytes = Buffer.from(completeGroups, "base64");
+    // Encoding again is faster than a pattern. Padding is valid only in the last group.
+    this.isValid &&=
+      bytes.toString("base64") === completeGroups &&
+      !completeGroups.endsWith("=");
+    this.buffers.push(bytes);
     return this;
   }
 

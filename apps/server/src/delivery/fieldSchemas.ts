@@ -51,12 +51,23 @@ export const businessNumberSchema = lineSchema
     z.string().regex(/^\d{8}$/, "must be a business number (CVR) of 8 digits"),
   );
 
-export const dateTimeSchema = z.iso
-  .datetime({
-    offset: true,
-    local: true,
-    error: "must be an ISO 8601 date and time, such as 2027-03-01T12:00:00Z",
-  })
+/** Also takes a space for the "T", and an offset without its colon. */
+export const dateTimeSchema = z
+  .string()
+  .meta({ format: "date-time" })
+  .overwrite((text) =>
+    text
+      .trim()
+      .replace(" ", "T")
+      .replace(/([+-]\d\d)(\d\d)$/, "$1:$2"),
+  )
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      local: true,
+      error: "must be an ISO 8601 date and time, such as 2027-03-01T12:00:00Z",
+    }),
+  )
   .refine((text) => text >= "1900", "must not be before the year 1900")
   .transform(parseDanishTime);
 
@@ -80,8 +91,9 @@ export const decodedContentSchema = z
   .refine((bytes) => bytes.length > 0, "must not be empty");
 
 function isStorableJson(value: unknown, depth: number): boolean {
-  if (typeof value === "string")
+  if (typeof value === "string") {
     return storableStringSchema.safeParse(value).success;
+  }
   if (typeof value !== "object" || value === null) return true;
   return (
     depth < DELIVERY_LIMITS.maxDepth &&

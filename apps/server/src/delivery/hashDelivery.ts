@@ -9,8 +9,9 @@ function computeSha256(data: string | Buffer): string {
 }
 
 function sortObjectKeys(_key: string, value: unknown): unknown {
-  if (typeof value !== "object" || value === null || Array.isArray(value))
+  if (typeof value !== "object" || value === null || Array.isArray(value)) {
     return value;
+  }
   return Object.fromEntries(
     Object.entries(value).sort(([first], [second]) =>
       first < second ? -1 : 1,

@@ -77,8 +77,9 @@ export function convertHtml(
 ): { html: string; text: string } | null {
   let elementCount = 0;
   const onOpenTag = (): void => {
-    if (++elementCount > DELIVERY_LIMITS.htmlMaxElementCount)
+    if (++elementCount > DELIVERY_LIMITS.htmlMaxElementCount) {
       throw new ElementLimitError();
+    }
   };
   try {
     const html = sanitizeHtml(source, {

@@ -14,8 +14,9 @@ function decodeFirstFile(files: DeliveryFile[], mediaTypes: string[]): string {
   const file = files.find((candidate) =>
     mediaTypes.includes(getMediaType(candidate)),
   );
-  if (!file || file.content.length > DELIVERY_LIMITS.bodyFileMaxBytes)
+  if (!file || file.content.length > DELIVERY_LIMITS.bodyFileMaxBytes) {
     return "";
+  }
   return decodeBuffer(file.content, {
     transportLayerEncodingLabel: parseMediaType(file.mimeType).charset,
     defaultEncoding: "utf-8",

@@ -56,8 +56,9 @@ function saveTexts(
         message.direction === "in" ? message.senderName : message.recipientName,
       texts: [body, message.forwardNote ?? "", ...attachmentTexts],
     });
-    if (message.bodyFormat === "pdf")
+    if (message.bodyFormat === "pdf") {
       await saveExtractedBody(transaction, message.id, body);
+    }
   });
 }
 

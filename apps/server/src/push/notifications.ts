@@ -31,8 +31,9 @@ function pushOnce(
     });
     if (!isFirst) return;
     const result = await postNotification(context.config, recipient);
-    if (result === "invalid_token")
+    if (result === "invalid_token") {
       await removePushToken(transaction, recipient.pushToken);
+    }
   });
 }
 

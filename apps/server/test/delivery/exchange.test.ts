@@ -9,9 +9,9 @@ import {
 } from "../support/accounts.js";
 import { deliver } from "../support/deliveries.js";
 import {
+  addressTo,
   getMessage,
   listMessages,
-  addressTo,
   submitMessage,
   uploadFile,
 } from "../support/mailbox.js";

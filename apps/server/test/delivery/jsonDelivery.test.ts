@@ -16,7 +16,7 @@ import {
 } from "../support/accounts.js";
 import { createClient } from "../support/client.js";
 import { createDelivery, createFile, deliver } from "../support/deliveries.js";
-import { getMessage, listMessages, downloadFile } from "../support/mailbox.js";
+import { downloadFile, getMessage, listMessages } from "../support/mailbox.js";
 import { MINUTE_MS, startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
@@ -53,6 +53,17 @@ describe("delivery", () => {
     expect(await getMessage(user, id)).toMatchObject({
       mailboxId: organisation.mailboxId,
     });
+  });
+
+  test.each([
+    "2027-03-01T11:00:00Z",
+    "2027-03-01T12:00:00+0100",
+    "2027-03-01 12:00:00",
+  ])("reads the time %s", async (replyDeadline) => {
+    await deliver(authority, user, { replyDeadline });
+    expect(await listMessages(user)).toMatchObject([
+      { replyDeadline: "2027-03-01T11:00:00.000Z" },
+    ]);
   });
 
   test("keeps a file's name and bytes", async () => {

@@ -1969,27 +1969,18 @@ export interface operations {
                         /** @enum {string} */
                         type: "person";
                         identifier: string;
-                        /**
-                         * @description Names a mailbox that this delivery creates.
-                         * @default
-                         */
-                        name?: string;
+                        /** @description Names a mailbox that this delivery creates. */
+                        name?: string | null;
                     } | {
                         /** @enum {string} */
                         type: "business";
                         identifier: string;
-                        /**
-                         * @description Names a mailbox that this delivery creates.
-                         * @default
-                         */
-                        name?: string;
+                        /** @description Names a mailbox that this delivery creates. */
+                        name?: string | null;
                     };
                     subject: string;
-                    /**
-                     * @description Plain text. Required unless a file has the role main.
-                     * @default
-                     */
-                    body?: string;
+                    /** @description Plain text. Required unless a file has the role main. */
+                    body?: string | null;
                     /** @default [] */
                     files?: {
                         /**
@@ -2008,8 +1999,7 @@ export interface operations {
                         start: string;
                         /** Format: date-time */
                         end: string;
-                        /** @default  */
-                        location?: string;
+                        location?: string | null;
                     }[];
                     /** @default [] */
                     actionLinks?: {

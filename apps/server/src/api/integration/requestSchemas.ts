@@ -20,9 +20,16 @@ import { createTextSchema, idSchema } from "../commonSchemas.js";
 
 const { actionMaxCount, bodyMaxCharacters, fileMaxCount } = DELIVERY_LIMITS;
 
-const recipientNameSchema = lineSchema
-  .default("")
-  .describe("Names a mailbox that this delivery creates.");
+/** Many serializers write null for a value that is absent. */
+function createOptionalTextSchema(
+  schema: z.ZodType<string>,
+): z.ZodType<string> {
+  return schema.nullish().transform((text) => text ?? "");
+}
+
+const recipientNameSchema = createOptionalTextSchema(lineSchema).describe(
+  "Names a mailbox that this delivery creates.",
+);
 
 const recipientSchema = z.discriminatedUnion("type", [
   z.strictObject({
@@ -53,7 +60,7 @@ const appointmentSchema = z
     title: requiredLineSchema,
     start: dateTimeSchema,
     end: dateTimeSchema,
-    location: lineSchema.default(""),
+    location: createOptionalTextSchema(lineSchema),
   })
   .refine(({ start, end }) => !(end < start), {
     path: ["end"],
@@ -71,12 +78,9 @@ export const deliverySchema = z
     messageUUID: idSchema.describe("The authority's idempotency key."),
     recipient: recipientSchema,
     subject: requiredLineSchema,
-    body: limitInputLength(
-      createTextSchema(bodyMaxCharacters),
-      bodyMaxCharacters,
-    )
-      .default("")
-      .describe("Plain text. Required unless a file has the role main."),
+    body: createOptionalTextSchema(
+      limitInputLength(createTextSchema(bodyMaxCharacters), bodyMaxCharacters),
+    ).describe("Plain text. Required unless a file has the role main."),
     files: z.array(fileSchema).max(fileMaxCount).default([]),
     appointments: z.array(appointmentSchema).max(actionMaxCount).default([]),
     actionLinks: z.array(actionLinkSchema).max(actionMaxCount).default([]),

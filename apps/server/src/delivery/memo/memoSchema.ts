@@ -53,8 +53,8 @@ const reservationSchema = z
   .object({
     abstract: lineSchema.default(""),
     location: lineSchema.default(""),
-    startDateTime: tokenSchema.pipe(dateTimeSchema),
-    endDateTime: tokenSchema.pipe(dateTimeSchema),
+    startDateTime: dateTimeSchema,
+    endDateTime: dateTimeSchema,
   })
   .refine(({ startDateTime, endDateTime }) => !(endDateTime < startDateTime), {
     path: ["endDateTime"],

@@ -63,8 +63,9 @@ class TreeBuilder {
 
     // saxes holds text back until markup follows. An empty comment releases it,
     // so that a 100 MB file never exists as one string.
-    if (this.isInFileContent && PLAIN_TEXT_END.test(text.slice(-16)))
+    if (this.isInFileContent && PLAIN_TEXT_END.test(text.slice(-16))) {
       this.parse("<!---->");
+    }
   }
 
   end(): XmlElement {
