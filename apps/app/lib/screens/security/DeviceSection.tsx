@@ -2,12 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SectionHeader, Skeleton, SkeletonGroup } from "../../components";
+import {
+  RowSection,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+} from "../../components";
 import { ErrorBanner, isConnectionError } from "../../errors";
 import { useUserScope } from "../../session";
 import { useDevices } from "../../session/queries";
 import { layout, spacing } from "../../theme";
-import { SettingsSection } from "../settings/SettingsSection";
 import { DeviceRow } from "./DeviceRow";
 
 export function DeviceSection(): ReactElement {
@@ -24,7 +28,7 @@ export function DeviceSection(): ReactElement {
     ];
     return (
       <>
-        <SettingsSection title={title}>
+        <RowSection leading="icon" title={title}>
           {currentFirst.map((device) => (
             <DeviceRow
               key={device.id}
@@ -32,7 +36,7 @@ export function DeviceSection(): ReactElement {
               isCurrent={device.id === deviceId}
             />
           ))}
-        </SettingsSection>
+        </RowSection>
         {error && !isConnectionError(error) && errorBanner}
       </>
     );
@@ -46,13 +50,13 @@ export function DeviceSection(): ReactElement {
     );
   }
   return (
-    <SettingsSection title={title}>
+    <RowSection leading="icon" title={title}>
       <SkeletonGroup style={styles.skeleton}>
         <Skeleton width="40%" height={18} />
         <Skeleton width="65%" />
         <Skeleton width="30%" height={20} />
       </SkeletonGroup>
-    </SettingsSection>
+    </RowSection>
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import {
   HeaderBar,
   ListRow,
+  RowSection,
   ScreenTitle,
   ScrollScreen,
 } from "../../components";
@@ -11,7 +12,6 @@ import { useFormatter } from "../../i18n";
 import { OfflineBanner } from "../../query";
 import { useLatestUser } from "../../session/queries";
 import { returnToSettings } from "../settings/returnToSettings";
-import { SettingsSection } from "../settings/SettingsSection";
 import { DeviceSection } from "./DeviceSection";
 import { LostDeviceSection } from "./LostDeviceSection";
 
@@ -24,7 +24,7 @@ export function SecurityScreen(): ReactElement {
     <ScrollScreen header={<HeaderBar onBack={returnToSettings} />}>
       <ScreenTitle>{t("security.title")}</ScreenTitle>
       <OfflineBanner message={t("security.offline")} />
-      <SettingsSection title={t("security.signIn")}>
+      <RowSection leading="icon" title={t("security.signIn")}>
         <ListRow
           icon="time-outline"
           title={t("security.lastSignIn")}
@@ -35,7 +35,7 @@ export function SecurityScreen(): ReactElement {
           title={t("security.method")}
           value={t(`security.methods.${eidMethod}`)}
         />
-      </SettingsSection>
+      </RowSection>
       <DeviceSection />
       <LostDeviceSection />
     </ScrollScreen>

@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, ToggleRow } from "../../components";
+import { ListRow, RowSection, ToggleRow } from "../../components";
 import { useErrorToast } from "../../errors";
 import { useSession, useSessionState } from "../../session/SessionProvider";
 import { useBiometrics } from "../../session/useBiometrics";
-import { SettingsSection } from "./SettingsSection";
 
 export function LockSection(): ReactElement {
   const { t } = useTranslation("settings");
@@ -25,7 +24,7 @@ export function LockSection(): ReactElement {
   }
 
   return (
-    <SettingsSection title={t("sections.security")}>
+    <RowSection leading="icon" title={t("sections.security")}>
       {kind && (
         <ToggleRow
           icon={icon}
@@ -47,6 +46,6 @@ export function LockSection(): ReactElement {
         subtitle={t("security.hint")}
         onPress={() => router.push("/settings/security")}
       />
-    </SettingsSection>
+    </RowSection>
   );
 }

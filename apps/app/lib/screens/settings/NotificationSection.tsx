@@ -2,13 +2,12 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, ToggleRow } from "../../components";
+import { ListRow, RowSection, ToggleRow } from "../../components";
 import { useMailboxes } from "../../mailboxes/queries";
 import {
   useNotificationManager,
   useNotificationState,
 } from "../../notifications/NotificationProvider";
-import { SettingsSection } from "./SettingsSection";
 
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation("settings");
@@ -23,7 +22,7 @@ export function NotificationSection(): ReactElement {
   ).length;
 
   return (
-    <SettingsSection title={t("notifications.title")}>
+    <RowSection leading="icon" title={t("notifications.title")}>
       <ToggleRow
         icon="notifications-outline"
         title={t("notifications.newPost")}
@@ -54,6 +53,6 @@ export function NotificationSection(): ReactElement {
           onPress={() => router.push("/settings/notifications")}
         />
       )}
-    </SettingsSection>
+    </RowSection>
   );
 }

@@ -6,6 +6,7 @@ import {
   Avatar,
   Card,
   ListRow,
+  RowSection,
   ScreenTitle,
   ScrollScreen,
   Text,
@@ -18,7 +19,6 @@ import { LanguageRow } from "./LanguageRow";
 import { LockSection } from "./LockSection";
 import { NotificationSection } from "./NotificationSection";
 import { NotificationStatusBanner } from "./NotificationStatusBanner";
-import { SettingsSection } from "./SettingsSection";
 import { SignOutRow } from "./SignOutRow";
 
 export function SettingsScreen(): ReactElement {
@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement {
       <NotificationStatusBanner />
       <NotificationSection />
       <LockSection />
-      <SettingsSection title={t("sections.general")}>
+      <RowSection leading="icon" title={t("sections.general")}>
         <LanguageRow />
         <ListRow
           chevron
@@ -48,7 +48,7 @@ export function SettingsScreen(): ReactElement {
           title={t("session:support.contact")}
           onPress={() => openSupport()}
         />
-      </SettingsSection>
+      </RowSection>
       <Card>
         <SignOutRow />
       </Card>
