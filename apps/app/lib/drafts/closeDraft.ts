@@ -1,4 +1,4 @@
-import { authorityKeys } from "../authorities/authorityKeys";
+import { invalidateAuthorities } from "../authorities/authorityKeys";
 import { hasErrorCode } from "../errors/AppError";
 import { invalidateMailbox } from "../messages/invalidateMailbox";
 import type { Message } from "../messages/types";

@@ -1,3 +1,4 @@
+import { invalidateAuthorities } from "../authorities/authorityKeys";
 import {
   AppError,
   hasErrorCode,
@@ -62,6 +63,9 @@ export async function settleSend(
       fieldErrors: problem?.fieldErrors ?? [],
     },
   });
+  // A refused recipient or topic means that the cached directory is outdated.
+  if (code === "validation_failed")
+    void invalidateAuthorities(manager.queryClient);
   manager.events.emit({ type: "failed", draft: manager.store.getDraft(id) });
 }
 

@@ -83,7 +83,7 @@ test("a draft continues after a restart, with its text and attachments", async (
   await screen.findByText("Form.pdf");
 
   await app.restart("/folders/sent");
-  await pressButton(/^Draft, Skattestyrelsen, Appeal/);
+  await pressButton(/^Draft, To Skattestyrelsen, Appeal/);
 
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue(
     "I appeal the decision.",
@@ -162,9 +162,9 @@ test("closing offers to discard, which deletes the server's draft too", async ()
   await writeMessage();
   await waitFor(() => expect(app.api.state.messages).toHaveLength(1));
 
-  if (Platform.OS === "android")
+  if (Platform.OS === "android") {
     act(() => void addListener.mock.lastCall?.[1]());
-  else await pressButton("Close");
+  } else await pressButton("Close");
   await pressButton("Discard draft");
 
   await screen.findByRole("heading", { name: "Inbox" });

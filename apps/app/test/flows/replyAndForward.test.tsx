@@ -1,8 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { removeMessages } from "../../../../dev/api-server/messages";
+import { addMailbox } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
 import { findSentHeading, typeText } from "../composeQueries";
+import { switchMailbox } from "../mailQueries";
 import { pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
@@ -54,6 +56,32 @@ test("a reply whose original is gone keeps its text as a new message", async () 
 
   await screen.findByRole("heading", { name: "New message" });
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("We accept.");
+});
+
+test("a reply from a mailbox whose access ended continues in the user's own", async () => {
+  const { state } = app.api;
+  const company = addMailbox(state, {
+    ownerName: "Bakery ApS",
+    ownerType: "organisation",
+    accessLevel: "full",
+  });
+  app.api.addMessage({ mailboxId: company.id, subject: "Inspection" });
+  await app.signIn();
+  await switchMailbox("Bakery ApS");
+  await pressButton(/, Inspection, /);
+  await pressButton("Reply");
+  await typeText("Message", "We object.");
+  state.mailboxes = state.mailboxes.filter(({ id }) => id !== company.id);
+  await app.restart();
+  await pressButton("OK");
+
+  fireEvent.press(await screen.findByRole("tab", { name: /^Folders/ }));
+  await pressButton(/^Sent, 1 draft/);
+  await pressButton(/^Draft, /);
+  await pressButton("Write from your own mailbox");
+
+  await screen.findByRole("heading", { name: "New message" });
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("We object.");
 });
 
 test("acceptance check 7: a 9-digit ID shows an error and blocks the forward", async () => {

@@ -68,7 +68,7 @@ export const compose: typeof english = {
     attachments: "Vedhæft højst {{maxCount}} filer og {{totalSize}} i alt.",
   },
   directory: {
-    title: "Vælg en myndighed",
+    title: "Vælg modtager",
     search: "Søg på navn eller område",
     recent: "Seneste",
     all: "Myndigheder",
@@ -86,6 +86,7 @@ export const compose: typeof english = {
     filesNote:
       "Du kan kun tilføje egne filer, når du videresender til en myndighed.",
     includedContent: "Det videresender du",
+    includedFiles: "Bilag, der følger med",
     confirmTitle: "Videresend til dette nummer?",
     confirmMessage:
       "Tjek nummeret. Modtageren kan læse brevet og dets bilag, og du kan ikke trække det tilbage.",
@@ -145,7 +146,7 @@ export const compose: typeof english = {
     title: "Ikke sendt",
     draft: "Kladde",
     sending: "Sender…",
-    failed: "Afsendelse mislykkedes",
+    failed: "Mislykkedes",
     noRecipient: "Ingen modtager",
     noSubject: "Intet emne",
     resend: "Send igen",

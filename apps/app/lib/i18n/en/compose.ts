@@ -84,6 +84,7 @@ export const compose = {
     filesNote:
       "You can only add your own files when you forward to an authority.",
     includedContent: "What you are forwarding",
+    includedFiles: "Included files",
     confirmTitle: "Forward to this number?",
     confirmMessage:
       "Check the number. The recipient can read the letter and its files, and you cannot take it back.",

@@ -1,16 +1,17 @@
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
-import { Button, HeaderBar } from "../../components";
+import { Button, Column, HeaderBar, Text } from "../../components";
 import type { ComposeKind } from "../../drafts/composeSchema";
 import { type Draft, isPristine } from "../../drafts/draft";
 import { useDraft } from "../../drafts/DraftsProvider";
-import { useBackHandler } from "../../hooks";
+import { useBackHandler, useIsNarrow } from "../../hooks";
 import { goBack } from "../../navigation/goBack";
 import { useIsOffline } from "../../query";
 import { useIsLocked } from "../../session";
+import { spacing } from "../../theme";
 import { CloseDialog } from "./CloseDialog";
 
 function getVisibleStatus(draft: Draft): "draft" | "sending" | "failed" | null {
@@ -40,6 +41,11 @@ export function ComposeHeader({
   const status = useDraft(draftId, getVisibleStatus);
   const [isCloseDialogVisible, setIsCloseDialogVisible] = useState(false);
 
+  // The title has no room between the two buttons.
+  const isNarrow = useIsNarrow();
+  const title = t(`title.${kind}`);
+  const subtitle = status ? t(`status.${status}`) : undefined;
+
   function requestClose(): void {
     Keyboard.dismiss();
     if (status === "draft" || status === "failed") {
@@ -53,8 +59,7 @@ export function ComposeHeader({
     <>
       <HeaderBar
         onClose={requestClose}
-        title={t(`title.${kind}`)}
-        subtitle={status ? t(`status.${status}`) : undefined}
+        {...(!isNarrow && { title, subtitle })}
         trailing={
           <Button
             size="pill"
@@ -67,6 +72,18 @@ export function ComposeHeader({
           />
         }
       />
+      {isNarrow && (
+        <Column style={styles.titles}>
+          <Text role="heading" weight="semibold">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+      )}
       <CloseDialog
         draftId={draftId}
         visible={isCloseDialogVisible}
@@ -75,3 +92,14 @@ export function ComposeHeader({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -5,12 +5,15 @@ import { StyleSheet, View } from "react-native";
 import {
   IconButton,
   type IconName,
+  SectorTile,
   Tag,
   Text,
   Touchable,
 } from "../../components";
 import { showDraft } from "../../drafts/navigation";
+import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
+import type { MessageHeader } from "../../messages/types";
 import { useServices } from "../../platform/ServicesProvider";
 import { layout, spacing, type Tone } from "../../theme";
 
@@ -24,6 +27,7 @@ interface DraftRowProps {
   draftId: string;
   status: keyof typeof STATUS_TAGS;
   recipientName: string;
+  sector: MessageHeader["sector"];
   subject: string;
   updatedAt: string | number;
   /** Gets the subject as the row shows it. */
@@ -34,60 +38,76 @@ export function DraftRow({
   draftId,
   status,
   recipientName,
+  sector,
   subject,
   updatedAt,
   onDelete,
 }: DraftRowProps): ReactElement {
-  const { t } = useTranslation("compose");
+  const { t } = useTranslation(["compose", "messageList"]);
   const { clock } = useServices();
   const { formatRowDate } = useFormatter();
-  const recipientText = recipientName.trim() || t("unsent.noRecipient");
+  const isNarrow = useIsNarrow();
+  const recipientText = recipientName
+    ? t("messageList:row.to", { name: recipientName })
+    : t("unsent.noRecipient");
   const subjectText = subject.trim() || t("unsent.noSubject");
   const statusText = t(`unsent.${status}`);
   const dateText = formatRowDate(updatedAt, clock.getWallTime());
 
   return (
-    <View style={styles.row}>
+    <View>
       <Touchable
         feedback="highlight"
         aria-label={[statusText, recipientText, subjectText, dateText].join(
           ", ",
         )}
         onPress={() => showDraft(draftId)}
-        style={styles.content}
+        style={styles.row}
       >
-        <Text weight="medium" numberOfLines={2}>
-          {recipientText}
-        </Text>
-        <Text variant="subject" color="textSecondary" numberOfLines={2}>
-          {subjectText}
-        </Text>
-        <View style={styles.footer}>
-          <Tag label={statusText} {...STATUS_TAGS[status]} />
-          <Text variant="caption" color="textSecondary">
-            {dateText}
+        {!isNarrow && <SectorTile sector={sector} />}
+        <View style={styles.texts}>
+          <Text weight="medium" numberOfLines={2}>
+            {recipientText}
           </Text>
+          <Text variant="subject" color="textSecondary" numberOfLines={2}>
+            {subjectText}
+          </Text>
+          <View style={styles.footer}>
+            <Tag label={statusText} {...STATUS_TAGS[status]} />
+            <Text variant="caption" color="textSecondary">
+              {dateText}
+            </Text>
+          </View>
         </View>
       </Touchable>
       {status !== "sending" && (
-        <IconButton
-          variant="plain"
-          icon="trash-outline"
-          color="textSecondary"
-          label={t("unsent.deleteLabel", { subject: subjectText })}
-          onPress={() => onDelete(subjectText)}
-        />
+        <View style={styles.deleteButton}>
+          <IconButton
+            variant="plain"
+            icon="trash-outline"
+            color="textSecondary"
+            label={t("unsent.deleteLabel", { subject: subjectText })}
+            onPress={() => onDelete(subjectText)}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
-  content: {
-    flex: 1,
-    paddingLeft: layout.rowPadding,
+  row: {
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingHorizontal: layout.rowPadding,
     paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  // Beside the row, because screen readers cannot reach a nested control.
+  deleteButton: {
+    position: "absolute",
+    right: spacing.xxs,
+    bottom: spacing.xxs,
   },
   footer: {
     flexDirection: "row",
@@ -95,5 +115,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
     paddingTop: 6,
+    paddingRight: spacing.xxl,
   },
 });

@@ -1,14 +1,8 @@
-import { Fragment, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  Card,
-  ConfirmDialog,
-  Divider,
-  SectionHeader,
-  useToast,
-} from "../../components";
+import { ConfirmDialog, RowSection, useToast } from "../../components";
 import { useDraftManager } from "../../drafts/DraftsProvider";
 import { discardDraft, discardServerDraft } from "../../drafts/editDraft";
 import {
@@ -54,6 +48,7 @@ export function DraftsSection(): ReactElement | null {
         draftId={header.id}
         status="draft"
         recipientName={header.recipientName}
+        sector={header.sector}
         subject={header.subject}
         updatedAt={header.receivedAt}
         onDelete={(subject) =>
@@ -69,15 +64,9 @@ export function DraftsSection(): ReactElement | null {
 
   return (
     <View>
-      <SectionHeader title={t("unsent.title")} />
-      <Card>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider inset="text" />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
+      <RowSection title={t("unsent.title")} leading="tile">
+        {rows}
+      </RowSection>
       <ConfirmDialog
         visible={deletion !== null}
         onClose={() => setDeletion(null)}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useAuthorities } from "../../authorities/queries";
 import { Button, Text } from "../../components";
 import type { SendFailure } from "../../drafts/draft";
 import { useDraft, useDraftManager } from "../../drafts/DraftsProvider";
@@ -24,10 +25,15 @@ export function LocalDraftRow({
   draftId,
   onDelete,
 }: LocalDraftRowProps): ReactElement | null {
+  const { data: authorities } = useAuthorities();
   const { failure, status, ...row } = useDraft(draftId, (draft) => ({
     status: draft.status,
     failure: draft.failure,
-    recipientName: draft.content.recipientName || draft.content.recipient,
+    recipientName:
+      draft.content.recipientName || draft.content.recipient.trim(),
+    sector:
+      authorities?.find(({ id }) => id === draft.content.recipient)?.sector ??
+      null,
     subject: draft.content.subject,
     // In whole minutes, or each keystroke in the form above would render it.
     updatedAt: draft.updatedAt - (draft.updatedAt % MINUTE_MS),

@@ -1,12 +1,11 @@
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  Card,
-  Divider,
   FieldError,
+  RowSection,
   SectionHeader,
   Text,
 } from "../../../components";
@@ -58,20 +57,16 @@ export function AttachmentsSection({
         />
       )}
       <View style={styles.content}>
-        {hasFiles && (
-          <Card>
-            {attachments.map((attachment, index) => (
-              <Fragment key={attachment.id}>
-                {index > 0 && <Divider inset="tile" />}
-                <DraftAttachmentRow
-                  draftId={draftId}
-                  attachment={attachment}
-                  isLocked={isLocked}
-                />
-              </Fragment>
-            ))}
-          </Card>
-        )}
+        <RowSection leading="tile">
+          {attachments.map((attachment) => (
+            <DraftAttachmentRow
+              key={attachment.id}
+              draftId={draftId}
+              attachment={attachment}
+              isLocked={isLocked}
+            />
+          ))}
+        </RowSection>
         <FieldError
           message={isRefused ? t("errors.attachments", limits) : undefined}
         />

@@ -20,7 +20,11 @@ import {
   Text,
 } from "../../../components";
 import { ErrorView } from "../../../errors";
-import { useAnnouncement, useDebouncedValue } from "../../../hooks";
+import {
+  useAnnouncement,
+  useDebouncedValue,
+  useIsNarrow,
+} from "../../../hooks";
 import { layout, radii, spacing } from "../../../theme";
 
 /** The sheet mounts every row, and the national directory has hundreds. */
@@ -38,6 +42,7 @@ export function AuthorityDirectory({
 }: AuthorityDirectoryProps): ReactElement {
   const { t } = useTranslation("compose");
   const { data: authorities, error, refetch } = useAuthorities();
+  const isNarrow = useIsNarrow();
   const [query, setQuery] = useState("");
   const { recent, others } = searchAuthorities(authorities ?? [], query);
   const count = recent.length + others.length;
@@ -64,7 +69,7 @@ export function AuthorityDirectory({
         {items.map((authority) => (
           <ListRow
             key={authority.id}
-            leading={<SectorTile sector={authority.sector} />}
+            leading={!isNarrow && <SectorTile sector={authority.sector} />}
             title={authority.name}
             subtitle={
               authority.acceptsMessages
