@@ -1,4 +1,3 @@
 import type { components } from "../api/generated/schema";
 
 export type Folder = components["schemas"]["Folder"];
-export type SystemFolderKind = Exclude<Folder["kind"], "custom">;

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { LIMITS } from "../api/generated/limits";
 import { Banner, FloatingActionButton } from "../components";
@@ -72,7 +73,8 @@ export function FolderMessageList({
       list={list}
       header={
         <>
-          {header}
+          {/* Without a header, its gap still aligns the title with the pane's. */}
+          {header || <View />}
           <ListTitle title={title} list={list} />
           <ReadOnlyBanner />
           {list.messages && <OfflineBanner savedAt={list.updatedAt} />}

@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useState } from "react";
 
+import { MoveSheet } from "../folders/MoveSheet";
 import { PurgeDialog } from "../messages/PurgeDialog";
 import type { MessageHeader } from "../messages/types";
 import { useMessageActions } from "../messages/useMessageActions";
-import { MoveSheet } from "../folders/MoveSheet";
 import type { MessageAction } from "./messageActions";
 
 interface ListActions {

@@ -8,7 +8,7 @@ import type { MessageHeader } from "../messages/types";
 import { useServices } from "../platform/ServicesProvider";
 import { useIsLocked } from "../session";
 
-export interface Selection {
+interface Selection {
   /** Empty outside selection mode. Only rows that are still in the list. */
   selectedMessages: MessageHeader[];
   toggleMessage(messageId: string): void;

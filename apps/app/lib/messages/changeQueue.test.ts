@@ -21,7 +21,7 @@ function createStorage() {
 function setUp(storage = createStorage()) {
   const update = { commit: jest.fn(), rollBack: jest.fn() };
   const updates = { begin: jest.fn(() => update), trackRequest: jest.fn() };
-  const sendChange = jest.fn(async (_change: MessageChange) => {});
+  const sendChange = jest.fn().mockResolvedValue(undefined);
   const queue = createChangeQueue(storage, updates, sendChange);
   return { storage, update, updates, sendChange, queue };
 }

@@ -4,7 +4,7 @@ import type { MessageHeader } from "./types";
 const DAY_MS = 86_400_000;
 const URGENT_PERIOD_MS = 2 * DAY_MS;
 
-export type DeadlineStatus = "open" | "urgent" | "replied" | "passed";
+type DeadlineStatus = "open" | "urgent" | "replied" | "passed";
 
 export function getDeadlineStatus(
   {

@@ -9,7 +9,7 @@ export type MessageChange = { mailboxId: string; headers: MessageHeader[] } & (
   | { kind: "purge" }
 );
 
-export type MessagePatch = Partial<
+type MessagePatch = Partial<
   Pick<
     MessageHeader,
     "openedAt" | "flagged" | "folderId" | "trashedAt" | "restoreFolderId"

@@ -7,7 +7,7 @@ import {
 } from "./optimisticUpdates";
 import { sendChange } from "./sendChange";
 
-export interface MessageSync {
+interface MessageSync {
   updates: OptimisticUpdates;
   queue: ChangeQueue;
   /** For a change that needs a connection: any failure rolls back and rejects. */

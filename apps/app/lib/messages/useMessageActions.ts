@@ -6,7 +6,7 @@ import type { MessageHeader } from "./types";
 import { useMessageSync } from "./useMessageSync";
 import { type MoveActions, useMoveActions } from "./useMoveActions";
 
-export interface MessageActions extends MoveActions {
+interface MessageActions extends MoveActions {
   /** Call it once per view, when the body is on screen. */
   markOpened(header: MessageHeader): void;
   setFlagged(headers: MessageHeader[], flagged: boolean): void;

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Column, Divider, SectionHeader } from "../../components";
+import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
 import { createStyles, radii, spacing } from "../../theme";
-import { useIsNarrow } from "../../hooks";
 import { MessageRow, type MessageRowProps } from "./MessageRow";
 
 interface MessageCellProps extends MessageRowProps {

@@ -28,7 +28,10 @@ export function describeRow(
   const date = formatter.formatRowDate(header.receivedAt, now);
   const tags = [
     ...(folderTag ? [folderTag] : []),
-    ...getMessageTags(header, context),
+    // In search results, "Sent" is both a folder and a delivery status.
+    ...getMessageTags(header, context).filter(
+      (tag) => tag.label !== folderTag?.label,
+    ),
   ];
   const label = [
     isIncoming && t(isUnread(header) ? "row.unopened" : "row.opened"),

@@ -1,6 +1,6 @@
 import { foldText, splitSearchWords } from "../../text/folding";
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

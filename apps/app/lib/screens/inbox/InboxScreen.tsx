@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../../components";
 import { MailboxHeader } from "../../mailboxes/MailboxHeader";
 import { FolderMessageList } from "../../messageList/FolderMessageList";
+import { UpcomingCard } from "../../upcoming/UpcomingCard";
 import { FailedMessageBanner } from "../drafts/FailedMessageBanner";
 import { MinorBanner } from "../minor/MinorBanner";
-import { UpcomingCard } from "../../upcoming/UpcomingCard";
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation("navigation");

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar, CountBadge, Icon, ListRow } from "../../components";
-import type { Mailbox } from "../../mailboxes/types";
 import { useIsNarrow } from "../../hooks";
+import type { Mailbox } from "../../mailboxes/types";
 import { radii, spacing, type Tone } from "../../theme";
 
 function getAvatarTone({ ownerType, accessLevel }: Mailbox): Tone | undefined {

@@ -16,6 +16,11 @@ import { SidebarItem } from "./SidebarItem";
 
 const SIDEBAR_WIDTH = 256;
 
+/** Reuses the open folder screen, or each visit would add one to the stack. */
+function openFolderPath(path: string): void {
+  router.navigate(path, { dangerouslySingular: (routeName) => routeName });
+}
+
 export function Sidebar(): ReactElement {
   const { t } = useTranslation("navigation");
   const styles = useStyles();
@@ -39,7 +44,7 @@ export function Sidebar(): ReactElement {
         icon={getFolderIcon(kind, pathname === path)}
         isActive={pathname === path}
         unreadCount={findFolder(folders, reference)?.unreadCount}
-        onPress={() => router.navigate(path)}
+        onPress={() => openFolderPath(path)}
       />
     );
   }
@@ -78,7 +83,7 @@ export function Sidebar(): ReactElement {
           label={t("editFolders")}
           icon="add-circle-outline"
           isActive={pathname === "/folders"}
-          onPress={() => router.navigate("/folders")}
+          onPress={() => openFolderPath("/folders")}
         />
       )}
       <View style={styles.spacer} />

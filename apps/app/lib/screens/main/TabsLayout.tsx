@@ -1,5 +1,5 @@
-import { Tabs } from "expo-router/js-tabs";
 import { usePathname } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
