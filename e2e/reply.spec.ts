@@ -1,5 +1,13 @@
+import { randomUUID } from "node:crypto";
+
 import { AUTHORITIES } from "../dev/seed/authorities";
-import { deliverMemo, getInboxEntries } from "./support/authority";
+import {
+  acknowledgeEntry,
+  deliverLetter,
+  deliverMemo,
+  getInboxEntries,
+} from "./support/authority";
+import { createApiSession } from "./support/people";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 
@@ -35,4 +43,39 @@ test("a reply to a MeMo letter reaches the authority with its ReplyData", async 
         },
       },
     ]);
+});
+
+test("a reply shows as received once the authority acknowledges it", async ({
+  page,
+  person,
+  request,
+}) => {
+  const letter = await deliverLetter(person, { replyAllowed: true });
+  const { accessToken, user } = await createApiSession(person);
+  await request.post("/api/messages", {
+    headers: { Authorization: `Bearer ${accessToken}` },
+    data: {
+      id: randomUUID(),
+      mailboxId: user.mailboxId,
+      submitMode: "send",
+      replyToId: letter.messageId,
+      subject: "Re: Your parking permit",
+      body: "Thank you.",
+    },
+    failOnStatusCode: true,
+  });
+  const [entry] = await getInboxEntries(person);
+
+  await acknowledgeEntry(entry!.id);
+
+  await signIn(page, person);
+  await page.getByRole("tab", { name: "Folders" }).click();
+  await page.getByRole("button", { name: /^Sent/ }).click();
+  await page.getByRole("button", { name: /Re: Your parking permit/ }).click();
+  await expect(
+    page.getByRole("button", { name: "Share receipt" }),
+  ).toBeVisible();
+  await expect(
+    page.getByText("Received by Aarhus Kommune").filter({ visible: true }),
+  ).toBeVisible();
 });

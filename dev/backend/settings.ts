@@ -10,6 +10,9 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 
 export const APP_REDIRECT_URI = "kuvert://sign-in";
 
+// Kuvert uses no hosted Expo service, so the CLI needs no internet access.
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
 export interface BackendSettings {
   databaseUrl: string;
   ports: {

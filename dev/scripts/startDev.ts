@@ -12,6 +12,7 @@ import { SERVER_ENTRY } from "../backend/processes";
 import {
   DEV_SERVER_URL,
   DEV_SETTINGS,
+  EXPO_ENVIRONMENT,
   getLocalUrl,
   getServerEnvironment,
   ROOT_DIRECTORY,
@@ -30,12 +31,13 @@ const SERVER_COMMAND = {
 const PHONE_COMMAND = {
   name: "phone",
   command: `expo start apps/app --dev-client --localhost --port ${PHONE_METRO_PORT}`,
-  env: { API_URL: DEV_SERVER_URL },
+  env: { ...EXPO_ENVIRONMENT, API_URL: DEV_SERVER_URL },
 };
 
 const PREVIEW_COMMAND = {
   name: "preview",
   command: `expo start dev --localhost --port ${PREVIEW_METRO_PORT}`,
+  env: EXPO_ENVIRONMENT,
 };
 
 runScript(async () => {
@@ -57,7 +59,7 @@ runScript(async () => {
     });
   }
 
-  // concurrently forwards SIGINT and SIGTERM. The stand-ins exit with this process.
+  // concurrently forwards signals. The stand-ins exit with this process.
   concurrently(commands, {
     cwd: ROOT_DIRECTORY,
     killOthersOn: ["failure", "success"],

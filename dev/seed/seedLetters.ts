@@ -69,8 +69,9 @@ async function receiveLetter(
     resolvePastTime({ day: letter.received.day, time: "19:30" }),
   );
   if (!letter.unopened) await openMessage(readingContext, reader, messageId);
-  if (letter.seenByDelegate && delegate)
+  if (letter.seenByDelegate && delegate) {
     await openMessage(readingContext, delegate, messageId);
+  }
   await changeMessage(
     backdate(context, resolveTime(TRASH_TIME)),
     reader,
@@ -155,8 +156,9 @@ export async function seedLetters(
   mailbox: SeedMailbox,
 ): Promise<void> {
   for (const letter of letters) {
-    if (await isDelivered(context, getMessageUuid(mailbox.recipient, letter)))
+    if (await isDelivered(context, getMessageUuid(mailbox.recipient, letter))) {
       continue;
+    }
     await seedThread(context, mailbox, letter);
   }
 }

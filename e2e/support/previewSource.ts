@@ -2,7 +2,7 @@ import { execFile } from "node:child_process";
 import path from "node:path";
 import { promisify } from "node:util";
 
-import { ROOT_DIRECTORY } from "../../dev/backend/settings";
+import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from "../../dev/backend/settings";
 import type { PreviewSource } from "../../dev/preview-proxy/startPreviewProxy";
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
@@ -17,7 +17,7 @@ export async function preparePreviewSource(): Promise<PreviewSource> {
     await promisify(execFile)(
       "npx",
       ["expo", "export", "--platform", "web", "--no-minify"],
-      { cwd: PREVIEW_DIRECTORY },
+      { cwd: PREVIEW_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT } },
     );
   }
   return { type: "export", directory: EXPORT_DIRECTORY };

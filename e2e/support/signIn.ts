@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-export const PIN = "2580";
+const PIN = "2580";
 
 export async function enterPin(page: Page, pin = PIN): Promise<void> {
   for (const digit of pin) {

@@ -11,7 +11,7 @@ interface Fixtures {
 }
 
 /** Keeps Metro from reloading the page when a source file changes. */
-export async function disableHotReload(context: BrowserContext): Promise<void> {
+async function disableHotReload(context: BrowserContext): Promise<void> {
   await context.routeWebSocket(/\/(hot|message)\b/, () => {});
 }
 
