@@ -6,7 +6,7 @@ import { createNativePushService } from "./nativePushService";
 const mockLibrary = {
   permission: { granted: false, canAskAgain: true },
   lastResponse: null as object | null,
-  emitToken: (_token: { data: string }) => {},
+  emitToken: jest.fn(),
 };
 
 jest.mock("expo-notifications", () => ({
