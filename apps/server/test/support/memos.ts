@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { Readable } from "node:stream";
 
+import { readMemo } from "../../src/delivery/memo/readMemo.js";
 import { encodeBase64 } from "./deliveries.js";
 
 export function createMemoFile({
@@ -41,4 +43,14 @@ export function createMemo({
 
 export function postMemo(authority, xml) {
   return authority.post("/integration/memos").type("application/xml").send(xml);
+}
+
+/** Reads a document in chunks, as the default sender of createMemo. */
+export function readDocument(xml, chunkSize = 65_536) {
+  const bytes = Buffer.from(xml);
+  const chunks = [];
+  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
+    chunks.push(bytes.subarray(offset, offset + chunkSize));
+  }
+  return readMemo(Readable.from(chunks), "20000001");
 }
