@@ -4,9 +4,9 @@ import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
 import { deliverLetter } from "./support/authority";
-import { createApiSession, createPerson, type Person } from "./support/people";
+import { createApiSession, createPerson } from "./support/people";
+import { signInToPortal } from "./support/portal";
 import { getServiceUrl } from "./support/settings";
-import { selectLogin } from "./support/signIn";
 import { expect, test } from "./support/test";
 
 async function expectAccessiblePage(page: Page, heading: string) {
@@ -17,15 +17,6 @@ async function expectAccessiblePage(page: Page, heading: string) {
     .setLegacyMode()
     .analyze();
   expect(violations).toEqual([]);
-}
-
-async function signInToPortal(page: Page, person: Person) {
-  await page.goto(`${getServiceUrl("server")}/portal`);
-  await page.getByRole("link", { name: "Sign in with eID" }).click();
-  await selectLogin(page, person.login);
-  await expect(
-    page.getByRole("heading", { name: "Your devices" }),
-  ).toBeVisible();
 }
 
 function requestMailboxes({ accessToken }: { accessToken: string }) {

@@ -9,9 +9,24 @@ export interface ZipEntry {
   chunks: Iterable<Buffer> | AsyncIterable<Buffer>;
 }
 
+// yazl keeps each path in a slice of Node's 8 kB buffer pool until the end.
+// Paths that are added together share a pool block; otherwise each pins its own.
+const BATCH_SIZE = 32;
+
+async function* groupIntoBatches(
+  entries: AsyncIterable<ZipEntry>,
+): AsyncGenerator<ZipEntry[]> {
+  const batch: ZipEntry[] = [];
+  for await (const entry of entries) {
+    batch.push(entry);
+    if (batch.length === BATCH_SIZE) yield batch.splice(0);
+  }
+  yield batch;
+}
+
 /**
- * Reads one entry at a time, as fast as `output` accepts it, and stops when
- * `output` closes. If it throws, `output` holds an incomplete archive.
+ * Reads one entry's chunks at a time, as fast as `output` accepts them, and stops
+ * when `output` closes. If it throws, `output` holds an incomplete archive.
  */
 export async function writeZip(
   entries: AsyncIterable<ZipEntry>,
@@ -22,27 +37,36 @@ export async function writeZip(
   const zip = new ZipFile();
   zip.outputStream.pipe(output);
 
-  // yazl keeps each entry's callback until the end. One shared callback lets
-  // the streams that are finished be collected.
-  let currentSource: Readable;
-  const provideSource = (
+  // yazl also keeps each entry's callback. A shared one retains no finished stream.
+  const pendingSources: Readable[] = [];
+  function provideSource(
     callback: (error: null, source: Readable) => void,
-  ): void => callback(null, currentSource);
+  ): void {
+    const source = pendingSources.shift();
+    if (source) callback(null, source);
+  }
 
-  for await (const { path, modifiedAt, chunks } of entries) {
+  for await (const batch of groupIntoBatches(entries)) {
     if (output.destroyed) return;
-    currentSource = Readable.from(chunks, { objectMode: false });
-    // PDFs and images, nearly all of the bytes, are compressed already.
-    zip.addReadStreamLazy(
-      path,
-      { mtime: modifiedAt, compress: false },
-      provideSource,
+    const sources = batch.map(({ chunks }) =>
+      Readable.from(chunks, { objectMode: false }),
     );
-    await finished(currentSource, { signal: closed.signal }).catch(
-      (error: unknown) => {
-        if (!closed.signal.aborted) throw error;
-      },
-    );
+    pendingSources.push(...sources);
+    for (const { path, modifiedAt } of batch) {
+      // PDFs and images, nearly all of the bytes, are compressed already.
+      zip.addReadStreamLazy(
+        path,
+        { mtime: modifiedAt, compress: false },
+        provideSource,
+      );
+    }
+    try {
+      for (const source of sources)
+        await finished(source, { signal: closed.signal });
+    } catch (error) {
+      if (closed.signal.aborted) return;
+      throw error;
+    }
   }
   zip.end();
 }

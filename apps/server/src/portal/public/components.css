@@ -156,4 +156,16 @@
     grid-column: 2;
     justify-self: start;
   }
+
+  .phrase {
+    display: block;
+  }
+
+  .phrase + .phrase::first-letter {
+    text-transform: uppercase;
+  }
+
+  .separator {
+    display: none;
+  }
 }
