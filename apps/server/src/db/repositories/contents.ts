@@ -7,6 +7,8 @@ import { BYTES_PER_MEGABYTE } from "../../limits.js";
 import type { Database } from "../database.js";
 
 const CHUNK_BYTES = BYTES_PER_MEGABYTE;
+// The driver holds several copies of what it reads, so a read takes part of a chunk.
+const READ_BYTES = CHUNK_BYTES / 8;
 
 export interface StoredFile {
   contentId: string;
@@ -32,17 +34,18 @@ export async function insertContent(
   return contentId;
 }
 
-/** Holds a connection only while it reads a chunk, so a slow client blocks no one. */
+/** Holds a connection only during each read, so a slow client blocks no one. */
 export async function* readContent(
   db: Database,
   { contentId, sizeBytes }: Pick<StoredFile, "contentId" | "sizeBytes">,
 ): AsyncGenerator<Buffer> {
-  for (let chunkIndex = 0; chunkIndex * CHUNK_BYTES < sizeBytes; chunkIndex++) {
+  for (let offset = 0; offset < sizeBytes; offset += READ_BYTES) {
+    const position = (offset % CHUNK_BYTES) + 1;
     const { data } = await db
       .selectFrom("contentChunks")
-      .select("data")
+      .select(sql<Buffer>`substr(data, ${position}, ${READ_BYTES})`.as("data"))
       .where("contentId", "=", contentId)
-      .where("chunkIndex", "=", chunkIndex)
+      .where("chunkIndex", "=", Math.floor(offset / CHUNK_BYTES))
       .executeTakeFirstOrThrow();
     yield data;
   }
