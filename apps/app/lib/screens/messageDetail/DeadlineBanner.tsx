@@ -8,6 +8,20 @@ import { useCurrentTime } from "../../messageList/useCurrentTime";
 import { getDeadlineStatus } from "../../messages/deadlineStatus";
 import type { MessageHeader } from "../../messages/types";
 
+const APPEARANCES = {
+  open: { tone: "warning", icon: "time-outline" },
+  urgent: { tone: "danger", icon: "alert-circle" },
+  replied: { tone: "success", icon: "checkmark" },
+  passed: { tone: "warning", icon: "time-outline" },
+} as const;
+
+const MESSAGE_KEYS = {
+  open: "open",
+  urgent: "open",
+  replied: "isDue",
+  passed: "wasDue",
+} as const;
+
 interface DeadlineBannerProps {
   header: Pick<MessageHeader, "replyDeadline" | "repliedAt" | "replyAllowed">;
 }
@@ -22,43 +36,14 @@ export function DeadlineBanner({
   if (!status || !header.replyDeadline) return null;
   const date = formatDanishDateTime(header.replyDeadline, "longWeekdayDate");
 
-  switch (status) {
-    case "open":
-      return (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          message={t("deadline.open", { date })}
-        />
-      );
-    case "urgent":
-      return (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title={t("deadline.urgent")}
-          message={t("deadline.open", { date })}
-        />
-      );
-    case "replied":
-      return (
-        <Banner
-          tone="success"
-          icon="checkmark"
-          title={t("deadline.replied")}
-          message={t("deadline.isDue", { date })}
-        />
-      );
-    case "passed":
-      return (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          title={t("deadline.passed")}
-          message={t(canReply ? "deadline.wasDueCanReply" : "deadline.wasDue", {
-            date,
-          })}
-        />
-      );
-  }
+  const messageKey =
+    status === "passed" && canReply ? "wasDueCanReply" : MESSAGE_KEYS[status];
+
+  return (
+    <Banner
+      {...APPEARANCES[status]}
+      title={status === "open" ? undefined : t(`deadline.${status}`)}
+      message={t(`deadline.${messageKey}`, { date })}
+    />
+  );
 }

@@ -44,7 +44,12 @@ export function MessageHeading({
 
   return (
     <>
-      <Text selectable role="heading" variant="title">
+      <Text
+        selectable
+        role="heading"
+        variant="title"
+        android_hyphenationFrequency="normal"
+      >
         {detail?.fullSubject ?? header.subject}
       </Text>
       <View accessible aria-label={label} style={styles.sender}>

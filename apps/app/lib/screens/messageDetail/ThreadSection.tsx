@@ -6,8 +6,8 @@ import {
   type IconName,
   IconTile,
   ListRow,
-  Tag,
   RowSection,
+  Tag,
 } from "../../components";
 import { useFormatter } from "../../i18n";
 import { useMessageHeader } from "../../messages/queries";

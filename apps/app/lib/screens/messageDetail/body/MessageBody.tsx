@@ -35,10 +35,11 @@ export function MessageBody({
   if (body.trim() === "") {
     // A forward can be sent without a note.
     if (direction === "out") return null;
-    if (original)
+    if (original) {
       return (
         <DocumentCard file={{ ...original, mailboxId: message.mailboxId }} />
       );
+    }
     return <Note icon="information-circle-outline" text={t("noBody")} />;
   }
 

@@ -59,7 +59,7 @@ export function createTagStyles(
     },
     caption: { ...SEMIBOLD, marginBottom: spacing.xs },
     // Applies only to layout tables; `HtmlTable` draws the rows of a data table.
-    tr: { ...BLOCK, flexDirection: "column", gap: spacing.md },
+    tr: { ...BLOCK, flexDirection: "column" },
     td: cell,
     th: { ...cell, ...SEMIBOLD },
   };
