@@ -33,9 +33,7 @@ export function closeDraft(
   );
   if (status === "sent") {
     void invalidateMailbox(manager.queryClient, mailboxId);
-    void manager.queryClient.invalidateQueries({
-      queryKey: authorityKeys.list,
-    });
+    void invalidateAuthorities(manager.queryClient);
   }
 }
 
