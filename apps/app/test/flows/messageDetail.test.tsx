@@ -1,41 +1,19 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { router } from "expo-router";
 
 import { removeMessages } from "../../../../dev/api-server/messages";
 import { getFolderId } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
+import {
+  APPOINTMENT,
+  BODY,
+  createLetterSteps,
+  openLink,
+  SUBJECT,
+} from "../letterSteps";
 import { enterPin, pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
-
-const SUBJECT = "Decision in your case";
-const BODY = "We have approved your application.";
-const APPOINTMENT = {
-  id: "eye-examination",
-  title: "Eye examination",
-  start: "2027-01-26T09:30:00.000Z",
-  end: "2027-01-26T10:15:00.000Z",
-  location: "Eye clinic, entrance J3",
-};
-
-function addLetter(fields = {}) {
-  return app.api.addMessage({ subject: SUBJECT, body: BODY, ...fields });
-}
-
-function pressRow() {
-  return pressButton(new RegExp(`pened, .*${SUBJECT}`));
-}
-
-async function openLetter(fields = {}) {
-  const letter = addLetter(fields);
-  await app.signIn();
-  await pressRow();
-  return letter;
-}
-
-function openLink({ id }) {
-  act(() => router.push(`/message/${id}`));
-}
+const { addLetter, pressRow, openLetter } = createLetterSteps(app);
 
 function queryButton(name) {
   return screen.queryByRole("button", { name });
@@ -171,19 +149,6 @@ describe("reading", () => {
     expect(queryButton(/^(Reply|Forward|Move|Delete)$/)).toBeNull();
   });
 
-  test("offers a PDF letter without text as a document", async () => {
-    await openLetter({
-      bodyFormat: "pdf",
-      body: "",
-      files: [{ fileName: "Scan.pdf", role: "main" }],
-    });
-
-    await screen.findByRole("heading", { name: "Official version" });
-    await pressButton("Read the document");
-
-    expect(await screen.findByText("Page 1 of 1")).toBeVisible();
-  });
-
   test("shows a forwarder's note before the authority's letter, each under its own name", async () => {
     await openLetter({
       forwardedBy: "Inger Holm",
@@ -269,65 +234,5 @@ describe("a legal notice", () => {
 
     await screen.findByText(/You need a connection to open it/);
     expect(queryButton("Open the letter")).toBeDisabled();
-  });
-});
-
-test("shares a receipt with the time, recipient, text and file names", async () => {
-  const message = addLetter({
-    direction: "out",
-    status: "sent",
-    senderName: "Mette Holm",
-    recipientName: "Aarhus Kommune",
-    recipient: {
-      type: "authority",
-      identifier: "55133018",
-      displayName: "Aarhus Kommune",
-    },
-    receivedAt: "2027-01-08T10:59:30.000Z",
-    acknowledgedAt: "2027-01-08T11:05:00.000Z",
-    files: [{ fileName: "Appeal.pdf" }],
-  });
-  await app.signIn();
-
-  openLink(message);
-  await screen.findByText("Received by Aarhus Kommune");
-  await pressButton("Share receipt");
-
-  await waitFor(() =>
-    expect(app.controls.sharing.getSharedTexts()).toHaveLength(1),
-  );
-  expect(app.controls.sharing.getSharedTexts()[0].text.split("\n")).toEqual(
-    expect.arrayContaining([
-      "Sent: 8 Jan 2027, 11:59 (2027-01-08T10:59:30.000Z)",
-      "To: Aarhus Kommune",
-      BODY,
-      "- Appeal.pdf",
-    ]),
-  );
-});
-
-describe("an appointment", () => {
-  test("acceptance check 10: Add to calendar creates an event with the start, end and location", async () => {
-    await openLetter({ appointments: [APPOINTMENT] });
-
-    await pressButton("Add to calendar");
-
-    await screen.findByRole("button", { name: "Update in calendar" });
-    const { title, start, end, location } = APPOINTMENT;
-    expect(app.controls.calendar.getEvents()).toMatchObject([
-      { title, start, end, location },
-    ]);
-  });
-
-  test("links to the system settings on every denial", async () => {
-    app.controls.calendar.setPermission("denied");
-    await openLetter({ appointments: [APPOINTMENT] });
-
-    await pressButton("Add to calendar");
-    await pressButton("Cancel");
-    await pressButton("Add to calendar");
-    await pressButton("Open settings");
-
-    expect(app.controls.links.getSystemSettingsOpenCount()).toBe(1);
   });
 });

@@ -3,9 +3,11 @@ import { router } from "expo-router";
 
 import { FAKE_PDF_PASSWORD } from "../../../../dev/services/fakePdfView";
 import { findUnlabelledControls } from "../accessibility";
+import { APPOINTMENT, BODY, createLetterSteps, openLink } from "../letterSteps";
 import { pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
+const { addLetter, openLetter } = createLetterSteps(app);
 
 const DOWNLOAD_ROUTE = "GET /attachments/{id}";
 const FILE_NAME = "Afgørelse på klage (1).pdf";
@@ -132,4 +134,77 @@ test("opens no file from a link", async () => {
 
   await screen.findByText("Open the file from its letter");
   expect(app.countRequests(DOWNLOAD_ROUTE)).toBe(0);
+});
+
+test("offers a PDF letter without text as a document", async () => {
+  await openLetter({
+    bodyFormat: "pdf",
+    body: "",
+    files: [{ fileName: "Scan.pdf", role: "main" }],
+  });
+
+  await screen.findByRole("heading", { name: "Official version" });
+  await pressButton("Read the document");
+
+  expect(await screen.findByText("Page 1 of 1")).toBeVisible();
+});
+
+test("shares a receipt with the time, recipient, text and file names", async () => {
+  const message = addLetter({
+    direction: "out",
+    status: "sent",
+    senderName: "Mette Holm",
+    recipientName: "Aarhus Kommune",
+    recipient: {
+      type: "authority",
+      identifier: "55133018",
+      displayName: "Aarhus Kommune",
+    },
+    receivedAt: "2027-01-08T10:59:30.000Z",
+    acknowledgedAt: "2027-01-08T11:05:00.000Z",
+    files: [{ fileName: "Appeal.pdf" }],
+  });
+  await app.signIn();
+
+  openLink(message);
+  await screen.findByText("Received by Aarhus Kommune");
+  await pressButton("Share receipt");
+
+  await waitFor(() =>
+    expect(app.controls.sharing.getSharedTexts()).toHaveLength(1),
+  );
+  expect(app.controls.sharing.getSharedTexts()[0].text.split("\n")).toEqual(
+    expect.arrayContaining([
+      "Sent: 8 Jan 2027, 11:59 (2027-01-08T10:59:30.000Z)",
+      "To: Aarhus Kommune",
+      BODY,
+      "- Appeal.pdf",
+    ]),
+  );
+});
+
+describe("an appointment", () => {
+  test("acceptance check 10: Add to calendar creates an event with the start, end and location", async () => {
+    await openLetter({ appointments: [APPOINTMENT] });
+
+    await pressButton("Add to calendar");
+
+    await screen.findByRole("button", { name: "Update in calendar" });
+    const { title, start, end, location } = APPOINTMENT;
+    expect(app.controls.calendar.getEvents()).toMatchObject([
+      { title, start, end, location },
+    ]);
+  });
+
+  test("links to the system settings on every denial", async () => {
+    app.controls.calendar.setPermission("denied");
+    await openLetter({ appointments: [APPOINTMENT] });
+
+    await pressButton("Add to calendar");
+    await pressButton("Cancel");
+    await pressButton("Add to calendar");
+    await pressButton("Open settings");
+
+    expect(app.controls.links.getSystemSettingsOpenCount()).toBe(1);
+  });
 });
