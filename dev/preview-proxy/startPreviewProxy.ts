@@ -11,6 +11,10 @@ const PDFJS_DIRECTORY = path.dirname(
   require.resolve("pdfjs-dist/package.json"),
 );
 
+const LIBHEIF_DIRECTORY = path.dirname(
+  require.resolve("libheif-js/package.json"),
+);
+
 const SIGN_IN_COMPLETE_PAGE = `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -45,6 +49,7 @@ export function startPreviewProxy({
   app.use("/api", createProxyMiddleware({ target: serverUrl }));
   app.use("/push-gateway", createProxyMiddleware({ target: pushGatewayUrl }));
   app.use("/pdfjs", express.static(PDFJS_DIRECTORY));
+  app.use("/libheif", express.static(LIBHEIF_DIRECTORY));
   app.get(SIGN_IN_COMPLETE_PATH, (_request, response) => {
     response.send(SIGN_IN_COMPLETE_PAGE);
   });

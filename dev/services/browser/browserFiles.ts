@@ -1,6 +1,7 @@
 import type { FileContent } from "../deviceStorage";
 import type { PickerHost, SelectedFile } from "../fakePickers";
 import type { ReceivedFile } from "../fakeSharing";
+import { decodeImage } from "./decodeImage";
 
 const objectUrls = new WeakMap<FileContent, string>();
 
@@ -48,9 +49,8 @@ export const browserPickerHost: PickerHost = {
     return Promise.all(Array.from(input.files ?? [], toSelectedFile));
   },
 
-  // Chromium applies the EXIF orientation, and cannot decode HEIC.
   async encodeJpeg(content) {
-    const image = await createImageBitmap(new Blob([content]));
+    const image = await decodeImage(content);
     const canvas = new OffscreenCanvas(image.width, image.height);
     canvas.getContext("2d")?.drawImage(image, 0, 0);
     return readBlob(await canvas.convertToBlob({ type: "image/jpeg" }));

@@ -14,7 +14,7 @@ import { SectionHeader } from "./SectionHeader";
 interface RowSectionProps {
   title?: string;
   /** What the rows start with, which sets where the dividers start. */
-  leading: "icon" | "tile";
+  leading: "text" | "icon" | "tile";
   children: ReactNode;
 }
 

@@ -64,8 +64,9 @@ export async function settleSend(
     },
   });
   // A refused recipient or topic means that the cached directory is outdated.
-  if (code === "validation_failed")
+  if (code === "validation_failed") {
     void invalidateAuthorities(manager.queryClient);
+  }
   manager.events.emit({ type: "failed", draft: manager.store.getDraft(id) });
 }
 

@@ -4,7 +4,7 @@ import { hasUnsavedEdits } from "./draft";
 import type { DraftManager } from "./draftManager";
 import { submitDraft } from "./submitDraft";
 
-export const SAVE_DELAY_MS = 1500;
+const SAVE_DELAY_MS = 1500;
 
 /** Brings the server's copy up to date: saves the edits, or deletes it. */
 async function saveToServer(manager: DraftManager, id: string): Promise<void> {

@@ -70,6 +70,7 @@ export const compose: typeof english = {
   directory: {
     title: "Vælg modtager",
     search: "Søg på navn eller område",
+    shortSearch: "Søg",
     recent: "Seneste",
     all: "Myndigheder",
     acceptsNoMessages: "Modtager ikke beskeder",

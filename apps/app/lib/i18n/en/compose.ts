@@ -69,6 +69,7 @@ export const compose = {
   directory: {
     title: "Choose an authority",
     search: "Search by name or topic",
+    shortSearch: "Search",
     recent: "Recent",
     all: "Authorities",
     acceptsNoMessages: "Accepts no messages",

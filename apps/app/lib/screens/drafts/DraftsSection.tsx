@@ -9,6 +9,7 @@ import {
   useLocalDraftIds,
   useServerOnlyDrafts,
 } from "../../drafts/useUnsentDrafts";
+import { useIsNarrow } from "../../hooks";
 import { DraftRow } from "./DraftRow";
 import { LocalDraftRow } from "./LocalDraftRow";
 
@@ -24,6 +25,7 @@ export function DraftsSection(): ReactElement | null {
   const manager = useDraftManager();
   const localDraftIds = useLocalDraftIds();
   const serverDrafts = useServerOnlyDrafts();
+  const isNarrow = useIsNarrow();
   const [deletion, setDeletion] = useState<Deletion | null>(null);
 
   function confirmDeletion(): void {
@@ -64,7 +66,10 @@ export function DraftsSection(): ReactElement | null {
 
   return (
     <View>
-      <RowSection title={t("unsent.title")} leading="tile">
+      <RowSection
+        title={t("unsent.title")}
+        leading={isNarrow ? "text" : "tile"}
+      >
         {rows}
       </RowSection>
       <ConfirmDialog

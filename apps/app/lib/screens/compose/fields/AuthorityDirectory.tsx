@@ -115,6 +115,7 @@ export function AuthorityDirectory({
     <>
       <SearchField
         label={t("directory.search")}
+        placeholder={t(isNarrow ? "directory.shortSearch" : "directory.search")}
         value={query}
         onChangeText={setQuery}
       />

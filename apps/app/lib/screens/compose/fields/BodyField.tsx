@@ -51,7 +51,7 @@ export function BodyField({ kind, isLocked }: BodyFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { padding: layout.rowPadding, paddingTop: layout.rowPadding },
+  input: { padding: layout.rowPadding },
   body: { minHeight: 190 },
   note: { minHeight: 110 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, Touchable } from "../../../components";
+import { useIsNarrow } from "../../../hooks";
 import { layout, spacing } from "../../../theme";
 import { FieldFooter } from "./FieldFooter";
 
@@ -22,6 +23,7 @@ export function FieldRow({
   error,
   onPress,
 }: FieldRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const text = value || placeholder;
   const rowProps = { "aria-label": `${label}, ${text}`, style: styles.row };
   const content = (
@@ -34,7 +36,12 @@ export function FieldRow({
           {text}
         </Text>
       </View>
-      <Icon name={onPress ? "chevron-down" : "lock-closed-outline"} size={18} />
+      <View style={isNarrow && styles.iconBesideLabel}>
+        <Icon
+          name={onPress ? "chevron-down" : "lock-closed-outline"}
+          size={18}
+        />
+      </View>
     </>
   );
 
@@ -66,6 +73,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: layout.rowPadding,
     paddingVertical: spacing.sm,
+  },
+  iconBesideLabel: {
+    position: "absolute",
+    top: spacing.sm,
+    right: layout.rowPadding,
   },
   texts: { flex: 1, gap: spacing.xxs },
 });
