@@ -55,7 +55,7 @@ export function readEntries(
   );
 }
 
-export interface SystemState<State> {
+interface SystemState<State> {
   get(): State;
   update(changes: Partial<State>): void;
 }

@@ -8,7 +8,7 @@ import type { FileContent, FileContentStore } from "./deviceStorage";
 import type { Fake } from "./fake";
 import { readFile, toFilePath, toFileUri } from "./fakeFileStorage";
 
-export type PickerSource = "files" | "photos" | "camera";
+type PickerSource = "files" | "photos" | "camera";
 
 export interface SelectedFile {
   name: string;

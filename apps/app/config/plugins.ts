@@ -15,7 +15,8 @@ export function createPlugins({
 }: BuildSettings): ExpoConfig["plugins"] {
   const faceIDPermission = permissionTexts.NSFaceIDUsageDescription;
   return [
-    "expo-router",
+    // The generated /_sitemap route would be outside the root layout.
+    ["expo-router", { sitemap: false }],
     "expo-font",
     "expo-web-browser",
     "@config-plugins/react-native-pdf",

@@ -1,3 +1,4 @@
+import { AppError } from "../errors/AppError";
 import type { TransferResponse } from "../platform/fileTransfer";
 import { runTransfer } from "./transfers";
 
@@ -65,6 +66,14 @@ test("a network failure means no connection", async () => {
   native.fail(new Error("The network connection was lost."));
 
   await expect(result).rejects.toMatchObject({ code: "no_connection" });
+});
+
+test("a storage failure is not a lost connection", async () => {
+  const { native, result } = startTransfer();
+
+  native.fail(new AppError("storage_failed"));
+
+  await expect(result).rejects.toMatchObject({ code: "storage_failed" });
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { AppError } from "../errors/AppError";
+import { AppError, toAppError } from "../errors/AppError";
 import type {
   TransferProgress,
   TransferRequest,
@@ -50,7 +50,7 @@ export async function runTransfer(
   } catch (cause) {
     if (signal.aborted) throw new AppError("cancelled");
     if (timeout.signal.aborted) throw new AppError("timeout");
-    throw new AppError("no_connection", { cause });
+    throw toAppError(cause, "no_connection");
   } finally {
     clearTimeout(timer);
   }

@@ -1,4 +1,5 @@
 import type { Appointment } from "../api/generated/schema";
+import { createTaskQueue } from "../async/taskQueue";
 import { AppError } from "../errors/AppError";
 import { getMailboxDirectory } from "../mailboxes/getMailboxDirectory";
 import type { KeyValueStore } from "../platform/cacheStorage";
@@ -43,7 +44,7 @@ export function createAppointmentSaver({
 }: {
   storage: KeyValueStore;
 }): AppointmentSaver {
-  let previousSave: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function saveEvent(
     calendar: CalendarService,
@@ -73,15 +74,13 @@ export function createAppointmentSaver({
       storage.getItem(getStorageKey(mailboxId, appointmentId)) !== null,
     saveAppointment(calendar, mailboxId, appointment) {
       // Saves run in sequence, so that a double tap finds the first tap's event.
-      const save = previousSave.then(() =>
+      return enqueueTask(() =>
         saveEvent(
           calendar,
           getStorageKey(mailboxId, appointment.id),
           toCalendarEvent(appointment),
         ),
       );
-      previousSave = Promise.allSettled([save]);
-      return save;
     },
   };
 }

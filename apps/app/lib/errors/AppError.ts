@@ -80,6 +80,8 @@ export function isTransientError(error: unknown): boolean {
     hasErrorCode(
       error,
       "cancelled",
+      // Also when iOS locks the keychain during a token renewal.
+      "storage_failed",
       "rate_limited",
       "internal_error",
       "service_unavailable",

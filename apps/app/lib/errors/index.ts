@@ -1,6 +1,5 @@
 export {
   AppError,
-  type AppErrorCode,
   hasErrorCode,
   isConnectionError,
   isTransientError,

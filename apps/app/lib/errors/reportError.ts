@@ -8,7 +8,9 @@ export function reportError(
   error: unknown,
 ): void {
   const appError = toAppError(error);
-  if (appError.problem || isTransientError(appError)) return;
+  const isExpected =
+    isTransientError(appError) && appError.code !== "storage_failed";
+  if (appError.problem || isExpected) return;
   crashReporter.recordError(
     ERROR_TABLE[appError.code].supportCode,
     appError.cause ?? appError,

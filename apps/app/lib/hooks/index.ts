@@ -1,5 +1,6 @@
+export { IsBehindLockContext } from "./behindLockContext";
 export { useAnnouncement } from "./useAnnouncement";
 export { useBackHandler } from "./useBackHandler";
 export { useDebouncedValue } from "./useDebouncedValue";
 export { useIsNarrow } from "./useIsNarrow";
-export { type LayoutSize, useLayoutSize } from "./useLayoutSize";
+export { useLayoutSize } from "./useLayoutSize";

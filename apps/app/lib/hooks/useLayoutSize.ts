@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 import { layout } from "../theme";
 
-export type LayoutSize = "phone" | "twoPane" | "threePane";
+type LayoutSize = "phone" | "twoPane" | "threePane";
 
 export function useLayoutSize(): LayoutSize {
   const { width } = useWindowDimensions();

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { createTaskQueue } from "../async/taskQueue";
 import { hasErrorCode, toAppError } from "../errors/AppError";
 import { reportError } from "../errors/reportError";
 import { i18n } from "../i18n/i18n";
@@ -42,7 +43,7 @@ export function createNotificationManager(
     registrationError: null,
   }));
   let registeredJson: string | null = null;
-  let lastRegistration = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function getPushToken(): Promise<string | null> {
     const permissionStatus = await push.getPermissionStatus();
@@ -81,8 +82,7 @@ export function createNotificationManager(
 
   /** Each request replaces all the settings, so they must arrive in order. */
   function registerDevice(): Promise<void> {
-    lastRegistration = lastRegistration.then(sendRegistration);
-    return lastRegistration;
+    return enqueueTask(sendRegistration);
   }
 
   function start(): Unsubscribe {

@@ -10,6 +10,7 @@ import { invalidateMailbox } from "../messages/invalidateMailbox";
 import type { PushNotification } from "../platform/pushService";
 import { useServices } from "../platform/ServicesProvider";
 import { useIsLocked } from "../session";
+import { useAppStatus } from "../session/useAppStatus";
 
 /** A push in the foreground refreshes its mailbox, and a tap opens it. */
 export function usePushEvents(): void {
@@ -17,7 +18,10 @@ export function usePushEvents(): void {
   const queryClient = useQueryClient();
   const { data: mailboxes } = useMailboxes();
   const { switchMailbox, openSwitcher } = useMailboxControls();
-  const canOpenMailbox = !useIsLocked() && mailboxes !== undefined;
+  const isLocked = useIsLocked();
+  // The tap arrives before the resume, which decides whether the app locks.
+  const isActive = useAppStatus() === "active";
+  const canOpenMailbox = isActive && !isLocked && mailboxes !== undefined;
 
   /** The payload has only a name, which several mailboxes can share. */
   function refreshNamedMailboxes(mailboxName: string): Mailbox[] {

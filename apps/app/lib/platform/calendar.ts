@@ -7,7 +7,7 @@ export interface CalendarEvent {
   timeZone: string;
 }
 
-export type CreateEventResult =
+type CreateEventResult =
   { status: "created"; eventId: string } | { status: "noWritableCalendar" };
 
 export interface CalendarService {

@@ -29,7 +29,8 @@ export interface TransferResponse {
 
 /**
  * Both methods resolve with any HTTP status, and reject on a network failure
- * or when `signal` aborts. They apply no timeout and renew no token.
+ * or when `signal` aborts. A local failure, such as a full disk, rejects with
+ * the `AppError` "storage_failed". They apply no timeout and renew no token.
  */
 export interface FileTransfer {
   /** Sends a multipart POST request. */

@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   /** The file's path in `FileStorage`. */
   path: string;
   /** The name that the receiving app sees. */

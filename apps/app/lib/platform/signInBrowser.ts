@@ -1,4 +1,4 @@
-export interface SignInRequest {
+interface SignInRequest {
   /** The server's `/auth/authorize` URL, without a query. */
   authorizeUrl: string;
   /** Sent beside `redirect_uri`, `state` and the PKCE challenge. */

@@ -19,7 +19,7 @@ afterEach(() => void jest.useRealTimers());
 
 function startCache(limits?: QueryStoreLimits) {
   const client = createQueryClient();
-  const persister = startQueryPersister(client, storage, limits);
+  const persister = startQueryPersister(client, storage, jest.fn(), limits);
   const observeQuery = (queryKey: string[]) =>
     new QueryObserver(client, { queryKey, enabled: false }).subscribe(() => {});
   return { client, observeQuery, ...persister };

@@ -17,10 +17,14 @@ interface QueryPersister {
   stop(): void;
 }
 
-/** Restores the stored queries at once, then stores each query that has data. */
+/**
+ * Restores the stored queries at once, then stores each query that has data.
+ * A write can fail on a full disk; the next flush repeats it.
+ */
 export function startQueryPersister(
   queryClient: QueryClient,
   storage: KeyValueStore,
+  onWriteError: (error: unknown) => void,
   limits: QueryStoreLimits = DEFAULT_LIMITS,
 ): QueryPersister {
   const queryCache = queryClient.getQueryCache();
@@ -39,7 +43,7 @@ export function startQueryPersister(
     return (queryCache.get(queryHash)?.getObserversCount() ?? 0) > 0;
   }
 
-  function flush(): void {
+  function writeChanges(): void {
     changedHashes.forEach(saveQuery);
     changedHashes.clear();
     for (const queryHash of store.evictEntries(isInUse)) {
@@ -47,6 +51,14 @@ export function startQueryPersister(
       if (query) queryCache.remove(query);
     }
     store.saveUsageOrder();
+  }
+
+  function flush(): void {
+    try {
+      writeChanges();
+    } catch (error) {
+      onWriteError(error);
+    }
     clearTimeout(timer);
     timer = undefined;
   }

@@ -5,31 +5,24 @@ import { confirmWipes } from "./confirmWipes";
 import { checkDeviceStatus } from "./endSession";
 import { readJson, writeJson } from "./jsonStorage";
 import { startLockTimer } from "./lockTimer";
-import {
-  closeScope,
-  type SessionContext,
-  type SignedOutReason,
-} from "./sessionState";
+import { closeScope, type SessionContext } from "./sessionState";
 import { PLAIN_KEYS } from "./storageKeys";
 import { lockSession } from "./unlock";
-import { isWipePending, wipeLocalData } from "./wipeLocalData";
+import { finishPendingWipe, readSignedOutReason } from "./wipeLocalData";
 
 async function restoreState(context: SessionContext): Promise<void> {
   const { plainStore } = context.services.cacheStorage;
   const readFlag = (key: string): boolean => !!readJson(plainStore, key);
-  const signedOutReason = readJson<SignedOutReason>(
-    plainStore,
-    PLAIN_KEYS.signedOutReason,
-  );
 
   // The iOS keychain survives a reinstall; the unencrypted store does not.
-  if (!readFlag(PLAIN_KEYS.isInstalled) || isWipePending(context)) {
-    await wipeLocalData(context, signedOutReason);
+  if (!readFlag(PLAIN_KEYS.isInstalled)) {
+    writeJson(plainStore, PLAIN_KEYS.wipePending, true);
     writeJson(plainStore, PLAIN_KEYS.isInstalled, true);
   }
+  await finishPendingWipe(context);
   context.store.setState({
     status: readFlag(PLAIN_KEYS.hasSession) ? "locked" : "signedOut",
-    signedOutReason,
+    signedOutReason: readSignedOutReason(context),
     isBiometricsEnabled: readFlag(PLAIN_KEYS.isBiometricsEnabled),
   });
 }
@@ -49,6 +42,16 @@ export async function launchSession(context: SessionContext): Promise<void> {
   await syncDeviceState(context);
 }
 
+/** A wipe fails if iOS locks the keychain while it runs. */
+async function resumeSession(context: SessionContext): Promise<void> {
+  try {
+    await context.runExclusive(() => finishPendingWipe(context));
+  } catch (error) {
+    reportError(context.services.crashReporter, error);
+  }
+  await syncDeviceState(context);
+}
+
 /** Locks, refetches and checks for a block on each resume and reconnect. */
 export function watchLifecycle(context: SessionContext): Unsubscribe {
   const { services, transport, store } = context;
@@ -63,7 +66,7 @@ export function watchLifecycle(context: SessionContext): Unsubscribe {
     if (isLockDue?.()) lockSession(context);
     isLockDue = null;
     store.getState().scope?.queryClient.getQueryCache().onFocus();
-    void syncDeviceState(context);
+    void resumeSession(context);
   }
 
   function handleConnectivity(isOffline: boolean): void {

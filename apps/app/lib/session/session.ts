@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { createTransport, type Transport } from "../api/transport";
+import { createTaskQueue } from "../async/taskQueue";
+import { toAppError } from "../errors/AppError";
 import type { BiometricOutcome, BiometricPrompt } from "../platform/biometrics";
 import type { Services } from "../platform/services";
 import type { Unsubscribe } from "../platform/subscription";
@@ -16,7 +18,6 @@ import {
   type OptionalSetupStep,
 } from "./setup";
 import { signIn, type SignInOptions } from "./signIn";
-import { createTaskQueue } from "./taskQueue";
 import { unlockWithBiometrics, unlockWithPin } from "./unlock";
 
 /**
@@ -53,7 +54,12 @@ export function createSession(services: Services): Session {
     isBiometricsEnabled: false,
   }));
   const transport = createTransport(services);
-  const runExclusive = createTaskQueue();
+  const enqueueTask = createTaskQueue();
+  // The tasks only use the device's storage, so that is what a failure means.
+  const runExclusive: SessionContext["runExclusive"] = (task) =>
+    enqueueTask(task).catch((error: unknown) => {
+      throw toAppError(error, "storage_failed");
+    });
   const context: SessionContext = { services, transport, store, runExclusive };
 
   return {

@@ -4,6 +4,7 @@ import { createAccessTokens } from "../api/accessTokens";
 import { type Api, createApi } from "../api/api";
 import type { Connectivity } from "../api/connectivity";
 import type { User } from "../api/generated/schema";
+import { toAppError } from "../errors/AppError";
 import { reportError } from "../errors/reportError";
 import type { KeyValueStore } from "../platform/cacheStorage";
 import { createQueryClient } from "../query/queryClient";
@@ -61,7 +62,9 @@ export function openUserScope(
   const report = (error: unknown): void =>
     reportError(services.crashReporter, error);
   const queryClient = createQueryClient(report);
-  const persister = startQueryPersister(queryClient, storage);
+  const persister = startQueryPersister(queryClient, storage, (error) =>
+    report(toAppError(error, "storage_failed")),
+  );
 
   const api = createApi({
     services,

@@ -1,7 +1,7 @@
 import { reportError } from "../errors/reportError";
 import type { Services } from "../platform/services";
 import { addUnconfirmedWipe, readDeviceCredentials } from "./deviceCredentials";
-import { writeJson } from "./jsonStorage";
+import { readJson, writeJson } from "./jsonStorage";
 import {
   closeScope,
   type SessionContext,
@@ -45,6 +45,13 @@ export function enterSignedOut(
   closeScope(context);
 }
 
+export function readSignedOutReason({
+  services,
+}: SessionContext): SignedOutReason | null {
+  const { plainStore } = services.cacheStorage;
+  return readJson<SignedOutReason>(plainStore, PLAIN_KEYS.signedOutReason);
+}
+
 export function isWipePending({ services }: SessionContext): boolean {
   const { plainStore } = services.cacheStorage;
   return plainStore.getItem(PLAIN_KEYS.wipePending) !== null;
@@ -53,7 +60,7 @@ export function isWipePending({ services }: SessionContext): boolean {
 /**
  * Deletes everything of the user's, and keeps only the device credentials that
  * `confirmWipes` needs. If it is interrupted or fails, `wipePending` stays set
- * and the next launch or sign-in repeats it. Call it inside `runExclusive`.
+ * and the next launch, resume or sign-in repeats it. Call it inside `runExclusive`.
  */
 export async function wipeLocalData(
   context: SessionContext,
@@ -77,4 +84,12 @@ export async function wipeLocalData(
   const failure = results.find((result) => result.status === "rejected");
   if (failure) throw failure.reason;
   plainStore.deleteItem(PLAIN_KEYS.wipePending);
+}
+
+/** Call it inside `runExclusive`. */
+export async function finishPendingWipe(
+  context: SessionContext,
+): Promise<void> {
+  if (!isWipePending(context)) return;
+  await wipeLocalData(context, readSignedOutReason(context));
 }

@@ -9,6 +9,7 @@ import {
 } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import { IsBehindLockContext } from "../../hooks";
 import { useServices } from "../../platform/ServicesProvider";
 import { Toast, type ToastOptions } from "./Toast";
 
@@ -28,6 +29,7 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactElement {
   const { haptics } = useServices();
+  const isBehindLock = use(IsBehindLockContext);
   const [toast, setToast] = useState<ToastOptions | null>(null);
 
   const controls = useMemo<ToastControls>(
@@ -35,19 +37,20 @@ export function ToastProvider({
       showToast(options) {
         setToast(options);
         haptics.playEffect(options.supportCode ? "error" : "success");
-        AccessibilityInfo.announceForAccessibility(options.message);
       },
     }),
     [haptics],
   );
 
   useEffect(() => {
-    if (!toast) return;
+    // Behind the lock a toast waits, so that it is neither spoken nor missed.
+    if (!toast || isBehindLock) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutMs =
       toast.action || toast.supportCode ? EXTENDED_TIMEOUT_MS : TIMEOUT_MS;
     const timer = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isBehindLock]);
 
   return (
     <ToastContext value={controls}>

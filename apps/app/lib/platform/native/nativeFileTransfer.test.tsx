@@ -1,8 +1,12 @@
 import { fetch } from "expo/fetch";
-import { File, UploadType } from "expo-file-system";
+import { File, Paths, UploadType } from "expo-file-system";
 
-import { deleteAllFiles, listAllFiles } from "../../../test/nativeFiles";
-import { getStoredFile } from "./fileSystem";
+import {
+  createCacheFile,
+  deleteAllFiles,
+  listAllFiles,
+} from "../../../test/nativeFiles";
+import { getStoredFile, moveToStorage } from "./fileSystem";
 import { createNativeFileTransfer } from "./nativeFileTransfer";
 
 jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
@@ -16,6 +20,12 @@ const REQUEST = {
   signal: new AbortController().signal,
   onProgress: jest.fn(),
 };
+const UPLOAD_REQUEST = {
+  ...REQUEST,
+  mimeType: "application/pdf",
+  fileFieldName: "file",
+  fields: { fileName: "Årsopgørelse.pdf" },
+};
 
 function respondWith(body: BodyInit, status = 200) {
   const response = new Response(body, {
@@ -26,6 +36,7 @@ function respondWith(body: BodyInit, status = 200) {
 }
 
 beforeEach(deleteAllFiles);
+afterEach(() => void jest.restoreAllMocks());
 
 test("stores a complete download and reports its progress", async () => {
   respondWith("%PDF-");
@@ -67,25 +78,52 @@ test("leaves no file after a lost connection", async () => {
   expect(listAllFiles()).toEqual([]);
 });
 
+test.each(["create", "move"] as const)(
+  "reports a failure to %s the downloaded file as a storage failure",
+  async (method) => {
+    respondWith("%PDF-");
+    jest.spyOn(File.prototype, method).mockImplementation(() => {
+      throw new Error("No space left on device");
+    });
+
+    await expect(transfer.download(REQUEST)).rejects.toMatchObject({
+      code: "storage_failed",
+    });
+  },
+);
+
+test.each([
+  [4, "storage_failed"],
+  [1000, "Unable to upload"],
+])(
+  "a failed 5-byte upload with %i bytes free is %s",
+  async (freeBytes, message) => {
+    await moveToStorage(
+      createCacheFile("picked.pdf", "%PDF-").uri,
+      REQUEST.path,
+    );
+    jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(freeBytes);
+    jest
+      .spyOn(File.prototype, "upload")
+      .mockRejectedValue(new Error("Unable to upload"));
+
+    await expect(transfer.upload(UPLOAD_REQUEST)).rejects.toThrow(message);
+  },
+);
+
 test("uploads multipart in the foreground and returns any status", async () => {
   const upload = jest
     .spyOn(File.prototype, "upload")
     .mockResolvedValue({ status: 422, body: "{}", headers: {} });
-  const fields = { fileName: "Årsopgørelse.pdf" };
 
-  const response = await transfer.upload({
-    ...REQUEST,
-    mimeType: "application/pdf",
-    fileFieldName: "file",
-    fields,
-  });
+  const response = await transfer.upload(UPLOAD_REQUEST);
 
   expect(response).toEqual({ status: 422, body: "{}" });
   expect(upload.mock.lastCall?.[1]).toMatchObject({
     uploadType: UploadType.MULTIPART,
     sessionType: "foreground",
     fieldName: "file",
-    parameters: fields,
+    parameters: UPLOAD_REQUEST.fields,
     headers: REQUEST.headers,
   });
 });

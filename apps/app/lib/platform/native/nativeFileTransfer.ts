@@ -1,7 +1,8 @@
 import { fetch } from "expo/fetch";
 import { randomUUID } from "expo-crypto";
-import { File, FileMode, UploadType } from "expo-file-system";
+import { File, FileMode, Paths, UploadType } from "expo-file-system";
 
+import { AppError } from "../../errors/AppError";
 import type {
   FileTransfer,
   TransferRequest,
@@ -16,10 +17,21 @@ import {
   moveToStorage,
 } from "./fileSystem";
 
+/** Any other rejection of a transfer counts as a lost connection. */
+async function runFileOperation<Result>(
+  operation: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (cause) {
+    throw new AppError("storage_failed", { cause });
+  }
+}
+
 async function upload(request: UploadRequest): Promise<TransferResponse> {
-  const { status, body } = await getStoredFile(request.path).upload(
-    request.url,
-    {
+  const file = getStoredFile(request.path);
+  try {
+    const { status, body } = await file.upload(request.url, {
       uploadType: UploadType.MULTIPART,
       fieldName: request.fileFieldName,
       mimeType: request.mimeType,
@@ -30,9 +42,14 @@ async function upload(request: UploadRequest): Promise<TransferResponse> {
       sessionType: "foreground",
       onProgress: ({ bytesSent, totalBytes }) =>
         request.onProgress({ transferredBytes: bytesSent, totalBytes }),
-    },
-  );
-  return { status, body };
+    });
+    return { status, body };
+  } catch (cause) {
+    // iOS copies the file into the request body first, and the library has one
+    // error code for that and for the network.
+    if (Paths.availableDiskSpace >= file.size) throw cause;
+    throw new AppError("storage_failed", { cause });
+  }
 }
 
 /** Returns the number of bytes written. */
@@ -41,24 +58,25 @@ async function writeStream(
   file: File,
   onProgress: (writtenBytes: number) => void,
 ): Promise<number> {
-  createParentDirectory(file);
-  file.create();
-  const handle = file.open(FileMode.WriteOnly);
+  const handle = await runFileOperation(() => {
+    createParentDirectory(file);
+    file.create();
+    return file.open(FileMode.WriteOnly);
+  });
   const reader = stream.getReader();
   let writtenBytes = 0;
   try {
-    for (
-      let chunk = await reader.read();
-      !chunk.done;
-      chunk = await reader.read()
-    ) {
-      handle.writeBytes(chunk.value);
-      writtenBytes += chunk.value.length;
+    while (true) {
+      const { done, value } = await reader.read();
+      if (done) return writtenBytes;
+      await runFileOperation(() => handle.writeBytes(value));
+      writtenBytes += value.length;
       onProgress(writtenBytes);
     }
-    return writtenBytes;
   } finally {
     handle.close();
+    // After a failed write the rest of the response would collect in memory.
+    reader.cancel().catch(() => undefined);
   }
 }
 
@@ -89,7 +107,7 @@ async function download({
         `The download ended after ${writtenBytes} of ${totalBytes} bytes.`,
       );
     }
-    await moveToStorage(partialFile.uri, path);
+    await runFileOperation(() => moveToStorage(partialFile.uri, path));
     return { status, body: "" };
   } finally {
     deleteIfExists(partialFile);

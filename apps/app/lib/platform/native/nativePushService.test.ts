@@ -71,7 +71,14 @@ test("reports no token change for a repeated registration", async () => {
 
 test.each([
   ["iOS", { title: "New post", body: "Mette Holm" }],
-  ["Android", { title: null, data: { mailboxName: "Mette Holm" } }],
+  // The intent's extras: the server's `data` and FCM's own keys, but no text.
+  [
+    "Android",
+    {
+      title: null,
+      data: { mailboxName: "Mette Holm", "google.message_id": "0:1" },
+    },
+  ],
 ])(
   "delivers the tap that launched the app on %s once",
   (_platform, content) => {

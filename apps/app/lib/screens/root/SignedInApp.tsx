@@ -2,6 +2,7 @@ import { Slot } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { IsBehindLockContext } from "../../hooks";
 import { NotificationProvider } from "../../notifications/NotificationProvider";
 import { useIsLocked } from "../../session";
 import type { UserScope } from "../../session/userScope";
@@ -29,13 +30,15 @@ export function SignedInApp({ scope }: { scope: UserScope }): ReactElement {
       style={[styles.layer, isLocked && styles.hidden]}
     >
       <UserScopeProvider scope={scope}>
-        <AppOverlays>
-          <MinorNoticeGate>
-            <NotificationProvider>
-              <Slot />
-            </NotificationProvider>
-          </MinorNoticeGate>
-        </AppOverlays>
+        <IsBehindLockContext value={isLocked}>
+          <AppOverlays>
+            <MinorNoticeGate>
+              <NotificationProvider>
+                <Slot />
+              </NotificationProvider>
+            </MinorNoticeGate>
+          </AppOverlays>
+        </IsBehindLockContext>
       </UserScopeProvider>
       <PrivacyCover />
     </View>
