@@ -7,6 +7,7 @@ import {
   normalizeBusinessNumber,
   normalizeNationalId,
 } from "../src/text/identifiers.js";
+import { createSignature } from "../src/text/signature.js";
 import cases from "./fixtures/textRules.json" with { type: "json" };
 
 const RULES = {
@@ -65,4 +66,20 @@ describe("foldText on generated input", () => {
       ),
     );
   });
+});
+
+test("the signature of a text has every bit of the signature of a part", () => {
+  const getBits = (text) => BigInt(`0b${createSignature([text])}`);
+  const text = fc.string({ unit: "grapheme" });
+  const property = fc.property(text, text, text, (prefix, part, suffix) => {
+    return (getBits(prefix + part + suffix) & getBits(part)) === getBits(part);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test("signatures stay as stored ones were computed", () => {
+  const bitIndexes = [...createSignature(["skat"]).matchAll(/1/g)].map(
+    ({ index }) => index,
+  );
+  expect(bitIndexes).toEqual([61, 1291, 1323, 1618, 1829]);
 });

@@ -2,9 +2,6 @@ import { type Kysely, sql } from "kysely";
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
-    create extension if not exists btree_gin;
-    create extension if not exists pg_trgm;
-
     create type sector as enum
       ('municipality', 'health', 'tax', 'justice', 'benefits', 'education', 'other');
     create type message_direction as enum ('in', 'out');
@@ -117,16 +114,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       mailbox_id uuid not null,
       received_at timestamptz(3) not null,
       sequence_number bigint not null,
+      signature bit(2048) not null,
       folded_text text not null,
       original_text text not null
     );
     create index search_texts_by_date
-      on search_texts (mailbox_id, received_at, sequence_number);
-    -- The cast lets a query choose between this index and the one above. Every
-    -- search reads the whole pending list, so it is kept short.
-    create index search_texts_by_trigram
-      on search_texts using gin ((mailbox_id::text), folded_text gin_trgm_ops)
-      with (gin_pending_list_limit = 512);
+      on search_texts (mailbox_id, received_at, sequence_number)
+      include (message_id, signature);
 
     -- The idempotency keys of sent messages. They outlive the message.
     create table send_receipts (

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from "kysely";
 
 import type { Viewer } from "../../auth/access.js";
+import { createSignature } from "../../text/signature.js";
 import type { Database } from "../database.js";
 import {
   isInFolder,
@@ -9,8 +10,6 @@ import {
   selectHeaderColumns,
   type SortedHeader,
 } from "./messageHeaders.js";
-
-const RECENT_MESSAGE_COUNT = 300;
 
 export interface SearchRequest extends PageRequest {
   /** Folded; every one must match. */
@@ -22,94 +21,38 @@ export type SearchHit = SortedHeader & {
   matchedLine: string | null;
 };
 
-function isAfterCursor({ after }: SearchRequest): RawBuilder<boolean> {
-  if (!after) return sql`true`;
-  return sql`(received_at, sequence_number) < (${after.receivedAt}, ${after.sequenceNumber})`;
-}
-
-function containsWords(words: string[]): RawBuilder<boolean> {
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
-  return sql`${sql.join(
-    patterns.map((pattern) => sql`folded_text like ${pattern}`),
-    sql` and `,
-  )}`;
-}
-
-function selectNewestTexts(
+/** The messages that may match, newest first, read from the index alone. */
+function selectCandidates(
   viewer: Viewer,
-  search: SearchRequest,
+  { words, after }: SearchRequest,
 ): RawBuilder<unknown> {
-  return sql`select * from search_texts
-    where mailbox_id = ${viewer.mailboxId} and ${isAfterCursor(search)}
-    order by received_at desc, sequence_number desc`;
-}
-
-function scanRecentTexts(
-  viewer: Viewer,
-  search: SearchRequest,
-): RawBuilder<unknown> {
-  return sql`select message_id, received_at, sequence_number
-    from (${selectNewestTexts(viewer, search)} limit ${sql.lit(RECENT_MESSAGE_COUNT)}) as recent
-    where ${containsWords(search.words)}`;
-}
-
-/** Empty for a mailbox that scanRecentTexts covers whole. */
-function lookUpTrigrams(
-  viewer: Viewer,
-  search: SearchRequest,
-): RawBuilder<unknown> {
+  const signature = createSignature(words);
+  const isAfterCursor = after
+    ? sql`(received_at, sequence_number) < (${after.receivedAt}, ${after.sequenceNumber})`
+    : sql`true`;
   return sql`select message_id, received_at, sequence_number from search_texts
-    where exists (${selectNewestTexts(viewer, search)} offset ${sql.lit(RECENT_MESSAGE_COUNT)})
-      and mailbox_id::text = ${viewer.mailboxId} and ${containsWords(search.words)} and ${isAfterCursor(search)}
+    where mailbox_id = ${viewer.mailboxId} and ${isAfterCursor} and signature & ${signature} = ${signature}
     order by received_at desc, sequence_number desc`;
 }
 
-/** Folding keeps line breaks, so a line number holds in the original text too. */
-function selectMatchedLine(words: string[]): RawBuilder<string | null> {
-  const lastMatchOffset = sql`greatest(${sql.join(words.map((word) => sql`strpos(folded_text, ${word})`))})`;
-  const lineNumber = sql`cardinality(string_to_array(left(folded_text, ${lastMatchOffset}), chr(10)))`;
-  return sql`(select split_part(original_text, chr(10), nullif(${lineNumber}, 1))
-    from search_texts where message_id = page.id)`;
-}
-
-async function selectHits(
-  db: Database,
-  viewer: Viewer,
-  search: SearchRequest,
-  matches: RawBuilder<unknown>,
-): Promise<SearchHit[]> {
-  const { rows } = await sql<SearchHit>`
-    select page.*, ${selectMatchedLine(search.words)} as matched_line from (
-      select ${selectHeaderColumns(viewer)}, matches.sequence_number
-      from (${matches}) as matches join messages on messages.id = matches.message_id
-      where ${isInFolder(viewer, search.folder)} and ${matchesFilter(viewer, search.filter)}
-      order by matches.received_at desc, matches.sequence_number desc
-      limit ${sql.lit(search.limit)}
-    ) as page order by received_at desc, sequence_number desc`.execute(db);
-  return rows;
-}
-
-/**
- * A common word fills the page from the newest messages, where the trigram
- * index would read every match. A rare word needs the index.
- */
 export async function selectSearchHits(
   db: Database,
   viewer: Viewer,
   search: SearchRequest,
 ): Promise<SearchHit[]> {
-  const recentHits = await selectHits(
-    db,
-    viewer,
-    search,
-    scanRecentTexts(viewer, search),
+  const offsets = sql.join(
+    search.words.map((word) => sql`strpos(folded_text, ${word})`),
   );
-  if (recentHits.length === search.limit) return recentHits;
-  const allHits = await selectHits(
-    db,
-    viewer,
-    search,
-    lookUpTrigrams(viewer, search),
-  );
-  return allHits.length > 0 ? allHits : recentHits;
+  // Folding keeps line breaks, so a line number holds in the original text too.
+  const lineNumber = sql`cardinality(string_to_array(left(folded_text, greatest(${offsets})), chr(10)))`;
+  const { rows } = await sql<SearchHit>`
+    select ${selectHeaderColumns(viewer)}, candidates.sequence_number,
+      split_part(original_text, chr(10), nullif(${lineNumber}, 1)) as matched_line
+    from (${selectCandidates(viewer, search)}) as candidates
+    join search_texts using (message_id)
+    join messages on messages.id = message_id
+    where least(${offsets}) > 0 and ${isInFolder(viewer, search.folder)} and ${matchesFilter(viewer, search.filter)}
+    order by candidates.received_at desc, candidates.sequence_number desc
+    limit ${sql.lit(search.limit)}`.execute(db);
+  return rows;
 }

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import { foldText } from "../../text/folding.js";
+import { createSignature } from "../../text/signature.js";
 import type { Database } from "../database.js";
 
 const MAX_SEARCHED_CHARACTERS = 500_000;
@@ -24,12 +25,14 @@ export async function saveSearchText(
   const originalText = [header, ...searchable.texts]
     .join("\n")
     .slice(0, MAX_SEARCHED_CHARACTERS);
+  const foldedText = foldText(originalText);
+  const signature = createSignature(foldedText.split(/\s+/));
   await sql`
-    insert into search_texts (message_id, mailbox_id, received_at, sequence_number, folded_text, original_text)
-    select id, mailbox_id, received_at, sequence_number, ${foldText(originalText)}, ${originalText}
+    insert into search_texts (message_id, mailbox_id, received_at, sequence_number, signature, folded_text, original_text)
+    select id, mailbox_id, received_at, sequence_number, ${signature}, ${foldedText}, ${originalText}
     from messages where id = ${messageId}
     on conflict (message_id) do update
-    set folded_text = excluded.folded_text, original_text = excluded.original_text`.execute(
+    set signature = excluded.signature, folded_text = excluded.folded_text, original_text = excluded.original_text`.execute(
     db,
   );
 }

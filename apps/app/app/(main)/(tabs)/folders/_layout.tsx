@@ -8,7 +8,12 @@ export default function FoldersLayout(): ReactElement {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
       {/* Opening a folder from another tab replaces the list that is open. */}
-      <Stack.Screen name="[id]" dangerouslySingular={(name) => name} />
+      <Stack.Screen
+        name="[id]"
+        dangerouslySingular={(name) => name}
+        // A full-screen back swipe would compete with swipe to flag.
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </Stack>
   );
 }
