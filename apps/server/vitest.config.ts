@@ -10,5 +10,7 @@ export default defineConfig({
     maxWorkers: 3,
     // Loading the server once per worker halves the run time.
     isolate: false,
+    // No test stops PostgreSQL itself, so a commit need not wait for the disk.
+    env: { PGOPTIONS: "-c synchronous_commit=off" },
   },
 });

@@ -6,7 +6,7 @@ const SERVER_URL =
   process.env.DATABASE_URL ??
   "postgres://postgres:postgres@localhost:5432/postgres";
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

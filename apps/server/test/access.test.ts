@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import document from "../openapi.json" with { type: "json" };
 import { issueAccessToken } from "../src/auth/accessTokens.js";
+import { DAY_MS, MINUTE_MS } from "../src/time.js";
 import { createAuthority, createUser } from "./support/accounts.js";
 import { createClient } from "./support/client.js";
 import {
@@ -12,12 +13,7 @@ import {
   uploadFile,
 } from "./support/mailbox.js";
 import { receiveMessage } from "./support/messages.js";
-import {
-  DAY_MS,
-  MINUTE_MS,
-  START_TIME,
-  startTestServer,
-} from "./support/testServer.js";
+import { START_TIME, startTestServer } from "./support/testServer.js";
 
 const server = await startTestServer();
 const authority = await createAuthority(server);

@@ -5,6 +5,7 @@ import { describe, expect, test } from "vitest";
 
 import { deleteAbandonedUploads } from "../src/attachments/uploads.js";
 import { BYTES_PER_MEGABYTE } from "../src/limits.js";
+import { DAY_MS } from "../src/time.js";
 import { createAuthority, createUser } from "./support/accounts.js";
 import {
   addressTo,
@@ -17,7 +18,7 @@ import {
   uploadFile,
 } from "./support/mailbox.js";
 import { PDF_BYTES, receiveMessage } from "./support/messages.js";
-import { DAY_MS, startTestServer } from "./support/testServer.js";
+import { startTestServer } from "./support/testServer.js";
 
 const server = await startTestServer();
 const recipient = addressTo(await createAuthority(server));
@@ -140,6 +141,20 @@ test("neither lists nor serves a technical document", async () => {
   });
   await downloadFile(owner, id).expect(404);
 });
+
+test.each([
+  ["Kære Karen", false],
+  ["", true],
+])(
+  "marks an HTML letter with the body %j as having attachments: %s",
+  async (body, expected) => {
+    const messageId = await receiveMessage(server, user, {
+      body,
+      files: [{ role: "main", mimeType: "text/html" }],
+    });
+    expect((await getMessage(user, messageId)).hasAttachments).toBe(expected);
+  },
+);
 
 describe("the upload cleanup", () => {
   async function runCleanupAfter(elapsedMs) {

@@ -26,8 +26,9 @@ const postFolder = (name) =>
   user.post(`/mailboxes/${user.mailboxId}/folders`, { name });
 
 test("lists the system folders, then own folders in Danish order", async () => {
-  for (const name of ["Årsopgørelser", "bil", "Skat"])
+  for (const name of ["Årsopgørelser", "bil", "Skat"]) {
     await createFolder(user, name);
+  }
   const names = (await listFolders(user)).map(({ name }) => name);
   expect(names).toEqual([
     "Inbox",
@@ -94,12 +95,13 @@ test.each(["patch", "delete"])(
 
 test("moves a deleted folder's messages to the Inbox", async () => {
   const folderId = await createFolder(user, "Skat");
-  for (const subject of ["1", "2", "3"])
+  for (const subject of ["1", "2", "3"]) {
     await moveMessage(
       user,
       await receiveMessage(server, user, { subject }),
       folderId,
     );
+  }
   await user.delete(`/folders/${folderId}`).expect(200, { movedCount: 3 });
   expect(await listSubjects(user)).toEqual(["3", "2", "1"]);
 });

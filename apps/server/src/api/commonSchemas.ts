@@ -5,7 +5,11 @@ import {
   ERROR_STATUSES,
   FIELD_ERROR_CODES,
 } from "../errors/errorCodes.js";
-import { normalizeLine, normalizeText } from "../text/characters.js";
+import {
+  countCharacters,
+  normalizeLine,
+  normalizeText,
+} from "../text/characters.js";
 
 /** Lower case, as PostgreSQL returns it, so that ids compare as strings. */
 export const idSchema = z.guid().toLowerCase().meta({ format: "uuid" });
@@ -51,7 +55,7 @@ function limitCharacters(
   maxCharacters: number,
 ): z.ZodString {
   return schema
-    .refine((text) => Array.from(text).length <= maxCharacters, {
+    .refine((text) => countCharacters(text) <= maxCharacters, {
       message: `must have at most ${maxCharacters} characters`,
       params: { code: "too_long" },
     })

@@ -15,15 +15,13 @@ import {
 import { hashSecret } from "../auth/secrets.js";
 import type { Context } from "../context.js";
 import {
-  type AuthenticatedAuthority,
   type AuthenticatedDevice,
-  findAuthorityByKeyHash,
   findDeviceBySecretHash,
-} from "../db/repositories/credentials.js";
+} from "../db/repositories/devices.js";
 import { ApiError } from "../errors/ApiError.js";
 import { idSchema } from "./commonSchemas.js";
 
-export type SecurityScheme = "accessToken" | "deviceSecret" | "authorityKey";
+type SecurityScheme = "accessToken" | "deviceSecret" | "authorityKey";
 
 /** Decides who is calling, before the request's body is read. */
 export interface Guard<Principal> {
@@ -31,7 +29,7 @@ export interface Guard<Principal> {
   authenticate(context: Context, request: Request): Promise<Principal>;
 }
 
-function getBearerToken(request: Request): string {
+export function getBearerToken(request: Request): string {
   return /^Bearer +(\S+)$/i.exec(request.get("Authorization") ?? "")?.[1] ?? "";
 }
 
@@ -89,22 +87,5 @@ export const requireDeviceSecret: Guard<AuthenticatedDevice> = {
       );
     }
     return device;
-  },
-};
-
-export const requireAuthority: Guard<AuthenticatedAuthority> = {
-  securityScheme: "authorityKey",
-  async authenticate({ db }, request) {
-    const authority = await findAuthorityByKeyHash(
-      db,
-      hashSecret(getBearerToken(request)),
-    );
-    if (!authority) {
-      throw new ApiError(
-        "api_key_invalid",
-        "The bearer token is not an active API key of an authority in the directory.",
-      );
-    }
-    return authority;
   },
 };

@@ -13,10 +13,11 @@ import { insertContent } from "../db/repositories/contents.js";
 import { runWithMailboxLock } from "../db/repositories/mailboxes.js";
 import { ApiError, createFieldError } from "../errors/ApiError.js";
 import { LIMITS } from "../limits.js";
+import { DAY_MS, subtractDuration } from "../time.js";
 import { sanitizeFileName } from "./fileName.js";
 import { detectAllowedType, ensureExtension } from "./fileType.js";
 
-const UNUSED_UPLOAD_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const UNUSED_UPLOAD_LIFETIME_MS = DAY_MS;
 
 export async function storeUpload(
   context: Context,
@@ -41,8 +42,9 @@ export async function storeUpload(
       const contentId = await insertContent(transaction, bytes);
       return insertAttachments(transaction, origin, [{ ...file, contentId }]);
     });
-  if (!attachment)
+  if (!attachment) {
     throw new Error("insertAttachments returned no row for the upload.");
+  }
   return { ...file, id: attachment.id };
 }
 
@@ -82,8 +84,9 @@ export async function getUploads(
 }
 
 export async function deleteAbandonedUploads(context: Context): Promise<void> {
-  const createdBefore = new Date(
-    context.getCurrentTime().getTime() - UNUSED_UPLOAD_LIFETIME_MS,
+  const createdBefore = subtractDuration(
+    context.getCurrentTime(),
+    UNUSED_UPLOAD_LIFETIME_MS,
   );
   for (const { mailboxId, ids } of await selectUnusedUploads(
     context.db,

@@ -1,9 +1,8 @@
-import { DateTime } from "luxon";
-
 import type { InboxEntry } from "../api/integration/schemas.js";
 import { decryptNationalId } from "../auth/nationalIds.js";
 import type { Config } from "../config.js";
 import type { Context } from "../context.js";
+import { runInBatches } from "../db/batches.js";
 import type { StoredFile } from "../db/repositories/contents.js";
 import {
   deleteAcknowledgedEntries,
@@ -13,8 +12,8 @@ import {
   selectPendingEntries,
   setAcknowledgedAt,
 } from "../db/repositories/inboxEntries.js";
-import { ApiError } from "../errors/ApiError.js";
-import { runInBatches } from "../jobs/queue.js";
+import { ApiError, createNotFoundError } from "../errors/ApiError.js";
+import { DAY_MS, subtractDuration } from "../time.js";
 
 const RETENTION_DAYS = 30;
 
@@ -75,9 +74,7 @@ export async function getInboxAttachment(
   attachmentId: string,
 ): Promise<StoredFile> {
   const file = await findInboxAttachment(db, authorityId, attachmentId);
-  if (!file) {
-    throw new ApiError("attachment_not_found", "No attachment has this id.");
-  }
+  if (!file) throw createNotFoundError("attachment");
   return file;
 }
 
@@ -101,11 +98,10 @@ export async function acknowledgeInboxEntry(
 
 /** An entry that is not acknowledged is never deleted. */
 export function deleteExpiredInboxEntries(context: Context): Promise<void> {
-  const acknowledgedBefore = DateTime.fromJSDate(context.getCurrentTime(), {
-    zone: "utc",
-  })
-    .minus({ days: RETENTION_DAYS })
-    .toJSDate();
+  const acknowledgedBefore = subtractDuration(
+    context.getCurrentTime(),
+    RETENTION_DAYS * DAY_MS,
+  );
   return runInBatches(context.db, (transaction, limit) =>
     deleteAcknowledgedEntries(transaction, acknowledgedBefore, limit),
   );

@@ -3,7 +3,8 @@ import type { Logger } from "pino";
 
 import { ApiError } from "../errors/ApiError.js";
 
-const CONNECTION_TIMEOUT_MS = 5000;
+// Also the wait for a free connection. Shorter than the app's 15-second timeout.
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 // Connection failure, insufficient resources, operator intervention.
 const UNAVAILABLE_STATES = /^(08|53|57)/;

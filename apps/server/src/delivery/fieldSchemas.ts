@@ -9,7 +9,7 @@ import {
   normalizeBusinessNumber,
   normalizeNationalId,
 } from "../text/identifiers.js";
-import { parseDanishTime } from "./danishTime.js";
+import { parseDanishTime } from "../time.js";
 import { DELIVERY_LIMITS } from "./limits.js";
 
 /** Refuses a huge value by its length, before the costly normalization. */

@@ -1,12 +1,12 @@
 import { MIMEType } from "node:util";
 
 import { sanitizeFileName } from "../attachments/fileName.js";
+import { PDF_MEDIA_TYPE } from "../attachments/pdf.js";
 import type { Database } from "../db/database.js";
 import { insertContent } from "../db/repositories/contents.js";
 import type { DeliveryFile } from "./delivery.js";
 import type { IncomingMessage } from "./storeIncomingMessage.js";
 
-export const PDF_MEDIA_TYPE = "application/pdf";
 const UNKNOWN_MEDIA_TYPE = "application/octet-stream";
 
 /** Text that is no media type gives application/octet-stream. */

@@ -1,6 +1,5 @@
-import { Duration } from "luxon";
-
 import type { Context } from "../context.js";
+import { runInBatches } from "../db/batches.js";
 import type { Database } from "../db/database.js";
 import { getMailbox } from "../db/repositories/mailboxes.js";
 import {
@@ -8,14 +7,15 @@ import {
   deleteScheduledMessage,
   insertScheduledMessage,
 } from "../db/repositories/scheduledMessages.js";
-import { enqueueJob, runInBatches } from "../jobs/queue.js";
+import { enqueueJob } from "../jobs/queue.js";
+import { addDuration, HOUR_MS } from "../time.js";
 import {
   type IncomingMessage,
   storeIncomingMessage,
 } from "./storeIncomingMessage.js";
 
 // The row stays until it is delivered, so even a job that is lost loses no message.
-const REQUEUE_DELAY_MS = Duration.fromObject({ hours: 6 }).toMillis();
+const REQUEUE_DELAY_MS = 6 * HOUR_MS;
 
 export function scheduleMessage(
   transaction: Database,
@@ -46,7 +46,7 @@ function parseMessage(json: string): IncomingMessage {
 /** One job per message, so that a message that fails delays no other. */
 export function enqueueScheduledMessages(context: Context): Promise<void> {
   const now = context.getCurrentTime();
-  const retryAt = new Date(now.getTime() + REQUEUE_DELAY_MS);
+  const retryAt = addDuration(now, REQUEUE_DELAY_MS);
   return runInBatches(context.db, async (transaction, limit) => {
     const messageIds = await claimDueMessages(transaction, {
       now,

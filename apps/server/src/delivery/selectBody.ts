@@ -1,8 +1,9 @@
 import { decodeBuffer } from "encoding-sniffer";
 
+import { PDF_MEDIA_TYPE } from "../attachments/pdf.js";
 import { normalizeText } from "../text/characters.js";
 import type { Delivery, DeliveryFile } from "./delivery.js";
-import { getMediaType, parseMediaType, PDF_MEDIA_TYPE } from "./files.js";
+import { getMediaType, parseMediaType } from "./files.js";
 import { convertHtml } from "./htmlBody.js";
 import { DELIVERY_LIMITS } from "./limits.js";
 import type { IncomingMessage } from "./storeIncomingMessage.js";

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Sector } from "../api/commonSchemas.js";
 import type { ActionLink } from "../api/messages/schemas.js";
+import { isVisiblePdf } from "../attachments/pdf.js";
 import type { Database } from "../db/database.js";
 import type {
   AttachmentRole,
@@ -21,7 +22,6 @@ import { enqueueJob } from "../jobs/queue.js";
 import { LIMITS } from "../limits.js";
 import { getReminderTime } from "../push/reminderTime.js";
 import { truncateText } from "../text/characters.js";
-import { PDF_MEDIA_TYPE } from "./files.js";
 
 /** A letter that is ready for a mailbox: delivered by an authority, or forwarded. */
 export interface IncomingMessage {
@@ -63,9 +63,7 @@ export async function storeIncomingMessage(
       (first, second) => first.startsAt.getTime() - second.startsAt.getTime(),
     );
   const origin = { mailboxId, uploaderUserId: null, createdAt: receivedAt };
-  const hasVisiblePdf = message.files.some(
-    ({ mimeType, role }) => mimeType === PDF_MEDIA_TYPE && role !== "technical",
-  );
+  const hasVisiblePdf = message.files.some(isVisiblePdf);
 
   await insertMessage(transaction, {
     header: {

@@ -10,7 +10,7 @@ export interface FieldError {
   message: string;
 }
 
-export interface ProblemExtensions {
+interface ProblemExtensions {
   fieldErrors?: FieldError[];
   missingIds?: string[];
   sentAt?: Date;

@@ -33,7 +33,7 @@ export const APP_ERROR_STATUSES = {
 } as const;
 
 /** Codes that only the authority API returns, with their HTTP status. */
-export const INTEGRATION_ERROR_STATUSES = {
+const INTEGRATION_ERROR_STATUSES = {
   memo_malformed: 400,
   api_key_invalid: 401,
   sender_mismatch: 403,

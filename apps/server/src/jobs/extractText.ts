@@ -1,5 +1,6 @@
 import { buffer } from "node:stream/consumers";
 
+import { isVisiblePdf } from "../attachments/pdf.js";
 import type { Context } from "../context.js";
 import { selectVisibleAttachments } from "../db/repositories/attachments.js";
 import { readContent, type StoredFile } from "../db/repositories/contents.js";
@@ -10,10 +11,10 @@ import {
 } from "../db/repositories/extractedTexts.js";
 import {
   findMessageRow,
+  getCorrespondentName,
   type MessageRow,
 } from "../db/repositories/messageRows.js";
 import { saveSearchText } from "../db/repositories/searchTexts.js";
-import { PDF_MEDIA_TYPE } from "../delivery/files.js";
 import { BYTES_PER_MEGABYTE } from "../limits.js";
 import { createPdfExtractor } from "./pdf/pdfExtractor.js";
 
@@ -52,8 +53,7 @@ function saveTexts(
   return context.db.transaction().execute(async (transaction) => {
     await saveSearchText(transaction, message.id, {
       subject: message.fullSubject,
-      correspondentName:
-        message.direction === "in" ? message.senderName : message.recipientName,
+      correspondentName: getCorrespondentName(message),
       texts: [body, message.forwardNote ?? "", ...attachmentTexts],
     });
     if (message.bodyFormat === "pdf") {
@@ -70,9 +70,7 @@ export async function extractText(
   const message = await findMessageRow(context.db, messageId);
   if (!message) return;
   const attachments = await selectVisibleAttachments(context.db, messageId);
-  const pdfs = attachments.filter(
-    ({ mimeType }) => mimeType === PDF_MEDIA_TYPE,
-  );
+  const pdfs = attachments.filter(isVisiblePdf);
   const bodyPdf =
     message.bodyFormat === "pdf" && pdfs.find(({ role }) => role === "main");
 

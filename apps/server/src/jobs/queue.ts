@@ -17,8 +17,6 @@ const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
   sendReminder: 3,
 };
 
-const BATCH_SIZE = 500;
-
 /** Pass the transaction that makes the job necessary, so that both commit together. */
 export function enqueueJob<Name extends keyof JobPayloads>(
   db: Database,
@@ -26,17 +24,4 @@ export function enqueueJob<Name extends keyof JobPayloads>(
   payload: JobPayloads[Name],
 ): Promise<void> {
   return insertJob(db, { name, payload, priority: JOB_PRIORITIES[name] });
-}
-
-/** Repeats `processBatch`, one transaction each, until it handles fewer than `limit` rows. */
-export async function runInBatches(
-  db: Database,
-  processBatch: (transaction: Database, limit: number) => Promise<number>,
-): Promise<void> {
-  let rowCount: number;
-  do {
-    rowCount = await db
-      .transaction()
-      .execute((transaction) => processBatch(transaction, BATCH_SIZE));
-  } while (rowCount === BATCH_SIZE);
 }

@@ -46,6 +46,9 @@ function getRunnerOptions(context: Context): RunnerOptions {
     taskList: createTaskList(context),
     logger: createJobLogger(context),
     noHandleSignals: true,
+    // Without batching nothing awaits a job's final update: its failure is an
+    // unhandled rejection, and `runOnce` can return before it.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
@@ -78,8 +81,6 @@ async function runUntilAborted(
         concurrency: context.config.jobConcurrency,
         parsedCronItems: createCronItems(),
         events,
-        // Without batching, a failed job update is an unhandled rejection.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
       await Promise.race([runner.promise, failed, aborted]);
       await Promise.race([runner.stop(), failed]);

@@ -14,7 +14,7 @@ import { splitSearchWords } from "../text/folding.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { createExcerpt } from "./excerpt.js";
 
-export interface MessagePage {
+interface MessagePage {
   items: MessageHeader[];
   nextCursor: string | null;
 }
@@ -40,8 +40,9 @@ export async function listMessages(
   query: MessageQuery,
 ): Promise<MessagePage> {
   const { folder, filter, cursor, limit } = query;
-  if (folder && !systemFolderKindSchema.safeParse(folder).success)
+  if (folder && !systemFolderKindSchema.safeParse(folder).success) {
     await getFolder(db, viewer.mailboxId, folder);
+  }
 
   // The extra row tells whether another page follows.
   const page = {

@@ -1,5 +1,3 @@
-import { DateTime } from "luxon";
-
 import type { Viewer } from "../auth/access.js";
 import type { Context } from "../context.js";
 import type { Database } from "../db/database.js";
@@ -14,6 +12,7 @@ import {
 } from "../db/repositories/messageRows.js";
 import { ApiError } from "../errors/ApiError.js";
 import { LIMITS } from "../limits.js";
+import { DAY_MS, subtractDuration } from "../time.js";
 import { getHeaders } from "./changeMessages.js";
 
 async function deleteFromTrash(
@@ -54,11 +53,10 @@ export function deleteMessage(
 }
 
 export async function purgeExpiredTrash(context: Context): Promise<void> {
-  const trashedBefore = DateTime.fromJSDate(context.getCurrentTime(), {
-    zone: "utc",
-  })
-    .minus({ days: LIMITS.trashRetentionDays })
-    .toJSDate();
+  const trashedBefore = subtractDuration(
+    context.getCurrentTime(),
+    LIMITS.trashRetentionDays * DAY_MS,
+  );
   for (const mailboxId of await selectMailboxesWithTrash(
     context.db,
     trashedBefore,

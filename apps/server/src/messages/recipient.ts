@@ -3,12 +3,12 @@ import type { Submission } from "../api/messages/requestSchemas.js";
 import { hashNationalId, maskNationalId } from "../auth/nationalIds.js";
 import type { Config } from "../config.js";
 import type { Database } from "../db/database.js";
+import { findEnabledAuthority } from "../db/repositories/authorities.js";
 import {
   findMailboxByOwnerKey,
   type MailboxRow,
 } from "../db/repositories/mailboxes.js";
 import type { MessageRow } from "../db/repositories/messageRows.js";
-import { findEnabledAuthority } from "../db/repositories/recipientAuthorities.js";
 import { createFieldError } from "../errors/ApiError.js";
 import {
   normalizeBusinessNumber,
@@ -78,12 +78,13 @@ async function resolveAuthority(
   topic: Submission["topic"],
 ): Promise<AuthorityRecipient> {
   const authority = await findEnabledAuthority(db, authorityId);
-  if (!authority)
+  if (!authority) {
     throw createFieldError(
       "recipient",
       "unknown_recipient",
       "is not in the authority directory",
     );
+  }
   if (!authority.acceptsMessages) {
     throw createFieldError(
       "recipient",
@@ -110,19 +111,21 @@ async function resolveMailbox(
   const digits = isPerson
     ? normalizeNationalId(typedNumber)
     : normalizeBusinessNumber(typedNumber);
-  if (!digits)
+  if (!digits) {
     throw createFieldError(
       "recipient",
       "invalid",
       `identifier must have ${isPerson ? 10 : 8} digits`,
     );
+  }
 
   const mailbox = await findMailboxByOwnerKey(
     db,
     isPerson ? hashNationalId(config, digits) : digits,
   );
-  if (!mailbox)
+  if (!mailbox) {
     throw createFieldError("recipient", "unknown_recipient", "has no mailbox");
+  }
   const identifier = isPerson ? maskNationalId(digits) : digits;
   return {
     type,
@@ -141,14 +144,17 @@ export async function resolveRecipient(
   submission: Submission,
   original: MessageRow | null,
 ): Promise<Recipient> {
-  if (original && submission.replyToId)
+  if (original && submission.replyToId) {
     return resolveReplyRecipient(db, original);
+  }
 
   const { recipient } = submission;
-  if (!recipient?.identifier)
+  if (!recipient?.identifier) {
     throw createFieldError("recipient", "required", "is required");
-  if (recipient.type === "authority")
+  }
+  if (recipient.type === "authority") {
     return resolveAuthority(db, recipient.identifier, submission.topic);
+  }
 
   // A mailbox holds only what authorities wrote.
   if (original?.direction !== "in" || submission.attachmentIds.length > 0) {

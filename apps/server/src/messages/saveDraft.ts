@@ -5,12 +5,12 @@ import { encryptNationalId } from "../auth/nationalIds.js";
 import type { Config } from "../config.js";
 import type { Database } from "../db/database.js";
 import type { RecipientType } from "../db/generated/schema.js";
+import { findEnabledAuthority } from "../db/repositories/authorities.js";
 import {
   deleteDraftRows,
   insertMessage,
   updateDraftId,
 } from "../db/repositories/messageRows.js";
-import { findEnabledAuthority } from "../db/repositories/recipientAuthorities.js";
 import { createOutgoingRows, type OutgoingMessage } from "./outgoingMessage.js";
 
 interface DraftRecipient {
@@ -37,8 +37,9 @@ async function describeRecipient(
   if (!submission.recipient) return null;
 
   const { type, identifier } = submission.recipient;
-  if (type === "person")
+  if (type === "person") {
     return { type, identifier: encryptNationalId(config, identifier) };
+  }
   if (type === "business") return { type, identifier, displayName: identifier };
   const authority = await findEnabledAuthority(db, identifier);
   return {
@@ -64,9 +65,9 @@ export async function releaseDraftId(
   const isSuperseded =
     submission.submitMode === "send" &&
     storedDraft.savedByDeviceId === author.deviceId;
-  if (isStale && !isSuperseded)
+  if (isStale && !isSuperseded) {
     await updateDraftId(transaction, storedDraft.id, randomUUID());
-  else await deleteDraftRows(transaction, storedDraft.id);
+  } else await deleteDraftRows(transaction, storedDraft.id);
 }
 
 export async function saveDraft(

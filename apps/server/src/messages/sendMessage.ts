@@ -1,3 +1,4 @@
+import { isVisiblePdf } from "../attachments/pdf.js";
 import type { Config } from "../config.js";
 import type { Database } from "../db/database.js";
 import {
@@ -10,6 +11,7 @@ import { insertMessage } from "../db/repositories/messageRows.js";
 import { saveSearchText } from "../db/repositories/searchTexts.js";
 import { insertSendReceipt } from "../db/repositories/sendReceipts.js";
 import { createValidationError } from "../errors/ApiError.js";
+import { enqueueJob } from "../jobs/queue.js";
 import { forwardToMailbox } from "./forwardToMailbox.js";
 import { createQuote, describeOriginal } from "./originalMessage.js";
 import { createOutgoingRows, type OutgoingMessage } from "./outgoingMessage.js";
@@ -96,6 +98,9 @@ export async function sendMessage(
     correspondentName: recipient.displayName,
     texts: [body],
   });
+  if (files.some(isVisiblePdf)) {
+    await enqueueJob(transaction, "extractText", { messageId });
+  }
   await insertSendReceipt(transaction, {
     messageId,
     mailboxId,
@@ -106,8 +111,9 @@ export async function sendMessage(
     sentAt: submittedAt,
   });
 
-  if (recipient.type !== "authority")
+  if (recipient.type !== "authority") {
     return forwardToMailbox(transaction, message, recipient, files);
+  }
 
   const answeredMessage = submission.replyToId ? original : null;
   if (answeredMessage && !answeredMessage.repliedAt) {

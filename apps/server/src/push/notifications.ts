@@ -1,5 +1,3 @@
-import { Duration } from "luxon";
-
 import type { Context } from "../context.js";
 import {
   deleteSentNotifications,
@@ -9,10 +7,11 @@ import {
   removePushToken,
   selectPushRecipients,
 } from "../db/repositories/notifications.js";
+import { DAY_MS, subtractDuration } from "../time.js";
 import { postNotification } from "./gateway.js";
 
 // Longer than the four days over which a job is retried.
-const SENT_RETENTION_MS = Duration.fromObject({ days: 14 }).toMillis();
+const SENT_RETENTION_MS = 14 * DAY_MS;
 
 /**
  * The record commits only after the gateway accepts. A concurrent run waits for
@@ -68,8 +67,9 @@ export function notifyRecipients(
 }
 
 export function deleteExpiredNotifications(context: Context): Promise<void> {
-  const sentBefore = new Date(
-    context.getCurrentTime().getTime() - SENT_RETENTION_MS,
+  const sentBefore = subtractDuration(
+    context.getCurrentTime(),
+    SENT_RETENTION_MS,
   );
   return deleteSentNotifications(context.db, sentBefore);
 }

@@ -1,9 +1,9 @@
-import { Duration } from "luxon";
+import { DAY_MS, HOUR_MS } from "../time.js";
 
-const UNOPENED_DELAY_MS = Duration.fromObject({ days: 7 }).toMillis();
-const DUE_LEAD_TIME_MS = Duration.fromObject({ days: 2 }).toMillis();
+const UNOPENED_DELAY_MS = 7 * DAY_MS;
+const DUE_LEAD_TIME_MS = 2 * DAY_MS;
 // A letter at short notice is not announced twice in the same minute.
-const MIN_DELAY_MS = Duration.fromObject({ hours: 4 }).toMillis();
+const MIN_DELAY_MS = 4 * HOUR_MS;
 
 /** Seven days after delivery, or two days before a future due time if that is earlier. */
 export function getReminderTime(

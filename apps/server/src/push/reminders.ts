@@ -1,16 +1,17 @@
 import { randomUUID } from "node:crypto";
 
 import type { Context } from "../context.js";
+import { runInBatches } from "../db/batches.js";
 import { claimDueReminders } from "../db/repositories/notifications.js";
-import { getDanishHour } from "../delivery/danishTime.js";
-import { enqueueJob, type JobPayloads, runInBatches } from "../jobs/queue.js";
+import { enqueueJob, type JobPayloads } from "../jobs/queue.js";
+import { toDanishTime } from "../time.js";
 import { sendNotification } from "./notifications.js";
 
 const DAYTIME_START_HOUR = 8;
 const DAYTIME_END_HOUR = 20;
 
 function isDaytime(time: Date): boolean {
-  const hour = getDanishHour(time);
+  const { hour } = toDanishTime(time);
   return hour >= DAYTIME_START_HOUR && hour < DAYTIME_END_HOUR;
 }
 

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { runDueJobs } from "../../src/jobs/runner.js";
+import { DAY_MS, MINUTE_MS } from "../../src/time.js";
 import {
   createAuthority,
   createOrganisation,
@@ -17,7 +18,7 @@ import {
 } from "../support/mailbox.js";
 import { createMemo, createMemoFile, postMemo } from "../support/memos.js";
 import { PDF_BYTES } from "../support/messages.js";
-import { DAY_MS, MINUTE_MS, startTestServer } from "../support/testServer.js";
+import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 let authority, user;

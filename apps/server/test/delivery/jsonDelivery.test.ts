@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 
 import { deliverScheduledMessage } from "../../src/delivery/scheduledDelivery.js";
 import { runDueJobs } from "../../src/jobs/runner.js";
+import { MINUTE_MS } from "../../src/time.js";
 import {
   createAuthority,
   createOrganisation,
@@ -13,7 +14,7 @@ import {
 } from "../support/accounts.js";
 import { createDelivery, createFile, deliver } from "../support/deliveries.js";
 import { downloadFile, getMessage, listMessages } from "../support/mailbox.js";
-import { MINUTE_MS, startTestServer } from "../support/testServer.js";
+import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const PATH = "/integration/messages";

@@ -1,11 +1,13 @@
 import { afterAll, afterEach, expect, test } from "vitest";
-import { createUser, createAuthority } from "../support/accounts.js";
+
+import { createAuthority, createUser } from "../support/accounts.js";
 import { createClient } from "../support/client.js";
-import { getMessage, createSubmission, addressTo } from "../support/mailbox.js";
-import { PDF_BYTES } from "../support/messages.js";
-import { startTestServer } from "../support/testServer.js";
 import { startDatabaseProxy } from "../support/databaseProxy.js";
-import { createDeliveryBody, spawnServer } from "../support/processes.js";
+import { createDelivery, createFile } from "../support/deliveries.js";
+import { addressTo, createSubmission, getMessage } from "../support/mailbox.js";
+import { PDF_BYTES } from "../support/messages.js";
+import { spawnServer } from "../support/processes.js";
+import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const authority = await createAuthority(server);
@@ -21,13 +23,13 @@ afterAll(async () => {
   proxy.close();
 });
 
-const deliver = () =>
+const deliverPdfLetter = () =>
   authorityClient.post(
     "/integration/messages",
-    createDeliveryBody(user, PDF_BYTES),
+    createDelivery(user, { body: "", files: [createFile(PDF_BYTES)] }),
   );
 const SENDERS = [
-  deliver,
+  deliverPdfLetter,
   () => userClient.get("/mailboxes"),
   () =>
     userClient.post(
@@ -61,14 +63,10 @@ test("is healthy but not ready during an outage", async () => {
 
 test("serves requests and runs jobs again without a restart", async () => {
   proxy.disconnect();
-  await deliver().expect(503);
+  await deliverPdfLetter().expect(503);
   proxy.reconnect();
 
-  const pdfLetter = { ...createDeliveryBody(user, PDF_BYTES), body: undefined };
-  pdfLetter.files[0].role = "main";
-  const { body } = await authorityClient
-    .post("/integration/messages", pdfLetter)
-    .expect(201);
+  const { body } = await deliverPdfLetter().expect(201);
   await expect
     .poll(
       async () => (await getMessage(userClient, body.messageId)).bodyPending,

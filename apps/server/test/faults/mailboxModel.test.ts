@@ -1,16 +1,18 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
-import { createUser, createAuthority } from "../support/accounts.js";
+
+import { purgeExpiredTrash } from "../../src/messages/purge.js";
+import { DAY_MS } from "../../src/time.js";
+import { createAuthority, createUser } from "../support/accounts.js";
 import {
-  listMessages,
+  createFolder,
   getUnreadCount,
   listFolders,
-  createFolder,
+  listMessages,
   moveMessage,
 } from "../support/mailbox.js";
 import { receiveMessage } from "../support/messages.js";
-import { startTestServer, START_TIME, DAY_MS } from "../support/testServer.js";
-import fc from "fast-check";
-import { purgeExpiredTrash } from "../../src/messages/purge.js";
+import { START_TIME, startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const sender = await createAuthority(server);
@@ -32,14 +34,16 @@ const ACTIONS = {
   async move({ user, model, message, folder }) {
     if (!message) return;
     await moveMessage(user, message.id, model.folderIds[folder]);
-    if (message.folder !== folder)
+    if (message.folder !== folder) {
       Object.assign(message, { folder, movedOnDay: model.day });
+    }
   },
   async deleteFolder({ user, model }) {
     await user.delete(`/folders/${model.folderIds.custom}`).expect(200);
     model.folderIds.custom = await createFolder(user, "Skat");
-    for (const message of model.messages)
+    for (const message of model.messages) {
       if (message.folder === "custom") message.folder = "inbox";
+    }
   },
   async purgeAfterTwentyDays({ model }) {
     server.clock.advance(20 * DAY_MS);

@@ -1,20 +1,22 @@
-import { afterAll, onTestFinished, expect, test } from "vitest";
-import {
-  createUser,
-  grantAccess,
-  generateNationalId,
-} from "../support/accounts.js";
-import { createClient } from "../support/client.js";
-import { createSubmission } from "../support/mailbox.js";
-import { receiveMessage } from "../support/messages.js";
 import { once } from "node:events";
 import { request as createRequest } from "node:http";
+
+import { afterAll, expect, onTestFinished, test } from "vitest";
+
 import { submitLogin } from "../../../../dev/eid-provider/submitLogin.js";
 import { createTemporaryDatabase } from "../../scripts/temporaryDatabase.js";
 import { migrateDatabase } from "../../src/db/migrate.js";
 import { createPool } from "../../src/db/pool.js";
 import { blockDevice } from "../../src/devices/deviceState.js";
 import { revokeGrant } from "../../src/grants/grants.js";
+import {
+  createUser,
+  generateNationalId,
+  grantAccess,
+} from "../support/accounts.js";
+import { createClient } from "../support/client.js";
+import { createSubmission } from "../support/mailbox.js";
+import { receiveMessage } from "../support/messages.js";
 import { spawnServer } from "../support/processes.js";
 import {
   addAccount,
@@ -93,11 +95,12 @@ test("a rate limit counts the attempts on both", async () => {
       "/messages",
       createSubmission(user, fields),
     );
-  for (let attempt = 0; attempt < 5; attempt++)
+  for (let attempt = 0; attempt < 5; attempt++) {
     await Promise.all([
       forward(first).expect(422),
       forward(second).expect(422),
     ]);
+  }
   expect((await forward(first)).status).toBe(429);
 });
 

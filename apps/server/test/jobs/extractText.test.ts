@@ -6,7 +6,13 @@ import { reflowPages } from "../../src/jobs/pdf/reflow.js";
 import { runDueJobs } from "../../src/jobs/runner.js";
 import { createAuthority, createUser } from "../support/accounts.js";
 import { createFile, createPdf, deliver } from "../support/deliveries.js";
-import { getMessage, listMessages } from "../support/mailbox.js";
+import {
+  addressTo,
+  getMessage,
+  listMessages,
+  submitMessage,
+  uploadFile,
+} from "../support/mailbox.js";
 import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
@@ -59,6 +65,18 @@ describe("the job", () => {
     expect(message.body).toBe("Se bilaget.");
     expect(await listMessages(user, { q: "kloak" })).toMatchObject([
       { id: message.id },
+    ]);
+  });
+
+  test("makes a sent message's PDF searchable", async () => {
+    const bytes = await createPdf("Lægeerklæring");
+    const { id } = await submitMessage(user, {
+      recipient: addressTo(authority),
+      attachmentIds: [await uploadFile(user, { bytes })],
+    });
+    await runDueJobs(server.context);
+    expect(await listMessages(user, { q: "erklæring" })).toMatchObject([
+      { id },
     ]);
   });
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { MINUTE_MS } from "../../src/time.js";
 import {
   createAuthority,
   createDevice,
@@ -17,7 +18,7 @@ import {
   submitMessage,
   uploadFile,
 } from "../support/mailbox.js";
-import { MINUTE_MS, startTestServer } from "../support/testServer.js";
+import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const authority = await createAuthority(server);

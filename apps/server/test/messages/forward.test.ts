@@ -147,10 +147,11 @@ test("refuses a number without a mailbox", async () => {
 });
 
 test("rate-limits a user after ten failed forwards, whatever the next number", async () => {
-  for (let attempt = 0; attempt < 10; attempt++)
+  for (let attempt = 0; attempt < 10; attempt++) {
     await postForward({
       recipient: addressPerson(generateNationalId()),
     }).expect(422);
+  }
   expect((await postForward()).body.code).toBe("rate_limited");
 });
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { DAY_MS, MINUTE_MS } from "../../src/time.js";
 import { createAuthority, createUser } from "../support/accounts.js";
 import {
   getFolderId,
@@ -10,12 +11,7 @@ import {
   trashMessage,
 } from "../support/mailbox.js";
 import { receiveMessage } from "../support/messages.js";
-import {
-  DAY_MS,
-  MINUTE_MS,
-  START_TIME,
-  startTestServer,
-} from "../support/testServer.js";
+import { START_TIME, startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const sender = await createAuthority(server);
@@ -27,8 +23,9 @@ beforeEach(async () => {
 
 async function receiveSubjects(subjects) {
   const ids = [];
-  for (const subject of subjects)
+  for (const subject of subjects) {
     ids.push(await receiveMessage(server, user, { sender, subject }));
+  }
   return ids;
 }
 

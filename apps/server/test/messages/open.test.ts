@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { DAY_MS } from "../../src/time.js";
 import {
   createAuthority,
   createUser,
@@ -13,7 +14,7 @@ import {
   submitMessage,
 } from "../support/mailbox.js";
 import { receiveMessage } from "../support/messages.js";
-import { DAY_MS, START_TIME, startTestServer } from "../support/testServer.js";
+import { START_TIME, startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 let user, sender;

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { DAY_MS } from "../../src/time.js";
 import {
   createAuthority,
   createOrganisation,
@@ -17,7 +18,7 @@ import {
   selectInboxEntries,
 } from "../support/mailbox.js";
 import { receiveMessage } from "../support/messages.js";
-import { DAY_MS, START_TIME, startTestServer } from "../support/testServer.js";
+import { START_TIME, startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 let user, authority, submission;

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 
 import { purgeExpiredTrash } from "../../src/messages/purge.js";
+import { DAY_MS } from "../../src/time.js";
 import { createUser } from "../support/accounts.js";
 import {
   createFolder,
@@ -12,7 +13,7 @@ import {
   trashMessage,
 } from "../support/mailbox.js";
 import { receiveMessage } from "../support/messages.js";
-import { DAY_MS, startTestServer } from "../support/testServer.js";
+import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 let user, id;

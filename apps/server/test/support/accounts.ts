@@ -4,8 +4,8 @@ import { issueAccessToken } from "../../src/auth/accessTokens.js";
 import { generateSecret, hashSecret } from "../../src/auth/secrets.js";
 import { ensureUser } from "../../src/auth/users.js";
 import { ensureMailbox } from "../../src/db/repositories/mailboxes.js";
+import { DAY_MS } from "../../src/time.js";
 import { createClient } from "./client.js";
-import { DAY_MS } from "./testServer.js";
 
 let nextNumber = randomInt(1e6);
 
@@ -79,15 +79,13 @@ export async function createUser(
 
 export async function createOrganisation(server, name = "Lunds VVS ApS") {
   const businessNumber = generateBusinessNumber();
-  const { id } = await server.db
-    .transaction()
-    .execute((transaction) =>
-      ensureMailbox(transaction, {
-        kind: "organisation",
-        ownerKey: businessNumber,
-        ownerName: name,
-      }),
-    );
+  const { id } = await server.db.transaction().execute((transaction) =>
+    ensureMailbox(transaction, {
+      kind: "organisation",
+      ownerKey: businessNumber,
+      ownerName: name,
+    }),
+  );
   return { mailboxId: id, name, businessNumber };
 }
 

@@ -36,8 +36,9 @@ export async function receiveMessage(
   const authority = sender ?? (await createAuthority(server));
   await server.db.transaction().execute(async (transaction) => {
     const storedFiles = [];
-    for (const file of files)
+    for (const file of files) {
       storedFiles.push(await storeFile(transaction, file));
+    }
     const message = {
       id,
       mailboxId: owner.mailboxId,

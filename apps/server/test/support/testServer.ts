@@ -8,11 +8,10 @@ import { createApp } from "../../src/app.js";
 import { loadConfig } from "../../src/config.js";
 import { createContext } from "../../src/context.js";
 import { createLogger } from "../../src/logger.js";
+import { addDuration } from "../../src/time.js";
 import { TEST_ENVIRONMENT } from "./environment.js";
 
 export const START_TIME = new Date("2027-01-10T09:00:00Z");
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function createClock() {
   let time = START_TIME;
@@ -22,7 +21,7 @@ function createClock() {
       time = new Date(newTime);
     },
     advance(durationMs) {
-      time = new Date(time.getTime() + durationMs);
+      time = addDuration(time, durationMs);
     },
   };
 }

@@ -4,7 +4,7 @@ import multer, { MulterError } from "multer";
 import { ApiError, createFieldError } from "../../errors/ApiError.js";
 import { parseInput } from "../../errors/parseInput.js";
 import { LIMITS } from "../../limits.js";
-import { runMiddleware } from "../defineRoute.js";
+import { runMiddleware } from "../runMiddleware.js";
 import { uploadFieldsSchema } from "./schemas.js";
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
@@ -27,8 +27,9 @@ function createTooLargeError(): ApiError {
 }
 
 function throwFormError(error: unknown): never {
-  if (error instanceof MulterError && error.code === "LIMIT_FILE_SIZE")
+  if (error instanceof MulterError && error.code === "LIMIT_FILE_SIZE") {
     throw createTooLargeError();
+  }
   throw new ApiError(
     "malformed_request",
     'The body must be a complete form with one "file" and a "fileName".',

@@ -6,7 +6,7 @@ import type { Context } from "../../context.js";
 import { findAttachment } from "../../db/repositories/attachments.js";
 import { createNotFoundError } from "../../errors/ApiError.js";
 import { consumeRateLimit, type RateLimit } from "../../rateLimit.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import { readUploadForm } from "./multipart.js";
 import * as routes from "./routes.js";
 

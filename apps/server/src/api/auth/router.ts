@@ -9,7 +9,7 @@ import type { Context } from "../../context.js";
 import { getUser } from "../../db/repositories/users.js";
 import { createFieldError } from "../../errors/ApiError.js";
 import { convertToApiError } from "../../http/problemDetails.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 /** Without its attempt a callback has no client to return to, and a person is looking at it. */

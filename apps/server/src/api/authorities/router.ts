@@ -2,7 +2,7 @@ import type { Router } from "express";
 
 import { searchDirectory } from "../../authorities/directory.js";
 import type { Context } from "../../context.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createAuthoritiesRouter(context: Context): Router {

@@ -4,7 +4,7 @@ import type { Context } from "../../context.js";
 import { selectDevices } from "../../db/repositories/devices.js";
 import { saveDeviceSettings } from "../../devices/deviceSettings.js";
 import { confirmWipe } from "../../devices/deviceState.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createDevicesRouter(context: Context): Router {

@@ -7,7 +7,7 @@ import {
   listFolders,
   renameFolder,
 } from "../../folders/folders.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createFoldersRouter(context: Context): Router {

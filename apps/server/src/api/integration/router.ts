@@ -12,7 +12,7 @@ import { parseMediaType } from "../../delivery/files.js";
 import { readMemo } from "../../delivery/memo/readMemo.js";
 import { readJson } from "../../delivery/readJson.js";
 import { parseInput } from "../../errors/parseInput.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import { consumeRequestBody } from "./requestBody.js";
 import { deliverySchema } from "./requestSchemas.js";
 import * as routes from "./routes.js";

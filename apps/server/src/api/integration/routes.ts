@@ -1,6 +1,6 @@
 import { createListSchema, idParamsSchema } from "../commonSchemas.js";
 import { defineRoute } from "../defineRoute.js";
-import { requireRateLimitedAuthority } from "./guard.js";
+import { requireAuthority } from "./guard.js";
 import {
   deliverySchema,
   inboxQuerySchema,
@@ -17,7 +17,7 @@ export const deliverJson = defineRoute({
   summary: "Deliver a message as JSON",
   method: "post",
   path: "/integration/messages",
-  guard: requireRateLimitedAuthority,
+  guard: requireAuthority,
   streamedBody: { mediaType: "application/json", schema: deliverySchema },
   status: 201,
   response: deliveryReceiptSchema,
@@ -28,7 +28,7 @@ export const deliverMemo = defineRoute({
   summary: "Deliver a message as MeMo XML",
   method: "post",
   path: "/integration/memos",
-  guard: requireRateLimitedAuthority,
+  guard: requireAuthority,
   streamedBody: { mediaType: "application/xml", schema: memoDocumentSchema },
   status: 201,
   response: deliveryReceiptSchema,
@@ -39,7 +39,7 @@ export const listInboxEntries = defineRoute({
   summary: "List the entries that are not acknowledged, oldest first",
   method: "get",
   path: "/integration/inbox",
-  guard: requireRateLimitedAuthority,
+  guard: requireAuthority,
   query: inboxQuerySchema,
   status: 200,
   response: createListSchema(inboxEntrySchema),
@@ -50,7 +50,7 @@ export const downloadInboxAttachment = defineRoute({
   summary: "Download an attachment of an inbox entry",
   method: "get",
   path: "/integration/attachments/{id}",
-  guard: requireRateLimitedAuthority,
+  guard: requireAuthority,
   params: idParamsSchema,
   status: 200,
   streamedResponseType: "application/octet-stream",
@@ -62,7 +62,7 @@ export const acknowledgeInboxEntry = defineRoute({
     "Confirm that an entry is collected. A repeat returns the first time",
   method: "post",
   path: "/integration/inbox/{id}/acknowledgement",
-  guard: requireRateLimitedAuthority,
+  guard: requireAuthority,
   params: idParamsSchema,
   status: 200,
   response: acknowledgementSchema,

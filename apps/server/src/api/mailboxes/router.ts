@@ -2,7 +2,7 @@ import type { Router } from "express";
 
 import type { Context } from "../../context.js";
 import { selectAccessibleMailboxes } from "../../db/repositories/mailboxes.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createMailboxesRouter(context: Context): Router {

@@ -11,7 +11,7 @@ import { getMessage } from "../../messages/getMessage.js";
 import { listMessages } from "../../messages/listMessages.js";
 import { deleteMessage, purgeMessages } from "../../messages/purge.js";
 import { submitMessage } from "../../messages/submitMessage.js";
-import { createApiRouter } from "../defineRoute.js";
+import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createMessagesRouter(context: Context): Router {

@@ -7,7 +7,7 @@ import type { Database } from "../database.js";
 import type { AttachmentRole } from "../generated/schema.js";
 import { deleteUnusedContents, type StoredFile } from "./contents.js";
 
-export interface AttachmentRow extends StoredFile {
+interface AttachmentRow extends StoredFile {
   id: string;
 }
 

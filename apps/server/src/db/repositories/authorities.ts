@@ -20,6 +20,14 @@ export function findAuthority(
     .executeTakeFirst();
 }
 
+export async function findEnabledAuthority(
+  db: Database,
+  id: string,
+): Promise<AuthorityRow | undefined> {
+  const authority = await findAuthority(db, id);
+  return authority?.disabledAt ? undefined : authority;
+}
+
 /** The enabled authorities, with the time of the user's last message to each. */
 export function selectDirectory(
   db: Database,

@@ -1,7 +1,29 @@
 import { type Insertable, type Selectable, sql } from "kysely";
 
+import type { Sector } from "../../api/commonSchemas.js";
 import type { Database } from "../database.js";
 import type { AuthorityKeys } from "../generated/schema.js";
+
+export interface AuthenticatedAuthority {
+  id: string;
+  name: string;
+  sector: Sector;
+  keyId: string;
+}
+
+export function findAuthorityByKeyHash(
+  db: Database,
+  keyHash: string,
+): Promise<AuthenticatedAuthority | undefined> {
+  return db
+    .selectFrom("authorityKeys")
+    .innerJoin("authorities", "authorities.id", "authorityKeys.authorityId")
+    .select(["authorities.id", "name", "sector", "authorityKeys.id as keyId"])
+    .where("keyHash", "=", keyHash)
+    .where("revokedAt", "is", null)
+    .where("disabledAt", "is", null)
+    .executeTakeFirst();
+}
 
 /** Returns the key's id, also if the key is already stored. */
 export async function upsertAuthorityKey(

@@ -54,13 +54,13 @@ export async function* readContent(
 /**
  * Deletes those of `contentIds` that nothing refers to. The lock comes first,
  * so that of two transactions that each remove a reference, the later one sees
- * both removals.
+ * both removals. `for update` would deadlock with a forward of the same files.
  */
 export async function deleteUnusedContents(
   transaction: Database,
   contentIds: string[],
 ): Promise<void> {
-  await sql`select from contents where id = any(${contentIds}) order by id for update`.execute(
+  await sql`select from contents where id = any(${contentIds}) order by id for no key update`.execute(
     transaction,
   );
   await sql`

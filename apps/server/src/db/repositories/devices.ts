@@ -5,6 +5,24 @@ import type { Devices } from "../generated/schema.js";
 
 export type DeviceRow = Selectable<Devices>;
 
+export type AuthenticatedDevice = Pick<
+  DeviceRow,
+  "id" | "userId" | "blockedAt"
+>;
+
+export function findDeviceBySecretHash(
+  db: Database,
+  deviceId: string,
+  secretHash: string,
+): Promise<AuthenticatedDevice | undefined> {
+  return db
+    .selectFrom("devices")
+    .select(["id", "userId", "blockedAt"])
+    .where("id", "=", deviceId)
+    .where("secretHash", "=", secretHash)
+    .executeTakeFirst();
+}
+
 export async function insertDevice(
   db: Database,
   device: Insertable<Devices>,

@@ -7,7 +7,7 @@ import { isGrantActive } from "./access.js";
 import { insertSystemFolders } from "./folders.js";
 import { countUnreadMessages } from "./unreadCounts.js";
 
-export interface MailboxOwner {
+interface MailboxOwner {
   kind: MailboxKind;
   /** The HMAC of a national ID, or a business number. */
   ownerKey: string;

@@ -26,10 +26,23 @@ export interface NewMessage {
   attachments: MessageAttachmentRow[];
 }
 
-/** A main file of text or HTML is shown as the body instead. */
-function isShownAsFile({ role, mimeType }: MessageAttachmentRow): boolean {
-  const isBody = role === "main" && /^text\/(plain|html)\b/.test(mimeType);
+/** A main file of text or HTML is shown as the body instead, if there is a body. */
+function isShownAsFile(
+  { role, mimeType }: MessageAttachmentRow,
+  body: string,
+): boolean {
+  const isText = /^(text\/(plain|html)|application\/xhtml\+xml)$/.test(
+    mimeType,
+  );
+  const isBody = role === "main" && isText && body !== "";
   return role !== "technical" && !isBody;
+}
+
+/** The sender of an incoming message, the recipient of an outgoing one. */
+export function getCorrespondentName(message: MessageRow): string {
+  return message.direction === "in"
+    ? message.senderName
+    : message.recipientName;
 }
 
 /** Puts an incoming message in the Inbox and an outgoing one in Sent. */
@@ -45,7 +58,9 @@ export async function insertMessage(
         header.mailboxId,
         header.direction === "in" ? "inbox" : "sent",
       ),
-      hasAttachments: attachments.some(isShownAsFile),
+      hasAttachments: attachments.some((file) =>
+        isShownAsFile(file, details.body),
+      ),
     })
     .execute();
   await transaction

@@ -17,10 +17,11 @@ export function upsertUser(
       .insertInto("users")
       .values(user)
       // An update that changes nothing, so that an existing row is returned too.
+      // Setting a unique column would block every insert that refers to the user.
       .onConflict((conflict) =>
         conflict
           .column("nationalIdHash")
-          .doUpdateSet({ mailboxId: user.mailboxId }),
+          .doUpdateSet(({ ref }) => ({ name: ref("users.name") })),
       )
       .returningAll()
       .executeTakeFirstOrThrow()

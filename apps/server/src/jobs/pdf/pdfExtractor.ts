@@ -5,6 +5,7 @@ import { Mutex } from "async-mutex";
 
 import { DELIVERY_LIMITS } from "../../delivery/limits.js";
 import { truncateText } from "../../text/characters.js";
+import { MINUTE_MS } from "../../time.js";
 import { reflowPages, type TextPage } from "./reflow.js";
 
 export interface ExtractorResponse {
@@ -19,7 +20,7 @@ interface ExtractorLimits {
 
 const { bodyMaxCharacters } = DELIVERY_LIMITS;
 const START_TIMEOUT_MS = 60_000;
-const IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const ENTRY_PATH = join(import.meta.dirname, "extractorProcess.js");
 

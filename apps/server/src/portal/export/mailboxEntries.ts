@@ -4,6 +4,7 @@ import { readContent } from "../../db/repositories/contents.js";
 import type { ExportFolder } from "../../db/repositories/exportIndex.js";
 import {
   findMessageRow,
+  getCorrespondentName,
   type MessageRow,
   selectAppointments,
 } from "../../db/repositories/messageRows.js";
@@ -23,10 +24,8 @@ function getDirectoryName(
   { dates }: ExportLocale,
   message: MessageRow,
 ): string {
-  const correspondent =
-    message.direction === "in" ? message.senderName : message.recipientName;
   const title = [
-    truncateText(correspondent, MAX_CORRESPONDENT_CHARACTERS),
+    truncateText(getCorrespondentName(message), MAX_CORRESPONDENT_CHARACTERS),
     message.subject,
   ]
     .filter(Boolean)
