@@ -86,11 +86,12 @@ test("has a directory per folder, and distinct names for equal letters", async (
 test("holds every letter of a mailbox that spans several batches", async () => {
   const user = await createPortalUser(server);
   const subjects = Array.from({ length: 32 }, (_, index) => `Sag ${index}`);
-  for (const subject of subjects)
+  for (const subject of subjects) {
     await receiveMessage(server, user, {
       subject,
       files: [{ bytes: Buffer.from(subject) }],
     });
+  }
 
   const files = await downloadExport(user);
 
