@@ -13,7 +13,12 @@ import { hasStatus, type SessionContext } from "./sessionState";
 import { PLAIN_KEYS, SECURE_KEYS, USER_KEYS } from "./storageKeys";
 import { openUserScope } from "./userScope";
 import { openUserStorage } from "./userStorage";
-import { enterSignedOut, isWipePending, wipeLocalData } from "./wipeLocalData";
+import {
+  enterSignedOut,
+  finishPendingWipe,
+  isWipePending,
+  wipeLocalData,
+} from "./wipeLocalData";
 
 export interface SignInOptions {
   method: EidMethod;
@@ -41,6 +46,9 @@ async function requestSession(
     );
   }
 
+  // A wiped device's credentials must not be reused: confirming the wipe later
+  // would revoke the new session.
+  await context.runExclusive(() => finishPendingWipe(context));
   await confirmWipes(context);
   const { name, platform, formFactor } = device;
   return context.transport.publicApi.post("/auth/session", {
@@ -83,8 +91,8 @@ async function startSession(
     await disableBiometrics(context);
   }
   await resetPinAttempts(context);
-  await saveDeviceCredentials(secureStorage, session);
   await secureStorage.setItem(SECURE_KEYS.userId, user.id);
+  await saveDeviceCredentials(secureStorage, session);
   await secureStorage.setItem(SECURE_KEYS.refreshToken, session.refreshToken);
   const storage = await openUserStorage(services);
   writeJson(storage, USER_KEYS.user, user);

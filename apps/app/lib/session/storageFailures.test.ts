@@ -1,6 +1,12 @@
-import { PIN, setUpTestSession, waitUntil } from "../../test/testSession";
+import {
+  PIN,
+  setUpTestSession,
+  SIGN_IN_OPTIONS,
+  waitUntil,
+} from "../../test/testSession";
 import { isTransientError } from "../errors/AppError";
 
+const CONFIRMATION_ROUTE = "POST /devices/{id}/wipe-confirmation";
 const harness = setUpTestSession();
 
 describe("with a full disk", () => {
@@ -51,13 +57,28 @@ describe("with an unavailable keychain", () => {
     expect(isTransientError(error)).toBe(true);
   });
 
-  test("a failed wipe finishes on the next resume", async () => {
+  async function failSignOut() {
     const app = await harness.launchSignedIn();
     const deleteItem = jest
       .spyOn(app.services.secureStorage, "deleteItem")
       .mockRejectedValue(KEYCHAIN_ERROR);
     await expect(app.session.signOut()).rejects.toThrow("storage_failed");
     deleteItem.mockRestore();
+    return app;
+  }
+
+  test("a failed wipe does not revoke the next session", async () => {
+    const { session, getScope } = await failSignOut();
+
+    await session.signIn(SIGN_IN_OPTIONS);
+    await session.completePinSetup(PIN);
+
+    await waitUntil(() => harness.countRequests(CONFIRMATION_ROUTE) === 1);
+    await expect(getScope().api.get("/me")).resolves.toHaveProperty("id");
+  });
+
+  test("a failed wipe finishes on the next resume", async () => {
+    const app = await failSignOut();
 
     app.leaveFor(1000);
 
