@@ -6,7 +6,7 @@ import { type Draft, isUnsent, mayExistOnServer } from "./draft";
 
 const KEY_PREFIX = "drafts/";
 
-export type UploadState =
+type UploadState =
   | { status: "uploading"; progress: number }
   | { status: "failed"; code: AppErrorCode };
 

@@ -1,5 +1,5 @@
 /** The stored form of typed text: NFC, LF line ends, trimmed. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text.normalize("NFC").replace(/\r\n?/g, "\n").trim();
 }
 

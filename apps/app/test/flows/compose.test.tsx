@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { addMailbox } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
@@ -157,13 +157,12 @@ test("the Inbox points to a failed message, which can be sent again", async () =
 });
 
 test("closing offers to discard, which deletes the server's draft too", async () => {
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
   await app.signIn();
   await writeMessage();
   await waitFor(() => expect(app.api.state.messages).toHaveLength(1));
 
   if (Platform.OS === "android") {
-    act(() => void addListener.mock.lastCall?.[1]());
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
   } else await pressButton("Close");
   await pressButton("Discard draft");
 

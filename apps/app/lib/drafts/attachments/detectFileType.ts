@@ -2,8 +2,7 @@ import { LIMITS } from "../../api/generated/limits";
 
 export type AttachmentMimeType = (typeof LIMITS.attachmentMimeTypes)[number];
 
-export type FileType =
-  AttachmentMimeType | "heif" | "encryptedOffice" | "unknown";
+type FileType = AttachmentMimeType | "heif" | "encryptedOffice" | "unknown";
 
 export const DOCX_MIME_TYPE =
   "application/vnd.openxmlformats-officedocument.wordprocessingml.document";

@@ -10,7 +10,6 @@ import { useDraft } from "../../drafts/DraftsProvider";
 import { useBackHandler, useIsNarrow } from "../../hooks";
 import { goBack } from "../../navigation/goBack";
 import { useIsOffline } from "../../query";
-import { useIsLocked } from "../../session";
 import { spacing } from "../../theme";
 import { CloseDialog } from "./CloseDialog";
 
@@ -37,7 +36,7 @@ export function ComposeHeader({
   const { t } = useTranslation("compose");
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
-  const isLocked = useIsLocked();
+
   const status = useDraft(draftId, getVisibleStatus);
   const [isCloseDialogVisible, setIsCloseDialogVisible] = useState(false);
 
@@ -53,7 +52,7 @@ export function ComposeHeader({
     } else goBack();
   }
 
-  useBackHandler(isFocused && !isLocked, requestClose);
+  useBackHandler(isFocused, requestClose);
 
   return (
     <>
