@@ -1,8 +1,12 @@
+import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 
 import { createStyles, layout, spacing } from "../theme";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
+import { useFloatingClearance } from "./overlay/useToastClearance";
+
+const BUTTON_HEIGHT = 56;
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
@@ -18,6 +22,9 @@ export function FloatingActionButton(
   props: FloatingActionButtonProps,
 ): ReactElement {
   const styles = useStyles();
+  useFloatingClearance(
+    useIsFocused() ? BUTTON_HEIGHT + layout.screenMargin : 0,
+  );
   return <Button {...props} size="pill" style={styles.button} />;
 }
 
@@ -26,7 +33,7 @@ const useStyles = createStyles(({ shadows }) => ({
     position: "absolute",
     right: layout.screenMargin,
     bottom: layout.screenMargin,
-    minHeight: 56,
+    minHeight: BUTTON_HEIGHT,
     paddingLeft: spacing.lg + spacing.xxs,
     paddingRight: spacing.xl,
     boxShadow: shadows.floating,

@@ -16,6 +16,8 @@ import type { Mailbox } from "./types";
 import { useMailboxStore } from "./useMailboxStore";
 import { watchMailboxAccess } from "./watchMailboxAccess";
 
+const MAX_LISTED_NAMES = 3;
+
 /** Returns a function that deletes what this device holds from a mailbox. */
 function useDeleteMailboxData(): (mailboxId: string) => void {
   const { queryClient, storage } = useUserScope();
@@ -80,7 +82,12 @@ export function RevokedAccessDialog(): ReactElement {
       icon="eye-off-outline"
       tone="violet"
       title={t("revoked.title")}
-      message={t("revoked.message", { name: ownerNames.join(", ") })}
+      message={t("revoked.message", {
+        name:
+          ownerNames.length > MAX_LISTED_NAMES
+            ? t("revoked.manyOwners", { total: ownerNames.length })
+            : ownerNames.join(", "),
+      })}
       actions={<Button label={t("common:ok")} onPress={closeDialog} />}
     />
   );

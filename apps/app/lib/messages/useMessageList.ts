@@ -25,10 +25,16 @@ export interface MessageListState {
   /** Rejects if the first page fails to load. */
   refresh(): Promise<void>;
   hasNextPage: boolean;
-  /** False while a page or a refresh is loading. */
+  /** False during a refresh, and while the next page is loading or has failed. */
   canLoadNextPage: boolean;
   pageError: unknown;
   loadNextPage(): void;
+}
+
+interface PageRequest {
+  pageId: string;
+  context: ListContext;
+  cursor: string;
 }
 
 function omitDrafts(headers: MessageHeader[]): MessageHeader[] {
@@ -75,12 +81,13 @@ export function useMessageList(source: ListSource): MessageListState {
   const list = query.data ?? fallback;
   const cursor = query.isPlaceholderData ? undefined : list?.nextPage?.cursor;
 
-  // A new key resets the mutation: its state belongs to one page of one fetch.
+  // A request's state applies only to the same page of the same fetch.
+  const pageId = hashKey([...options.queryKey, cursor, query.dataUpdatedAt]);
   const page = useMutation({
-    mutationKey: [...options.queryKey, cursor, query.dataUpdatedAt],
-    mutationFn: (request: { context: ListContext; cursor: string }) =>
+    mutationFn: (request: PageRequest) =>
       loadPage(request.context, request.cursor),
   });
+  const isPageRequested = page.variables?.pageId === pageId;
 
   const rows = useMemo(
     () => ({
@@ -105,10 +112,10 @@ export function useMessageList(source: ListSource): MessageListState {
     error: query.error,
     refresh,
     hasNextPage: cursor !== undefined,
-    canLoadNextPage: !!cursor && page.isIdle && !query.isFetching,
-    pageError: page.error,
+    canLoadNextPage: !!cursor && !isPageRequested && !query.isFetching,
+    pageError: isPageRequested ? page.error : null,
     loadNextPage() {
-      if (cursor) page.mutate({ context, cursor });
+      if (cursor) page.mutate({ pageId, context, cursor });
     },
   };
 }

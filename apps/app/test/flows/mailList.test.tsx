@@ -111,6 +111,26 @@ test("a failed page has a retry", async () => {
   expect(await findRow("Letter 50")).toBeOnTheScreen();
 });
 
+test("a page that fails directly after a refresh has a retry", async () => {
+  addLetters(55);
+  await app.signIn();
+  await findRow("Letter 0");
+  scrollToRow(42);
+  await findRow("Letter 50");
+  const releaseRefresh = app.api.holdNextResponse(LIST_ROUTE);
+  const requestCount = app.countRequests(LIST_ROUTE);
+  await pullToRefresh();
+  // A refresh requests the first page and the drafts from the same route.
+  await waitFor(() =>
+    expect(app.countRequests(LIST_ROUTE)).toBe(requestCount + 2),
+  );
+
+  app.api.refuseNext(LIST_ROUTE, "internal_error");
+  releaseRefresh();
+
+  expect(await screen.findByText("Try again")).toBeOnTheScreen();
+});
+
 test("a refresh that overlaps a page load gives no duplicate or missing row", async () => {
   addLetters(55);
   await app.signIn();

@@ -3,6 +3,7 @@ import type { LayoutChangeEvent } from "react-native";
 import { create } from "zustand";
 
 const useBarHeights = create<Record<string, number>>(() => ({}));
+const useFloatingHeight = create<number>(() => 0);
 
 /** Returns the `onLayout` handler of a bottom bar that toasts must not cover. */
 export function useToastClearance(): (event: LayoutChangeEvent) => void {
@@ -21,7 +22,18 @@ export function useToastClearance(): (event: LayoutChangeEvent) => void {
     useBarHeights.setState({ [barId]: event.nativeEvent.layout.height });
 }
 
-/** The height of the tallest mounted bottom bar, or 0. */
+/** Keeps toasts a further `height` above the bar, for a floating button. */
+export function useFloatingClearance(height: number): void {
+  useEffect(() => {
+    useFloatingHeight.setState((total) => total + height, true);
+    return () => useFloatingHeight.setState((total) => total - height, true);
+  }, [height]);
+}
+
+/** The height of the tallest mounted bottom bar and what floats above it. */
 export function useBottomBarHeight(): number {
-  return useBarHeights((heights) => Math.max(0, ...Object.values(heights)));
+  const barHeight = useBarHeights((heights) =>
+    Math.max(0, ...Object.values(heights)),
+  );
+  return barHeight + useFloatingHeight();
 }

@@ -19,6 +19,7 @@ export const mailboxes: typeof english = {
   switched: "Viser postkassen for {{name}}",
   revoked: {
     title: "Din adgang er ophørt",
+    manyOwners: "{{total}} personer eller virksomheder",
     message:
       "Du kan ikke længere læse post for {{name}}, så vi har fjernet den fra denne enhed. Bed om adgang igen, hvis du stadig har brug for den.",
   },

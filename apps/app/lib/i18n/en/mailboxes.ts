@@ -17,6 +17,7 @@ export const mailboxes = {
   switched: "Showing the mailbox of {{name}}",
   revoked: {
     title: "Your access has ended",
+    manyOwners: "{{total}} people or companies",
     message:
       "You can no longer read the post of {{name}}, so we removed it from this device. Ask them for access again if you still need it.",
   },
