@@ -1,5 +1,7 @@
+import supertest from "supertest";
 import { describe, expect, test } from "vitest";
 
+import { createMetricsServer } from "../src/http/metrics.js";
 import { createUser } from "./support/accounts.js";
 import { createClient } from "./support/client.js";
 import { startTestServer } from "./support/testServer.js";
@@ -90,5 +92,21 @@ describe("the log", () => {
     expect(server.logLines.at(-1)).not.toMatch(
       new RegExp(`${user.nationalId}|line two`),
     );
+  });
+});
+
+describe("metrics", () => {
+  test("count requests by route pattern", async () => {
+    await user.get(foldersPath).expect(200);
+    const { text } = await supertest(
+      createMetricsServer(server.context.pool),
+    ).get("/metrics");
+    expect(text).toContain(
+      'kuvert_request_duration_seconds_count{method="GET",route="/mailboxes/:id/folders",status="200"}',
+    );
+  });
+
+  test("are not served on the public port", async () => {
+    await anonymous.get("/metrics").expect(404);
   });
 });

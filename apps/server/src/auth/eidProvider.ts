@@ -120,11 +120,12 @@ export function createEidProvider(config: Config): EidProvider {
         )
         .catch(throwExchangeError);
       const claims = tokens.claims();
-      if (!claims)
+      if (!claims) {
         throw new ApiError(
           "sign_in_failed",
           "The token response has no ID token.",
         );
+      }
 
       const { nationalIdClaim, nameClaim, birthDateClaim, methodClaim } =
         config.eid;
@@ -132,8 +133,9 @@ export function createEidProvider(config: Config): EidProvider {
         [nationalIdClaim, nameClaim, birthDateClaim, methodClaim].every(
           (name) => name in claims,
         )
-      )
+      ) {
         return claims;
+      }
       const userInfo = await oidc
         .fetchUserInfo(configuration, tokens.access_token, claims.sub)
         .catch(throwExchangeError);

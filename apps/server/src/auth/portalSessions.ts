@@ -7,17 +7,18 @@ import {
   type PortalUser,
   touchPortalSession,
 } from "../db/repositories/portalSessions.js";
+import { HOUR_MS, MINUTE_MS, subtractDuration } from "../time.js";
 import { generateSecret, hashSecret } from "./secrets.js";
 import { redeemSignInCode } from "./signInCodes.js";
 
 // Short, because the portal is used on borrowed phones.
-const IDLE_TIMEOUT_MS = 15 * 60 * 1000;
-const LIFETIME_MS = 60 * 60 * 1000;
+const IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
+const LIFETIME_MS = HOUR_MS;
 
 function getCutoffs(now: Date): PortalSessionCutoffs {
   return {
-    createdAt: new Date(now.getTime() - LIFETIME_MS),
-    lastUsedAt: new Date(now.getTime() - IDLE_TIMEOUT_MS),
+    createdAt: subtractDuration(now, LIFETIME_MS),
+    lastUsedAt: subtractDuration(now, IDLE_TIMEOUT_MS),
   };
 }
 

@@ -1,15 +1,14 @@
-import { DateTime } from "luxon";
 import type { z } from "zod";
 
 import type { userSchema } from "../api/auth/schemas.js";
 import type { UserRow } from "../db/repositories/users.js";
-import { DANISH_TIME_ZONE } from "../time.js";
+import { toDanishTime } from "../time.js";
 
 const MINOR_AGE_LIMIT = 15;
 
 /** Someone born on 29 February has their birthday on 1 March in a common year. */
 function isMinor(birthDate: string, now: Date): boolean {
-  const today = DateTime.fromJSDate(now, { zone: DANISH_TIME_ZONE });
+  const today = toDanishTime(now);
   const latestAdultBirthDate = `${today.year - MINOR_AGE_LIMIT}-${today.toFormat("MM-dd")}`;
   return birthDate > latestAdultBirthDate;
 }

@@ -6,8 +6,11 @@ import type {
 } from "../api/auth/schemas.js";
 import type { Context } from "../context.js";
 import type { Database } from "../db/database.js";
-import { findDeviceBySecretHash } from "../db/repositories/credentials.js";
-import { lockDevice, updateDevice } from "../db/repositories/devices.js";
+import {
+  findDeviceBySecretHash,
+  lockDevice,
+  updateDevice,
+} from "../db/repositories/devices.js";
 import {
   deleteSupersededRefreshTokens,
   findActiveSessionId,
@@ -17,10 +20,11 @@ import {
 import { disconnectDevice } from "../devices/deviceState.js";
 import { ApiError } from "../errors/ApiError.js";
 import { consumeRateLimit, type RateLimit } from "../rateLimit.js";
+import { addDuration, DAY_MS } from "../time.js";
 import { issueAccessToken } from "./accessTokens.js";
 import { generateSecret, hashSecret } from "./secrets.js";
 
-const IDLE_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
+const IDLE_LIFETIME_MS = 180 * DAY_MS;
 const MAX_SUCCESSOR_COUNT = 50;
 const DEVICE_LIMIT: RateLimit = {
   name: "renewals",
@@ -43,7 +47,7 @@ export async function issueRefreshToken(
     tokenHash: hashSecret(refreshToken),
     sessionId,
     parentHash,
-    expiresAt: new Date(now.getTime() + IDLE_LIFETIME_MS),
+    expiresAt: addDuration(now, IDLE_LIFETIME_MS),
   });
   return refreshToken;
 }
@@ -51,8 +55,9 @@ export async function issueRefreshToken(
 function assertNotBlocked(
   device: { blockedAt: Date | null } | undefined,
 ): void {
-  if (device?.blockedAt)
+  if (device?.blockedAt) {
     throw new ApiError("device_blocked", "This device is blocked.");
+  }
 }
 
 /** Returns null for a refused token, because throwing would roll back the revocation. */
@@ -104,11 +109,12 @@ export async function refreshSession(
     deviceId,
     hashSecret(deviceSecret),
   );
-  if (!device)
+  if (!device) {
     throw new ApiError(
       "session_revoked",
       "No device has this deviceId and deviceSecret.",
     );
+  }
   assertNotBlocked(device);
   await consumeRateLimit(context, DEVICE_LIMIT, deviceId);
 
@@ -122,11 +128,12 @@ export async function refreshSession(
         context.getCurrentTime(),
       ),
     );
-  if (!rotated)
+  if (!rotated) {
     throw new ApiError(
       "session_revoked",
       "refreshToken is superseded, expired or revoked.",
     );
+  }
   return {
     ...(await issueAccessToken(context, rotated.sessionId)),
     refreshToken: rotated.refreshToken,

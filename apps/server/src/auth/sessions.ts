@@ -108,8 +108,9 @@ export function endSession(
   return context.db.transaction().execute(async (transaction) => {
     await lockDevice(transaction, deviceId);
     // A sign-in may have replaced the session since the access check.
-    if ((await findActiveSessionId(transaction, deviceId)) !== sessionId)
+    if ((await findActiveSessionId(transaction, deviceId)) !== sessionId) {
       return;
+    }
     await disconnectDevice(transaction, deviceId, context.getCurrentTime());
   });
 }

@@ -11,12 +11,13 @@ import {
 import { ApiError } from "../errors/ApiError.js";
 import { convertToApiError } from "../http/problemDetails.js";
 import { consumeRateLimit, type RateLimit } from "../rateLimit.js";
+import { MINUTE_MS, subtractDuration } from "../time.js";
 import { type EidProvider, getEidMethods } from "./eidProvider.js";
 import { readIdentity } from "./identity.js";
 import { generateSecret, hashSecret } from "./secrets.js";
 import { issueSignInCode } from "./signInCodes.js";
 
-export const ATTEMPT_LIFETIME_MS = 30 * 60 * 1000;
+const ATTEMPT_LIFETIME_MS = 30 * MINUTE_MS;
 
 // Thousands of phones can share one carrier address.
 const ADDRESS_LIMIT: RateLimit = {
@@ -25,7 +26,7 @@ const ADDRESS_LIMIT: RateLimit = {
   windowSeconds: 60,
 };
 
-export interface SignInRequest {
+interface SignInRequest {
   client: SignInClient;
   clientRedirectUri: string;
   clientState: string | null;
@@ -36,7 +37,7 @@ export interface SignInRequest {
 }
 
 function getAttemptCutoff(context: Context): Date {
-  return new Date(context.getCurrentTime().getTime() - ATTEMPT_LIFETIME_MS);
+  return subtractDuration(context.getCurrentTime(), ATTEMPT_LIFETIME_MS);
 }
 
 function buildClientUrl(
@@ -47,8 +48,9 @@ function buildClientUrl(
   result: { code: string } | { error: string },
 ): string {
   const url = new URL(clientRedirectUri);
-  for (const [name, value] of Object.entries(result))
+  for (const [name, value] of Object.entries(result)) {
     url.searchParams.set(name, value);
+  }
   if (clientState !== null) url.searchParams.set("state", clientState);
   return url.href;
 }
@@ -109,8 +111,9 @@ async function exchangeCallback(
   callback: URLSearchParams,
 ): Promise<{ code: string } | { error: string }> {
   // Read first, because a cancel can lack the `iss` that the library requires.
-  if (callback.get("error") === "access_denied")
+  if (callback.get("error") === "access_denied") {
     return { error: "access_denied" };
+  }
 
   // An authentication from before this attempt started is stale.
   const elapsedMs =
@@ -145,11 +148,12 @@ export async function finishSignIn(
     stateHash,
     getAttemptCutoff(context),
   );
-  if (!attempt)
+  if (!attempt) {
     throw new ApiError(
       "sign_in_expired",
       "`state` is unknown, used or expired.",
     );
+  }
   const result = await exchangeCallback(
     context,
     provider,

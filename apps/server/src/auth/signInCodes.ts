@@ -9,10 +9,11 @@ import {
 } from "../db/repositories/signIns.js";
 import { updateUser, type UserRow } from "../db/repositories/users.js";
 import { ApiError } from "../errors/ApiError.js";
+import { addDuration, MINUTE_MS } from "../time.js";
 import { type Identity, saveIdentity } from "./identity.js";
 import { generateSecret, hashSecret } from "./secrets.js";
 
-const CODE_LIFETIME_MS = 2 * 60 * 1000;
+const CODE_LIFETIME_MS = 2 * MINUTE_MS;
 
 interface Redemption {
   client: SignInClient;
@@ -35,9 +36,7 @@ export async function issueSignInCode(
       codeChallenge: attempt.clientCodeChallenge,
       userId: user.id,
       eidMethod: identity.eidMethod,
-      expiresAt: new Date(
-        context.getCurrentTime().getTime() + CODE_LIFETIME_MS,
-      ),
+      expiresAt: addDuration(context.getCurrentTime(), CODE_LIFETIME_MS),
     });
   });
   return code;

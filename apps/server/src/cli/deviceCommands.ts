@@ -15,7 +15,7 @@ import {
   type RegisterCommands,
 } from "./command.js";
 
-async function getUserByNationalId(
+export async function getUserByNationalId(
   { db, config }: Context,
   input: string,
 ): Promise<UserRow> {
@@ -91,8 +91,9 @@ export const registerDeviceCommands: RegisterCommands = (
       }
       const user = await getUserByNationalId(context, input);
       const devices = await blockAllDevices(context, user.id, null);
-      for (const device of devices)
+      for (const device of devices) {
         print(`Blocked ${getPrintableName(device)} (${device.id}).`);
+      }
       print(`${user.name} has no unblocked devices.`);
     });
 };

@@ -1,11 +1,9 @@
 import { idSchema } from "../api/commonSchemas.js";
-import { hashNationalId } from "../auth/nationalIds.js";
 import type { Context } from "../context.js";
 import {
   findGrantMailboxId,
   selectActiveGrants,
 } from "../db/repositories/grants.js";
-import { findMailboxByOwnerKey } from "../db/repositories/mailboxes.js";
 import type { UserRow } from "../db/repositories/users.js";
 import { nationalIdSchema } from "../delivery/fieldSchemas.js";
 import { parseEndDate } from "../grants/endDate.js";
@@ -18,6 +16,7 @@ import {
   printRows,
   type RegisterCommands,
 } from "./command.js";
+import { getUserByNationalId } from "./deviceCommands.js";
 
 export const UNTIL_OPTION = [
   "--until <date>",
@@ -47,8 +46,9 @@ export function parseUntilOption(
 ): Date | null {
   if (until === undefined) return null;
   const expiresAt = parseEndDate(until, context.getCurrentTime());
-  if (!expiresAt)
+  if (!expiresAt) {
     throw new CliError("--until: must be today or a later date, as YYYY-MM-DD");
+  }
   return expiresAt;
 }
 
@@ -127,18 +127,8 @@ export const registerGrantCommands: RegisterCommands = (
     .command("list <ownerNationalId>")
     .description("print who can read the owner's post")
     .action(async (input: string) => {
-      const { db, config } = getContext();
-      const nationalId = parseArgument(
-        "ownerNationalId",
-        nationalIdSchema,
-        input,
-      );
-      const mailbox = await findMailboxByOwnerKey(
-        db,
-        hashNationalId(config, nationalId),
-      );
-      if (!mailbox) throw new CliError("No mailbox has this national ID.");
-      await printGrants(environment, mailbox.id);
+      const owner = await getUserByNationalId(getContext(), input);
+      await printGrants(environment, owner.mailboxId);
     });
 
   command

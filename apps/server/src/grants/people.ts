@@ -1,8 +1,9 @@
 import { hashNationalId } from "../auth/nationalIds.js";
-import { ensureUser } from "../auth/users.js";
 import type { Context } from "../context.js";
-import { findMailboxByOwnerKey } from "../db/repositories/mailboxes.js";
-import type { UserRow } from "../db/repositories/users.js";
+import {
+  findUserByNationalIdHash,
+  type UserRow,
+} from "../db/repositories/users.js";
 import { foldText } from "../text/folding.js";
 
 function splitName(name: string): string[] {
@@ -34,15 +35,9 @@ export async function findPerson(
   { db, config }: Context,
   { nationalId, name }: { nationalId: string; name: string },
 ): Promise<UserRow | undefined> {
-  const mailbox = await findMailboxByOwnerKey(
+  const user = await findUserByNationalIdHash(
     db,
     hashNationalId(config, nationalId),
   );
-  if (!mailbox || !isSameName(name, mailbox.ownerName)) return undefined;
-  // Someone who has received post but never signed in has no user row yet.
-  return db
-    .transaction()
-    .execute((transaction) =>
-      ensureUser(transaction, config, { nationalId, name: mailbox.ownerName }),
-    );
+  return user && isSameName(name, user.name) ? user : undefined;
 }

@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 
 import type { Language } from "../db/generated/schema.js";
-import { DANISH_TIME_ZONE } from "../time.js";
+import { toDanishTime } from "../time.js";
 import { PORTAL_TEXT } from "./text/index.js";
 
 export interface DateFormats {
@@ -15,7 +15,7 @@ export interface DateFormats {
 export function createDateFormats(language: Language, now: Date): DateFormats {
   const { dates } = PORTAL_TEXT[language];
   const toLocalTime = (date: Date): DateTime =>
-    DateTime.fromJSDate(date, { zone: DANISH_TIME_ZONE }).setLocale(language);
+    toDanishTime(date).setLocale(language);
   const today = toLocalTime(now);
 
   function formatRecentDay(time: DateTime): string {

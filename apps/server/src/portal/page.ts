@@ -17,7 +17,7 @@ const templates = new Eta({
   cache: true,
 });
 
-export interface PortalSession {
+interface PortalSession {
   user: PortalUser;
   csrfToken: string;
 }

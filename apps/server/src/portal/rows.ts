@@ -1,6 +1,6 @@
 import type { FormFactor } from "../db/generated/schema.js";
 
-/** What views/rows.eta shows for one device, person or event. */
+/** What views/partials/rows.eta shows for one device, person or event. */
 export interface Row {
   icon:
     | FormFactor

@@ -1,13 +1,13 @@
 import { describe, expect, test } from "vitest";
 
-import { hashNationalId } from "../../src/auth/nationalIds.js";
-import { ensureMailbox } from "../../src/db/repositories/mailboxes.js";
 import { isSameName } from "../../src/grants/people.js";
 import {
+  createAuthority,
   createUser,
   generateNationalId,
   grantAccess,
 } from "../support/accounts.js";
+import { deliver } from "../support/deliveries.js";
 import { createPortalUser, getPageText } from "../support/portal.js";
 import {
   addAccount,
@@ -65,11 +65,12 @@ describe("granting", () => {
   test("reaches a person who has a mailbox but has never signed in", async () => {
     const owner = await createPortalUser(server);
     const account = addAccount(server);
-    const ownerKey = hashNationalId(server.context.config, account.nationalId);
-    await ensureMailbox(server.db, {
-      kind: "person",
-      ownerKey,
-      ownerName: account.name,
+    await deliver(await createAuthority(server), account, {
+      recipient: {
+        type: "person",
+        identifier: account.nationalId,
+        name: account.name,
+      },
     });
 
     await submitGrant(owner, account).expect(303);

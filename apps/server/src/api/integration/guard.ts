@@ -9,7 +9,7 @@ import { getBearerToken, type Guard } from "../guards.js";
 
 // 1,000 requests a second deliver a letter to five million people in 90 minutes.
 const KEY_RATE_LIMIT: RateLimit = {
-  name: "authority_requests",
+  name: "authority requests",
   maxCount: 60_000,
   windowSeconds: 60,
 };

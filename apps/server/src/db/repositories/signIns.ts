@@ -4,7 +4,7 @@ import type { Database } from "../database.js";
 import type { SignInAttempts, SignInCodes } from "../generated/schema.js";
 
 export type SignInAttemptRow = Selectable<SignInAttempts>;
-export type SignInCodeRow = Selectable<SignInCodes>;
+type SignInCodeRow = Selectable<SignInCodes>;
 
 export async function insertSignInAttempt(
   db: Database,
