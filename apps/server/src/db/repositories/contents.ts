@@ -7,8 +7,9 @@ import { BYTES_PER_MEGABYTE } from "../../limits.js";
 import type { Database } from "../database.js";
 
 const CHUNK_BYTES = BYTES_PER_MEGABYTE;
-// The driver holds several copies of what it reads, so a read takes part of a chunk.
-const READ_BYTES = CHUNK_BYTES / 8;
+// The driver holds several copies of what it reads, so a read takes part of a
+// chunk, and in base64, which is a third smaller than the default hex.
+const READ_BYTES = CHUNK_BYTES / 16;
 
 export interface StoredFile {
   contentId: string;
@@ -43,11 +44,15 @@ export async function* readContent(
     const position = (offset % CHUNK_BYTES) + 1;
     const { data } = await db
       .selectFrom("contentChunks")
-      .select(sql<Buffer>`substr(data, ${position}, ${READ_BYTES})`.as("data"))
+      .select(
+        sql<string>`encode(substr(data, ${position}, ${READ_BYTES}), 'base64')`.as(
+          "data",
+        ),
+      )
       .where("contentId", "=", contentId)
       .where("chunkIndex", "=", Math.floor(offset / CHUNK_BYTES))
       .executeTakeFirstOrThrow();
-    yield data;
+    yield Buffer.from(data, "base64");
   }
 }
 
