@@ -1,8 +1,9 @@
 import { defineConfig } from "@playwright/test";
 
+import type { ContractOptions } from "./e2e/contract/backends";
 import { findChromium } from "./e2e/support/findChromium";
 
-export default defineConfig({
+export default defineConfig<ContractOptions>({
   testDir: "e2e",
   testMatch: "*.spec.ts",
   globalSetup: "./e2e/support/globalSetup.ts",
@@ -22,4 +23,18 @@ export default defineConfig({
     timezoneId: "Europe/Copenhagen",
     screenshot: "only-on-failure",
   },
+  projects: [
+    { name: "product", testIgnore: ["contract/*", "serverLog.spec.ts"] },
+    { name: "contract: server", testDir: "e2e/contract" },
+    {
+      name: "contract: stand-in",
+      testDir: "e2e/contract",
+      use: { backendName: "stand-in" },
+    },
+    {
+      name: "log",
+      testMatch: "serverLog.spec.ts",
+      dependencies: ["product", "contract: server"],
+    },
+  ],
 });

@@ -1,14 +1,10 @@
 import { renderPdf } from "../dev/seed/documents/renderPdf";
-import { deliverLetter } from "./support/authority";
+import { deliverLetter, toPdfFile } from "./support/authority";
 import { swipeHorizontally } from "./support/gestures";
 import { createApiSession } from "./support/people";
 import { signIn } from "./support/signIn";
+import { getRows, pressButton, selectTab } from "./support/steps";
 import { expect, test } from "./support/test";
-
-const getButton = (page, name) =>
-  page.getByRole("button", { name, exact: true });
-const getRows = (page) =>
-  page.getByRole("button", { name: /^(Opened|Unopened), / });
 
 test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", async ({
   page,
@@ -20,20 +16,20 @@ test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", as
   await getRows(page).first().click({ delay: 800 });
   await page.getByText("Assessment 2").click();
   await page.getByText("Assessment 1").click();
-  await getButton(page, "Move").click();
-  await getButton(page, "New folder").click();
+  await pressButton(page, "Move");
+  await pressButton(page, "New folder");
   await page.getByLabel("Folder name").fill("Tax");
-  await getButton(page, "Create and move").click();
+  await pressButton(page, "Create and move");
   await expect(page.getByText("3 letters moved to Tax")).toBeVisible();
 
-  await page.getByRole("tab", { name: "Folders" }).click();
-  await getButton(page, "Edit Tax").click();
-  await getButton(page, "Delete folder").click();
+  await selectTab(page, "Folders");
+  await pressButton(page, "Edit Tax");
+  await pressButton(page, "Delete folder");
   await page
     .getByRole("dialog", { name: "Delete “Tax”?" })
     .getByRole("button", { name: "Delete folder" })
     .click();
-  await page.getByRole("tab", { name: "Inbox" }).click();
+  await selectTab(page, "Inbox");
 
   await expect(getRows(page)).toHaveCount(3);
 });
@@ -45,10 +41,10 @@ test("Undo brings back a letter that was moved by swipe", async ({
   await deliverLetter(person);
   await signIn(page, person);
   await swipeHorizontally(getRows(page), -200);
-  await getButton(page, "Archive").click();
+  await pressButton(page, "Archive");
   await expect(page.getByText("No post yet")).toBeVisible();
 
-  await getButton(page, "Undo").click();
+  await pressButton(page, "Undo");
 
   await expect(getRows(page)).toHaveCount(1);
 });
@@ -63,16 +59,10 @@ test("a word that is only on page 3 of a PDF finds its letter", async ({
     ["Side to."],
     ["Du har ret til kørselsgodtgørelse."],
   ]);
-  const file = {
-    role: "main",
-    fileName: "Afgørelse.pdf",
-    mimeType: "application/pdf",
-    content: Buffer.from(pdf).toString("base64"),
-  };
   const { messageId } = await deliverLetter(person, {
     subject: "Afgørelse",
     body: "",
-    files: [file],
+    files: [toPdfFile("Afgørelse.pdf", pdf, "main")],
   });
   await deliverLetter(person);
   const headers = {
@@ -85,7 +75,7 @@ test("a word that is only on page 3 of a PDF finds its letter", async ({
     .toMatchObject({ bodyPending: false });
   await signIn(page, person);
 
-  await page.getByRole("tab", { name: "Search" }).click();
+  await selectTab(page, "Search");
   await page.getByLabel("Search your post").fill("godtgørelse");
 
   await expect(getRows(page)).toContainText([
@@ -101,12 +91,12 @@ test("a deadline leaves Upcoming when the user has replied", async ({
   await deliverLetter(person, { replyAllowed: true, replyDeadline });
   await signIn(page, person);
   await page.getByRole("button", { name: /^In \d days, Reply by/ }).click();
-  await getButton(page, "Reply").click();
+  await pressButton(page, "Reply");
   await page.getByRole("textbox", { name: "Message" }).fill("I agree.");
-  await getButton(page, "Send").click();
+  await pressButton(page, "Send");
   await expect(page.getByText("Message sent")).toBeVisible();
 
-  await page.getByRole("tab", { name: "Inbox" }).click();
+  await selectTab(page, "Inbox");
 
   await expect(getRows(page)).toContainText(["Replied"]);
   await expect(page.getByText("Upcoming")).toBeHidden();

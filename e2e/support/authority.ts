@@ -14,6 +14,7 @@ import {
 } from "../../dev/seed/authorities";
 import { CITIZEN } from "../../dev/seed/testLogins";
 import type { Person } from "./people";
+import { recordSensitiveValues } from "./sensitiveValues";
 import { getServiceUrl } from "./settings";
 
 type Schemas = components["schemas"];
@@ -51,16 +52,28 @@ export async function deliverLetter(
   fields: Partial<Delivery> = {},
   sender = DEFAULT_SENDER,
 ): Promise<Schemas["DeliveryReceipt"]> {
-  const body = JSON.stringify({
+  const letter = {
     messageUUID: randomUUID(),
     recipient: { type: "person", identifier: nationalId, name },
     subject: "Your parking permit",
     body: "Your permit is valid for one year.",
     ...fields,
-  });
+  };
+  recordSensitiveValues(letter.subject, getApiKey(sender.businessNumber));
+  const body = JSON.stringify(letter);
   return readBody(
     await requestAsAuthority(sender, "/messages", { method: "POST", body }),
   );
+}
+
+/** An entry of a delivery's `files`. */
+export function toPdfFile(
+  fileName: string,
+  pdf: Uint8Array,
+  role: "main" | "additional" = "additional",
+) {
+  const content = Buffer.from(pdf).toString("base64");
+  return { role, fileName, mimeType: "application/pdf", content };
 }
 
 /** Delivers a file of e2e/fixtures, readdressed from `citizen` and with a new UUID. */

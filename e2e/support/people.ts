@@ -4,6 +4,7 @@ import { DateTime } from "luxon";
 
 import { createSession } from "../../dev/backend/createSession";
 import type { EidAccount } from "../../dev/eid-provider/account";
+import { recordSensitiveValues } from "./sensitiveValues";
 import { getServiceUrl } from "./settings";
 
 export interface Person extends EidAccount {
@@ -38,10 +39,14 @@ export async function createPerson({
   if (!response.ok) {
     throw new Error(`POST /accounts returned ${response.status}.`);
   }
+  recordSensitiveValues(person.nationalId);
   return person;
 }
 
 /** Signs in without a browser, which also creates the user and the mailbox. */
-export function createApiSession(person: Person) {
-  return createSession(getServiceUrl("server"), person.login);
+export async function createApiSession(person: Person) {
+  const session = await createSession(getServiceUrl("server"), person.login);
+  const { accessToken, refreshToken, deviceSecret } = session;
+  recordSensitiveValues(accessToken, refreshToken, deviceSecret);
+  return session;
 }

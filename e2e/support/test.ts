@@ -1,6 +1,7 @@
 import { type BrowserContext, test as baseTest } from "@playwright/test";
 
 import { createPerson, type Person } from "./people";
+import { recordSensitiveRequestValues } from "./sensitiveValues";
 import { getServiceUrl } from "./settings";
 
 export { expect } from "@playwright/test";
@@ -20,7 +21,8 @@ async function disableHotReload(context: BrowserContext): Promise<void> {
 export const test = baseTest.extend<Fixtures>({
   baseURL: ({}, provide) => provide(getServiceUrl("preview")),
   context: async ({ context }, provide) => {
-    await disableHotReload(context);
+    if (process.env.E2E_METRO_URL) await disableHotReload(context);
+    context.on("request", recordSensitiveRequestValues);
     await provide(context);
   },
   person: async ({}, provide) => provide(await createPerson()),

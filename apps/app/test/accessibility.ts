@@ -28,7 +28,7 @@ export function findUnlabelledControls() {
       typeof element.type === "string" &&
       (element.type === "TextInput" ||
         (element.props.accessible && element.props.onClick)) &&
-      !isHiddenFromAccessibility(element) &&
-      !isLabelled(element),
+      !isLabelled(element) &&
+      !isHiddenFromAccessibility(element),
   ).map((element) => `${element.type} "${getText(element)}"`);
 }
