@@ -6,7 +6,6 @@ import { useBackHandler } from "../hooks";
 import { useMailboxStore } from "../mailboxes/useMailboxStore";
 import type { MessageHeader } from "../messages/types";
 import { useServices } from "../platform/ServicesProvider";
-import { useIsLocked } from "../session";
 
 interface Selection {
   /** Empty outside selection mode. Only rows that are still in the list. */
@@ -22,7 +21,6 @@ export function useSelection(
 ): Selection {
   const { haptics } = useServices();
   const mailboxStore = useMailboxStore();
-  const isLocked = useIsLocked();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     new Set(),
   );
@@ -49,7 +47,7 @@ export function useSelection(
     [haptics],
   );
 
-  useBackHandler(isSelecting && !isLocked, clearSelection);
+  useBackHandler(isSelecting, clearSelection);
   useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
   useEffect(() => {
     if (!isSelecting) return;

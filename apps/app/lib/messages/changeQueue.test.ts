@@ -95,3 +95,15 @@ test("keeps nothing of a discarded mailbox", async () => {
 
   expect(setUp(storage).updates.begin).not.toHaveBeenCalled();
 });
+
+test("sends a change that a full disk cannot store", async () => {
+  const { queue, sendChange, storage } = setUp();
+  jest.spyOn(storage, "setItem").mockImplementation(() => {
+    throw new Error("Failed to set value");
+  });
+
+  queue.enqueue(createFlagChange(true));
+  await queue.flush();
+
+  expect(sendChange).toHaveBeenCalledTimes(1);
+});

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "../async/taskQueue";
 import type { UserScope } from "../session/userScope";
 import { type ChangeQueue, createChangeQueue } from "./changeQueue";
 import type { MessageChange } from "./messageChange";
@@ -23,15 +24,13 @@ export function createMessageSync({
   const queue = createChangeQueue(storage, updates, (change) =>
     sendChange(api, change),
   );
-  let previousRequest: Promise<unknown> = Promise.resolve();
+  // An Undo must not overtake the move that it reverts.
+  const runInOrder = createTaskQueue();
 
   async function runChange(change: MessageChange): Promise<void> {
     const update = updates.begin(change);
-    // An Undo must not overtake the move that it reverts.
-    const request = previousRequest.then(() => sendChange(api, change));
-    previousRequest = Promise.allSettled([request]);
     try {
-      await request;
+      await runInOrder(() => sendChange(api, change));
     } catch (error) {
       update.rollBack();
       throw error;

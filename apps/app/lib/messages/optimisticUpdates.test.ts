@@ -8,7 +8,9 @@ import type { Folder } from "../folders/types";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
 import type { Mailbox } from "../mailboxes/types";
 import { createQueryClient } from "../query/queryClient";
+import { applyEditsToFolderList } from "./applyEdits";
 import type { ListData } from "./listData";
+import { createEdits } from "./messageChange";
 import { messageKeys } from "./messageKeys";
 import { createOptimisticUpdates } from "./optimisticUpdates";
 import type { MessageFilter, MessageHeader } from "./types";
@@ -207,4 +209,52 @@ test("a fetched count does not revert a pending opened mark", async () => {
   expect(keepEditedCounts(response, [createFolder("inbox", 1)], edits)).toEqual(
     [createFolder("inbox", 1)],
   );
+});
+
+describe("after another device changed a message whose detail is cached", () => {
+  function setUpWithNewerRow(changes: Partial<MessageHeader>) {
+    const context = setUp();
+    const header = { ...first, ...changes };
+    context.queryClient.setQueryData(
+      messageKeys.search(MAILBOX_ID, "subject"),
+      { items: [header], nextPage: null },
+      { updatedAt: Date.now() + 1000 },
+    );
+    return { ...context, headers: [header] };
+  }
+
+  test("deleting the opened message leaves the unread counts", () => {
+    const { updates, headers, getCounts } = setUpWithNewerRow({
+      openedAt: base.changedAt,
+    });
+
+    updates.begin({ ...trashChange, headers });
+
+    expect(getCounts()).toEqual([[2], [2, 0, 0]]);
+  });
+
+  test("flagging the moved message does not list it in its old folder", () => {
+    const { updates, headers, getRows, queryClient, getListKey } =
+      setUpWithNewerRow({ folderId: "archive-id" });
+    queryClient.setQueryData(getListKey("inbox"), {
+      items: [second],
+      nextPage: null,
+    });
+
+    updates.begin({ ...flagChange, headers });
+
+    expect(getRows("inbox")).toEqual([second]);
+    expect(getRows("inbox", "flagged")).toEqual([]);
+  });
+});
+
+test("a pending flag does not return a message to a page that it has left", () => {
+  const page = { items: [second], nextPage: null };
+
+  const list = applyEditsToFolderList(page, createEdits(flagChange), {
+    folderId: "inbox-id",
+    filter: "all",
+  });
+
+  expect(list.items).toEqual([second]);
 });

@@ -15,9 +15,15 @@ export function MainLayout(): ReactElement {
     <DraftsProvider>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        {/* A back swipe would skip the keep-or-discard dialog. */}
         <Stack.Screen
           name="compose"
-          options={{ animation: "slide_from_bottom" }}
+          options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+        />
+        {/* On iOS 26, dragging a zoomed page would otherwise go back. */}
+        <Stack.Screen
+          name="attachment/[id]"
+          options={{ fullScreenGestureEnabled: false }}
         />
       </Stack>
       <MailboxSwitcherSheet />
