@@ -10,6 +10,7 @@ const EDGE_INSET = 24;
 export async function swipeHorizontally(
   target: Locator,
   distance: number,
+  onBeforeRelease?: () => Promise<void>,
 ): Promise<void> {
   await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
@@ -30,6 +31,7 @@ export async function swipeHorizontally(
       touchPoints: [{ x: startX + (distance * step) / STEP_COUNT, y }],
     });
   }
+  await onBeforeRelease?.();
   await session.send("Input.dispatchTouchEvent", {
     type: "touchEnd",
     touchPoints: [],

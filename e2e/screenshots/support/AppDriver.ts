@@ -1,0 +1,104 @@
+import type { Locator, Page } from "@playwright/test";
+
+import type * as english from "../../../apps/app/lib/i18n/en";
+import { enterPin, selectLogin } from "../../support/signIn";
+
+export type Translations = typeof english;
+type Role = Parameters<Page["getByRole"]>[0];
+
+/** Converts a translation to a pattern in which `{{name}}` matches any text. */
+function toPattern(translation: string): string {
+  return translation
+    .split(/\{\{.*?\}\}/)
+    .map((part) => part.replace(/[.*+?^${}()|[\]\\]/g, "\\$&"))
+    .join(".+");
+}
+
+/** Operates the app through its translations, so in either language. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    private readonly text: Translations,
+  ) {}
+
+  findText(translation: string): Locator {
+    const pattern = new RegExp(toPattern(translation));
+    return this.page.getByText(pattern).filter({ visible: true }).last();
+  }
+
+  /** A control's name is `label`, optionally followed by ", details". */
+  findControl(label: string, role: Role = "button"): Locator {
+    const name = new RegExp(`^${toPattern(label)}(,|$)`);
+    return this.page.getByRole(role, { name }).last();
+  }
+
+  findRow(subject: string): Locator {
+    return this.page.getByRole("button", { name: subject }).last();
+  }
+
+  findSkeleton(): Locator {
+    return this.findControl(this.text.common.loading, "progressbar");
+  }
+
+  findDialog(): Locator {
+    return this.page.getByRole("dialog").last();
+  }
+
+  press(label: string, role?: Role): Promise<void> {
+    return this.findControl(label, role).click();
+  }
+
+  fill(label: string, value: string): Promise<void> {
+    return this.findControl(label, "textbox").fill(value);
+  }
+
+  openTab(tab: keyof Translations["navigation"]["tab"]): Promise<void> {
+    return this.press(this.text.navigation.tab[tab], "tab");
+  }
+
+  async openFolder(name: string): Promise<void> {
+    await this.openTab("folders");
+    await this.press(name);
+  }
+
+  async search(query: string): Promise<void> {
+    await this.openTab("search");
+    await this.findControl(this.text.search.label, "searchbox").fill(query);
+  }
+
+  /** `subject` must match one letter. Search results need no scrolling. */
+  async openLetter(subject: string): Promise<void> {
+    await this.search(subject);
+    await this.findText(this.text.search.resultCount_one).waitFor();
+    await this.findRow(subject).click();
+  }
+
+  goBack(): Promise<void> {
+    return this.press(this.text.common.back);
+  }
+
+  /** Presses the backdrop, above the top edge of any sheet. */
+  dismissOverlay(): Promise<void> {
+    return this.page.mouse.click(8, 8);
+  }
+
+  waitUntilHidden(translation: string): Promise<void> {
+    return this.findText(translation).waitFor({ state: "hidden" });
+  }
+
+  async openEidPage(): Promise<Page> {
+    const popup = this.page.context().waitForEvent("page");
+    await this.press(this.text.session.signIn);
+    return popup;
+  }
+
+  async signIn({ login }: { login: string }): Promise<void> {
+    const { pin, notifications } = this.text.session;
+    await this.page.goto("/");
+    await selectLogin(await this.openEidPage(), login);
+    await enterPin(this.page);
+    await this.findText(pin.repeat).waitFor();
+    await enterPin(this.page);
+    await this.press(notifications.enable);
+  }
+}

@@ -1,0 +1,31 @@
+import type { Page, Route } from "@playwright/test";
+
+type Restore = () => Promise<void>;
+
+/** Leaves requests that match `urlGlob` pending until the result is called. */
+export async function suspendRequests(
+  page: Page,
+  urlGlob: string,
+): Promise<Restore> {
+  let isSuspended = true;
+  const pendingRoutes: Route[] = [];
+  await page.route(urlGlob, async (route) => {
+    if (isSuspended) pendingRoutes.push(route);
+    else await route.fallback();
+  });
+  return async () => {
+    isSuspended = false;
+    await Promise.all(pendingRoutes.map((route) => route.fallback()));
+  };
+}
+
+/** Answers requests that match `urlGlob` with 500 until the result is called. */
+export async function failRequests(
+  page: Page,
+  urlGlob: string,
+): Promise<Restore> {
+  await page.route(urlGlob, (route) =>
+    route.fulfill({ status: 500, json: { code: "internal_error" } }),
+  );
+  return () => page.unroute(urlGlob);
+}
