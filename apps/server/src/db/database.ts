@@ -7,7 +7,7 @@ import {
 import type { Pool, PoolClient } from "pg";
 
 import type { DB } from "./generated/schema.js";
-import { throwDatabaseError } from "./pool.js";
+import { isConnectionUnusable, throwDatabaseError } from "./pool.js";
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<DB>;
@@ -31,6 +31,7 @@ function getStatementName(text: string): string | undefined {
  * planning costs more than running most of our queries. A name keeps the plan.
  */
 function createPreparingClient(client: PoolClient): PostgresPoolClient {
+  let isUnusable = false;
   const query = (text: string, values: unknown[]): Promise<unknown> =>
     client
       .query({
@@ -38,9 +39,15 @@ function createPreparingClient(client: PoolClient): PostgresPoolClient {
         values,
         name: values.length > 0 ? getStatementName(text) : undefined,
       })
-      .catch(throwDatabaseError);
+      .catch((error: unknown) => {
+        isUnusable ||= isConnectionUnusable(error);
+        throwDatabaseError(error);
+      });
   // The cast drops the cursor overload, which needs a `cursor` dialect option.
-  return { query, release: () => client.release() } as PostgresPoolClient;
+  return {
+    query,
+    release: () => client.release(isUnusable),
+  } as PostgresPoolClient;
 }
 
 export function createDatabase(pool: Pool): Database {

@@ -6,8 +6,9 @@ import { ApiError } from "../errors/ApiError.js";
 // Also the wait for a free connection. Shorter than the app's 15-second timeout.
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-// Connection failure, insufficient resources, operator intervention.
-const UNAVAILABLE_STATES = /^(08|53|57)/;
+// Connection failure, insufficient resources, operator intervention, and a
+// prepared `select *` whose table a migration has changed.
+const UNAVAILABLE_STATES = /^(08|53|57|0A000)/;
 
 export function createPool(
   connectionString: string,
@@ -35,13 +36,16 @@ export function createPool(
   return pool;
 }
 
+export function isConnectionUnusable(error: unknown): boolean {
+  return (
+    !(error instanceof DatabaseError) ||
+    UNAVAILABLE_STATES.test(error.code ?? "")
+  );
+}
+
 /** Rethrows a driver error; a lost or refused connection becomes a 503. */
 export function throwDatabaseError(error: unknown): never {
-  if (
-    error instanceof DatabaseError &&
-    !UNAVAILABLE_STATES.test(error.code ?? "")
-  )
-    throw error;
+  if (!isConnectionUnusable(error)) throw error;
   const unavailable = new ApiError(
     "service_unavailable",
     "The database is unavailable.",
