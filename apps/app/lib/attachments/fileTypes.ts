@@ -1,6 +1,6 @@
 import type { IconName } from "../components";
 
-export type FileKind = "pdf" | "image" | "other";
+type FileKind = "pdf" | "image" | "other";
 
 /** The types that the viewer shows. SVG is excluded: it can load remote content. */
 const VIEWABLE_EXTENSIONS = new Map([

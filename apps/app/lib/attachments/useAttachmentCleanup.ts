@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { reportError } from "../errors/reportError";
+import { removeExpiredTrash } from "../messages/trashRetention";
 import { useServices } from "../platform/ServicesProvider";
 import { useUserScope } from "../session";
 import { deleteMessageFiles } from "./attachmentCache";
@@ -11,7 +12,7 @@ import { watchRemovedMessages } from "./watchRemovedMessages";
 export function useAttachmentCleanup(): void {
   const { queryClient, signal } = useUserScope();
   const cache = useAttachmentCache();
-  const { crashReporter } = useServices();
+  const { appState, clock, crashReporter } = useServices();
 
   useEffect(
     () =>
@@ -24,4 +25,11 @@ export function useAttachmentCleanup(): void {
       }),
     [cache, crashReporter, queryClient, signal],
   );
+
+  useEffect(() => {
+    const removeExpired = (): void =>
+      removeExpiredTrash(queryClient, clock.getWallTime());
+    removeExpired();
+    return appState.subscribe(removeExpired);
+  }, [appState, clock, queryClient]);
 }

@@ -4,12 +4,11 @@ import { AppError } from "../errors/AppError";
 import { getMailboxDirectory } from "../mailboxes/getMailboxDirectory";
 import type { KeyValueStore } from "../platform/cacheStorage";
 import type { CalendarEvent, CalendarService } from "../platform/calendar";
-
-const APPOINTMENT_TIME_ZONE = "Europe/Copenhagen";
+import { DANISH_TIME_ZONE } from "../time/constants";
 
 type SaveResult = "created" | "updated" | "denied";
 
-export interface AppointmentSaver {
+interface AppointmentSaver {
   isSaved(mailboxId: string, appointmentId: string): boolean;
   /** Rejects with `no_writable_calendar` if the device has no calendar to add to. */
   saveAppointment(
@@ -35,7 +34,7 @@ function toCalendarEvent({
     start: new Date(start),
     end: new Date(end),
     location: location || null,
-    timeZone: APPOINTMENT_TIME_ZONE,
+    timeZone: DANISH_TIME_ZONE,
   };
 }
 

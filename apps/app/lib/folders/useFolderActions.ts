@@ -4,14 +4,17 @@ import { useUserScope } from "../session";
 import { folderKeys } from "./folderKeys";
 import type { Folder } from "./types";
 
-export interface FolderActions {
+interface FolderActions {
   createFolder(name: string): Promise<Folder>;
   renameFolder(folderId: string, name: string): Promise<Folder>;
   /** Resolves with the number of messages that moved to the Inbox. */
   deleteFolder(folderId: string): Promise<number>;
 }
 
-/** Each action waits for the server, and then updates the cached folders. */
+/**
+ * Each action waits for the server, and then updates the cached folders. It
+ * refetches after a failure too, because only the response may have been lost.
+ */
 export function useFolderActions(): FolderActions {
   const { api, queryClient } = useUserScope();
   const mailboxId = useActiveMailboxId();
@@ -34,8 +37,11 @@ export function useFolderActions(): FolderActions {
         ]
       );
     });
-    void queryClient.invalidateQueries({ queryKey });
     return folder;
+  }
+
+  function invalidateFolders(): void {
+    void queryClient.invalidateQueries({ queryKey });
   }
 
   return {
@@ -45,11 +51,13 @@ export function useFolderActions(): FolderActions {
           path: { id: mailboxId },
           body: { name },
         })
-        .then(cacheFolder),
+        .then(cacheFolder)
+        .finally(invalidateFolders),
     renameFolder: (id, name) =>
       api
         .patch("/folders/{id}", { path: { id }, body: { name } })
-        .then(cacheFolder),
+        .then(cacheFolder)
+        .finally(invalidateFolders),
     async deleteFolder(id) {
       try {
         const { movedCount } = await api.delete("/folders/{id}", {
@@ -58,7 +66,6 @@ export function useFolderActions(): FolderActions {
         removeCachedFolder(id);
         return movedCount;
       } finally {
-        // Also after a failure: the folder may be gone although the response was lost.
         void invalidateMailbox(queryClient, mailboxId);
       }
     },

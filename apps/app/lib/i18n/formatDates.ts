@@ -1,3 +1,4 @@
+import { DANISH_TIME_ZONE, HOUR_MS } from "../time/constants";
 import {
   type DateInput,
   type DateStyle,
@@ -5,9 +6,6 @@ import {
   formatWithStyle,
 } from "./dateStyles";
 import { i18n } from "./i18n";
-
-const DANISH_TIME_ZONE = "Europe/Copenhagen";
-const HOUR_MS = 3_600_000;
 
 function isSameDay(
   context: FormatContext,

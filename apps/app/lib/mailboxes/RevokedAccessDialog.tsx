@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Dialog } from "../components";
 import { reportError } from "../errors/reportError";
-import { updateQueryData } from "../messages/messageCache";
 import { useMessageSync } from "../messages/useMessageSync";
 import { useServices } from "../platform/ServicesProvider";
 import { removeMailboxQueries } from "../query";
+import { updateQueryData } from "../query/updateQueryData";
 import { useUserScope } from "../session";
 import { getMailboxDirectory } from "./getMailboxDirectory";
 import { mailboxKeys } from "./mailboxKeys";

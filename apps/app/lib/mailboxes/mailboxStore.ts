@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
 
-import { readJson } from "../session/jsonStorage";
+import { readJson, tryWriteJson } from "../session/jsonStorage";
 import type { UserScope } from "../session/userScope";
 import { mailboxKeys } from "./mailboxKeys";
 import type { Mailbox } from "./types";
@@ -63,7 +63,7 @@ export function createMailboxStore({
         const isSameMailbox = mailboxId === get().activeMailbox.id;
         const paneMessageId = isSameMailbox ? get().paneMessageId : null;
         set({ activeMailbox, paneMessageId });
-        storage.setItem(STORAGE_KEY, JSON.stringify(activeMailbox));
+        tryWriteJson(storage, STORAGE_KEY, activeMailbox);
       },
       openSwitcher: () => set({ isSwitcherOpen: true }),
       closeSwitcher: () => set({ isSwitcherOpen: false }),

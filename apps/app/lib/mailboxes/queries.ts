@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { invalidateMailboxesWithNewPost } from "../messages/invalidateMailbox";
 import { keepEditedCounts } from "../messages/unreadCounts";
 import { useMessageSync } from "../messages/useMessageSync";
 import { useApi } from "../session";
@@ -16,8 +17,14 @@ export function useMailboxes(): UseQueryResult<Mailbox[]> {
       const { response, edits } = await updates.trackRequest(() =>
         api.get("/mailboxes", { signal }),
       );
-      const cachedMailboxes = client.getQueryData<Mailbox[]>(queryKey);
-      return keepEditedCounts(response.items, cachedMailboxes, edits);
+      const cachedMailboxes = client.getQueryData<Mailbox[]>(queryKey) ?? [];
+      const mailboxes = keepEditedCounts(
+        response.items,
+        cachedMailboxes,
+        edits,
+      );
+      invalidateMailboxesWithNewPost(client, cachedMailboxes, mailboxes);
+      return mailboxes;
     },
   });
 }

@@ -1,10 +1,16 @@
 import { type ReactElement, useCallback, useState } from "react";
 
 import { MoveSheet } from "../folders/MoveSheet";
+import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { PurgeDialog } from "../messages/PurgeDialog";
 import type { MessageHeader } from "../messages/types";
 import { useMessageActions } from "../messages/useMessageActions";
 import type { MessageAction } from "./messageActions";
+
+interface Prompt {
+  action: "move" | "purge";
+  messages: MessageHeader[];
+}
 
 interface ListActions {
   runAction(action: MessageAction, messages: MessageHeader[]): void;
@@ -15,17 +21,16 @@ interface ListActions {
 /** `onDone` runs after an action, but not after a cancelled prompt. */
 export function useListActions(onDone: () => void): ListActions {
   const { setFlagged, trashMessages, restoreMessages } = useMessageActions();
-  const [messagesToMove, setMessagesToMove] = useState<MessageHeader[] | null>(
-    null,
-  );
-  const [messagesToPurge, setMessagesToPurge] = useState<
-    MessageHeader[] | null
-  >(null);
+  const mailboxId = useActiveMailboxId();
+  const [prompt, setPrompt] = useState<Prompt | null>(null);
+  // A notification or a revoked grant can switch the mailbox behind a prompt.
+  if (prompt && prompt.messages[0]?.mailboxId !== mailboxId) setPrompt(null);
 
   const runAction = useCallback(
     (action: MessageAction, messages: MessageHeader[]) => {
-      if (action === "move") return setMessagesToMove(messages);
-      if (action === "purge") return setMessagesToPurge(messages);
+      if (action === "move" || action === "purge") {
+        return setPrompt({ action, messages });
+      }
       if (action === "trash") trashMessages(messages);
       else if (action === "restore") restoreMessages(messages);
       else setFlagged(messages, action === "flag");
@@ -37,13 +42,13 @@ export function useListActions(onDone: () => void): ListActions {
   const prompts = (
     <>
       <MoveSheet
-        messages={messagesToMove}
-        onClose={() => setMessagesToMove(null)}
+        messages={prompt?.action === "move" ? prompt.messages : null}
+        onClose={() => setPrompt(null)}
         onMoved={onDone}
       />
       <PurgeDialog
-        messages={messagesToPurge}
-        onClose={() => setMessagesToPurge(null)}
+        messages={prompt?.action === "purge" ? prompt.messages : null}
+        onClose={() => setPrompt(null)}
         onPurged={onDone}
       />
     </>

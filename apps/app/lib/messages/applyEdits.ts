@@ -38,9 +38,21 @@ export function applyEditsToFolderList(
   { folderId, filter }: { folderId: string | undefined; filter: string },
 ): ListData {
   if (edits.length === 0) return list;
+
+  function isMember(header: MessageHeader): boolean {
+    return header.folderId === folderId && matchesFilter(header, filter);
+  }
+
   const candidates = new Map(list.items.map((header) => [header.id, header]));
-  for (const { header } of edits) {
-    if (!candidates.has(header.id) && isInLoadedRange(list, header)) {
+  for (const { kind, header } of edits) {
+    // A member that the list lacks has left it on another device, unless a
+    // purge removed it and is now rolled back.
+    const canEnter = kind === "purge" || !isMember(header);
+    if (
+      canEnter &&
+      !candidates.has(header.id) &&
+      isInLoadedRange(list, header)
+    ) {
       candidates.set(header.id, header);
     }
   }
@@ -48,9 +60,7 @@ export function applyEditsToFolderList(
     { ...list, items: [...candidates.values()] },
     edits,
   );
-  const members = items.filter(
-    (header) => header.folderId === folderId && matchesFilter(header, filter),
-  );
+  const members = items.filter(isMember);
   const hasNewRows = candidates.size > list.items.length;
   return {
     ...list,

@@ -1,7 +1,7 @@
 import { hasErrorCode, isTransientError } from "../errors/AppError";
 import type { KeyValueStore } from "../platform/cacheStorage";
 import { createEmitter, type Unsubscribe } from "../platform/subscription";
-import { readJson } from "../session/jsonStorage";
+import { readJson, tryWriteJson } from "../session/jsonStorage";
 import type { MessageChange } from "./messageChange";
 import type { OptimisticUpdate, OptimisticUpdates } from "./optimisticUpdates";
 
@@ -45,7 +45,8 @@ export function createChangeQueue(
   function setEntries(nextEntries: QueueEntry[]): void {
     entries = nextEntries;
     const changes = entries.map(({ change }) => change);
-    storage.setItem(STORAGE_KEY, JSON.stringify(changes));
+    // A full disk must not stop a letter from opening. The queue still sends.
+    tryWriteJson(storage, STORAGE_KEY, changes);
   }
 
   /** Resolves to false if `entry` stays in the queue. */

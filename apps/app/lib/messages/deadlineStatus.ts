@@ -1,7 +1,6 @@
-import { LIMITS } from "../api/generated/limits";
+import { DAY_MS } from "../time/constants";
 import type { MessageHeader } from "./types";
 
-const DAY_MS = 86_400_000;
 const URGENT_PERIOD_MS = 2 * DAY_MS;
 
 type DeadlineStatus = "open" | "urgent" | "replied" | "passed";
@@ -18,10 +17,4 @@ export function getDeadlineStatus(
   const remainingMs = Date.parse(replyDeadline) - now;
   if (remainingMs < 0) return "passed";
   return remainingMs <= URGENT_PERIOD_MS ? "urgent" : "open";
-}
-
-/** Days until the server purges the message, from 1 to the retention period. */
-export function countDaysInTrashLeft(trashedAt: string, now: number): number {
-  const elapsedDays = Math.floor((now - Date.parse(trashedAt)) / DAY_MS);
-  return Math.max(1, LIMITS.trashRetentionDays - Math.max(0, elapsedDays));
 }

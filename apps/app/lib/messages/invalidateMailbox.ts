@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import { folderKeys } from "../folders/folderKeys";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
+import type { Mailbox } from "../mailboxes/types";
 import { messageKeys } from "./messageKeys";
 
 export async function invalidateUnreadCounts(
@@ -23,4 +24,28 @@ export async function invalidateMailbox(
     queryClient.invalidateQueries({ queryKey: messageKeys.all(mailboxId) }),
     invalidateUnreadCounts(queryClient, mailboxId),
   ]);
+}
+
+/**
+ * Without notifications, a higher unread count is the only sign of new post,
+ * and the lists must not lack a letter that the count includes.
+ */
+export function invalidateMailboxesWithNewPost(
+  queryClient: QueryClient,
+  cachedMailboxes: Mailbox[],
+  fetchedMailboxes: Mailbox[],
+): void {
+  const cachedCounts = new Map(
+    cachedMailboxes.map(({ id, unreadCount }) => [id, unreadCount]),
+  );
+  for (const { id, unreadCount } of fetchedMailboxes) {
+    if (unreadCount <= (cachedCounts.get(id) ?? unreadCount)) continue;
+    for (const queryKey of [messageKeys.all(id), folderKeys.list(id)]) {
+      // A refresh of the whole mailbox may be in flight already.
+      void queryClient.invalidateQueries(
+        { queryKey },
+        { cancelRefetch: false },
+      );
+    }
+  }
 }

@@ -6,8 +6,8 @@ import type {
 
 import type { Api } from "../api";
 import { TRANSIENT_QUERY_OPTIONS } from "../query/queryClient";
+import { updateQueryData } from "../query/updateQueryData";
 import { type ListData, mergeFirstPage, mergeNextPage } from "./listData";
-import { updateQueryData } from "./messageCache";
 import { messageKeys } from "./messageKeys";
 import type { OptimisticUpdates } from "./optimisticUpdates";
 import type { ListSource, MessagePage } from "./types";

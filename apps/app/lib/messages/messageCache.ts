@@ -4,75 +4,81 @@ import { compareHeaders, type ListData } from "./listData";
 import { messageKeys } from "./messageKeys";
 import type { Message, MessageHeader, UpcomingItem } from "./types";
 
-/** Unlike `setQueryData`, keeps the fetch time and an invalidation. */
-export function updateQueryData<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data,
-): void {
-  const state = queryClient.getQueryState<Data>(queryKey);
-  if (state?.data === undefined) return;
-  queryClient.setQueryData<Data>(queryKey, update(state.data), {
-    updatedAt: state.dataUpdatedAt,
-  });
-  if (state.isInvalidated) {
-    queryClient.getQueryCache().find({ queryKey })?.invalidate();
-  }
+interface CachedHeaders {
+  headers: MessageHeader[];
+  fetchedAt: number;
 }
 
-/** The keys under `prefix`, most recently fetched first. */
-export function getCachedKeys(
+/** The keys of every cached folder list and search. */
+export function getListKeys(
   queryClient: QueryClient,
-  prefix: QueryKey,
+  mailboxId: string,
 ): QueryKey[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: prefix })
-    .sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    )
+  return [messageKeys.lists(mailboxId), messageKeys.searches(mailboxId)]
+    .flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }))
     .map(({ queryKey }) => queryKey);
 }
 
-function getListedHeaders(
+function readHeaders<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  getHeaders: (data: Data) => MessageHeader[],
+): CachedHeaders {
+  const state = queryClient.getQueryState<Data>(queryKey);
+  return {
+    headers: state?.data === undefined ? [] : getHeaders(state.data),
+    fetchedAt: state?.dataUpdatedAt ?? 0,
+  };
+}
+
+function readLists(
   queryClient: QueryClient,
   mailboxId: string,
-): MessageHeader[] {
-  const listKeys = [
-    ...getCachedKeys(queryClient, messageKeys.lists(mailboxId)),
-    ...getCachedKeys(queryClient, messageKeys.searches(mailboxId)),
-  ];
-  const upcomingItems = queryClient.getQueryData<UpcomingItem[]>(
-    messageKeys.upcoming(mailboxId),
-  );
+): CachedHeaders[] {
   return [
-    ...listKeys.flatMap(
-      (queryKey) => queryClient.getQueryData<ListData>(queryKey)?.items ?? [],
+    ...getListKeys(queryClient, mailboxId).map((queryKey) =>
+      readHeaders<ListData>(queryClient, queryKey, ({ items }) => items),
     ),
-    ...(upcomingItems ?? []).map(({ message }) => message),
+    readHeaders<UpcomingItem[]>(
+      queryClient,
+      messageKeys.upcoming(mailboxId),
+      (items) => items.map(({ message }) => message),
+    ),
   ];
 }
 
+/** Another device can change a message, so the latest fetch comes first. */
+function sortByFetchTime(sources: CachedHeaders[]): CachedHeaders[] {
+  return sources.sort((first, second) => second.fetchedAt - first.fetchedAt);
+}
+
+/** The most recently fetched copy, from the detail or from any list. */
 export function findCachedHeader(
   queryClient: QueryClient,
   mailboxId: string,
   messageId: string,
 ): MessageHeader | undefined {
-  return (
-    queryClient.getQueryData<Message>(
-      messageKeys.detail(mailboxId, messageId),
-    ) ??
-    getListedHeaders(queryClient, mailboxId).find(({ id }) => id === messageId)
+  const detail = readHeaders<Message>(
+    queryClient,
+    messageKeys.detail(mailboxId, messageId),
+    (message) => [message],
   );
+  const sources = [detail, ...readLists(queryClient, mailboxId)];
+  for (const { headers } of sortByFetchTime(sources)) {
+    const header = headers.find(({ id }) => id === messageId);
+    if (header) return header;
+  }
+  return undefined;
 }
 
-/** Every cached header once, newest first, without drafts or excerpts. */
+/** Every listed header once, newest first, without drafts or excerpts. */
 export function getCachedHeaders(
   queryClient: QueryClient,
   mailboxId: string,
 ): MessageHeader[] {
   const headers = new Map<string, MessageHeader>();
-  for (const header of getListedHeaders(queryClient, mailboxId)) {
+  const lists = sortByFetchTime(readLists(queryClient, mailboxId));
+  for (const header of lists.flatMap((list) => list.headers)) {
     if (header.status === "draft" || headers.has(header.id)) continue;
     headers.set(header.id, { ...header, excerpt: undefined });
   }

@@ -1,12 +1,11 @@
 import {
-  notifyManager,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useCallback, useSyncExternalStore } from "react";
 
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
+import { useQueryCacheValue } from "../query/useQueryCacheValue";
 import { useApi } from "../session";
 import { applyEditsToHeader } from "./applyEdits";
 import { findCachedHeader } from "./messageCache";
@@ -46,12 +45,7 @@ export function useMessage(messageId: string): UseQueryResult<Message> {
 export function useMessageHeader(messageId: string): MessageHeader | undefined {
   const queryClient = useQueryClient();
   const mailboxId = useActiveMailboxId();
-  const subscribe = useCallback(
-    (listener: () => void) =>
-      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
-    [queryClient],
-  );
-  return useSyncExternalStore(subscribe, () =>
+  return useQueryCacheValue(() =>
     findCachedHeader(queryClient, mailboxId, messageId),
   );
 }

@@ -9,13 +9,14 @@ import { folderKeys } from "../folders/folderKeys";
 import type { Folder } from "../folders/types";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
 import type { Mailbox } from "../mailboxes/types";
+import { updateQueryData } from "../query/updateQueryData";
 import {
   applyEditsToFolderList,
   applyEditsToHeader,
   applyEditsToRows,
 } from "./applyEdits";
 import type { ListData } from "./listData";
-import { getCachedKeys, updateQueryData } from "./messageCache";
+import { getListKeys } from "./messageCache";
 import type { MessageEdit } from "./messageChange";
 import { messageKeys } from "./messageKeys";
 import type { Message, UpcomingItem } from "./types";
@@ -72,12 +73,8 @@ export function writeEdits(
   mailboxId: string,
   edits: readonly MessageEdit[],
 ): void {
-  const listKeys = [
-    ...getCachedKeys(queryClient, messageKeys.lists(mailboxId)),
-    ...getCachedKeys(queryClient, messageKeys.searches(mailboxId)),
-  ];
   notifyManager.batch(() => {
-    for (const queryKey of listKeys) {
+    for (const queryKey of getListKeys(queryClient, mailboxId)) {
       updateQueryData<ListData>(queryClient, queryKey, (list) =>
         applyEditsToList(queryClient, queryKey, list, edits),
       );

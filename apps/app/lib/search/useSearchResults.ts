@@ -1,10 +1,9 @@
 import {
-  notifyManager,
   type QueryClient,
   replaceEqualDeep,
   useQueryClient,
 } from "@tanstack/react-query";
-import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { getCachedHeaders } from "../messages/messageCache";
@@ -14,6 +13,7 @@ import {
   useMessageList,
 } from "../messages/useMessageList";
 import { useIsOffline } from "../query";
+import { useQueryCacheValue } from "../query/useQueryCacheValue";
 import { searchCachedHeaders } from "./searchCachedHeaders";
 
 /** The reader returns the same array for as long as the matches are unchanged. */
@@ -34,16 +34,11 @@ function createMatchReader(
 function useCachedMatches(query: string): MessageHeader[] {
   const queryClient = useQueryClient();
   const mailboxId = useActiveMailboxId();
-  const subscribe = useCallback(
-    (listener: () => void) =>
-      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
-    [queryClient],
-  );
   const readMatches = useMemo(
     () => createMatchReader(queryClient, mailboxId, query),
     [queryClient, mailboxId, query],
   );
-  return useSyncExternalStore(subscribe, readMatches);
+  return useQueryCacheValue(readMatches);
 }
 
 /** The server's results, or while offline the matches among cached headers. */

@@ -15,3 +15,17 @@ export function writeJson(
 ): void {
   store.setItem(key, JSON.stringify(value));
 }
+
+/** Returns false if the write fails, as it does on a full disk. */
+export function tryWriteJson(
+  store: KeyValueStore,
+  key: string,
+  value: unknown,
+): boolean {
+  try {
+    writeJson(store, key, value);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,7 +1,7 @@
-const DAY_MS = 86_400_000;
+import { DANISH_TIME_ZONE, DAY_MS } from "../time/constants";
 
 const danishDateFormat = new Intl.DateTimeFormat("en-GB", {
-  timeZone: "Europe/Copenhagen",
+  timeZone: DANISH_TIME_ZONE,
   year: "numeric",
   month: "2-digit",
   day: "2-digit",

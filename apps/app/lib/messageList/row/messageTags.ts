@@ -2,10 +2,8 @@ import type { TFunction } from "i18next";
 
 import type { IconName } from "../../components";
 import type { Formatter } from "../../i18n";
-import {
-  countDaysInTrashLeft,
-  getDeadlineStatus,
-} from "../../messages/deadlineStatus";
+import { getDeadlineStatus } from "../../messages/deadlineStatus";
+import { countDaysInTrashLeft } from "../../messages/trashRetention";
 import type { MessageHeader } from "../../messages/types";
 import type { Tone } from "../../theme";
 

@@ -8,7 +8,10 @@ import { FolderSkeletons } from "../../folders/FolderSkeletons";
 import { useFolders } from "../../folders/queries";
 import { MailboxHeader } from "../../mailboxes/MailboxHeader";
 import { ReadOnlyBanner } from "../../mailboxes/ReadOnlyBanner";
-import { useCanWrite } from "../../mailboxes/useActiveMailbox";
+import {
+  useActiveMailboxId,
+  useCanWrite,
+} from "../../mailboxes/useActiveMailbox";
 import { OfflineBanner } from "../../query";
 import { spacing } from "../../theme";
 import { EditFolderButton } from "./EditFolderButton";
@@ -19,6 +22,8 @@ export function FoldersScreen(): ReactElement {
   const { t } = useTranslation("navigation");
   const { data: folders, error, dataUpdatedAt, refetch } = useFolders();
   const canWrite = useCanWrite();
+  // As a key, it closes the dialog when a notification switches the mailbox.
+  const mailboxId = useActiveMailboxId();
 
   return (
     <ScrollScreen contentStyle={styles.content}>
@@ -57,7 +62,7 @@ export function FoldersScreen(): ReactElement {
                   }
                 />
               ))}
-            {canWrite && <NewFolderRow />}
+            {canWrite && <NewFolderRow key={mailboxId} />}
           </RowSection>
         </>
       )}

@@ -6,7 +6,7 @@ import { useFormatter } from "../../i18n";
 import { ReadOnlyBanner } from "../../mailboxes/ReadOnlyBanner";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import { useCurrentTime } from "../../messageList/useCurrentTime";
-import { countDaysInTrashLeft } from "../../messages/deadlineStatus";
+import { countDaysInTrashLeft } from "../../messages/trashRetention";
 import type { MessageHeader } from "../../messages/types";
 import { DeadlineBanner } from "./DeadlineBanner";
 

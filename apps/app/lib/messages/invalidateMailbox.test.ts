@@ -1,0 +1,40 @@
+import { MAILBOX_ID } from "../../test/mailFixtures";
+import type { Mailbox } from "../mailboxes/types";
+import { createQueryClient } from "../query/queryClient";
+import { invalidateMailboxesWithNewPost } from "./invalidateMailbox";
+import { messageKeys } from "./messageKeys";
+
+const listKey = messageKeys.list(MAILBOX_ID, {
+  folder: "inbox",
+  filter: "all",
+});
+
+function createMailbox(unreadCount: number): Mailbox {
+  return {
+    id: MAILBOX_ID,
+    ownerName: "Mette Holm",
+    ownerType: "self",
+    accessLevel: "full",
+    unreadCount,
+  };
+}
+
+test.each([
+  { unreadCount: 3, expected: true },
+  { unreadCount: 2, expected: false },
+  { unreadCount: 1, expected: false },
+])(
+  "a count that goes from 2 to $unreadCount invalidates the lists: $expected",
+  ({ unreadCount, expected }) => {
+    const queryClient = createQueryClient();
+    queryClient.setQueryData(listKey, { items: [], nextPage: null });
+
+    invalidateMailboxesWithNewPost(
+      queryClient,
+      [createMailbox(2)],
+      [createMailbox(unreadCount)],
+    );
+
+    expect(queryClient.getQueryState(listKey)?.isInvalidated).toBe(expected);
+  },
+);
