@@ -33,12 +33,16 @@ export function Banner({
   const { foreground, tint } = tones[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[tint] }];
   const { t } = useTranslation();
+  // An error has several lines, which an action beside them would squeeze.
+  const isStacked = !!supportCode && !!action;
 
   const content = (
     <>
-      <Icon name={icon} size={18} color={foreground} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={18} color={foreground} />
+      </View>
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, isStacked && styles.stackedText]}>
           <Text variant="small" color={foreground}>
             {!!title && (
               <Text variant="small" weight="semibold" color={foreground}>
@@ -86,14 +90,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.tile,
   },
+  icon: { alignSelf: "flex-start", paddingTop: 11 },
   body: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: "flex-start",
     columnGap: spacing.md,
   },
   text: { flexGrow: 1, flexBasis: 170, paddingVertical: 10 },
+  stackedText: { flexBasis: "100%", paddingBottom: 0 },
   action: {
     justifyContent: "center",
     maxWidth: "100%",

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useIsNarrow } from "../hooks";
 import { createStyles, layout, spacing } from "../theme";
 
 interface DividerProps {
@@ -10,7 +11,9 @@ interface DividerProps {
 
 export function Divider({ inset = "none" }: DividerProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.line, styles[inset]]} />;
+  // A narrow row has no tile.
+  const isTileOmitted = useIsNarrow() && inset === "tile";
+  return <View style={[styles.line, styles[isTileOmitted ? "text" : inset]]} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -15,7 +15,9 @@ export function FieldError({
   if (!message) return null;
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle" size={16} color="danger" />
+      <View style={styles.icon}>
+        <Icon name="alert-circle" size={16} color="danger" />
+      </View>
       <Text role="alert" variant="small" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -24,6 +26,7 @@ export function FieldError({
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  error: { flexDirection: "row", gap: spacing.xs },
+  icon: { paddingTop: spacing.xxs },
   message: { flex: 1 },
 });

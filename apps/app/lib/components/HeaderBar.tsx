@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrow } from "../hooks";
 import { layout, spacing } from "../theme";
 import { Column } from "./Column";
 import { IconButton } from "./IconButton";
@@ -23,6 +24,7 @@ export function HeaderBar({
   trailing,
 }: HeaderBarProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Column style={styles.bar}>
       <View style={styles.side}>
@@ -37,6 +39,7 @@ export function HeaderBar({
         {!!title && (
           <Text
             role="heading"
+            variant={isNarrow ? "caption" : "body"}
             weight="semibold"
             align="center"
             numberOfLines={2}

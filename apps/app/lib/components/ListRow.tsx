@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsNarrow } from "../hooks";
 import { type ColorName, createStyles, layout, spacing } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -14,7 +15,7 @@ interface ListRowProps extends Omit<TouchableProps, "children" | "onPress"> {
   /** Marks a row that is an action, such as "New folder" or "Sign out". */
   tone?: "primary" | "danger";
   icon?: IconName;
-  /** A tile or an avatar, instead of `icon`. */
+  /** A decorative tile or avatar, instead of `icon`. A narrow row omits it. */
   leading?: ReactNode;
   /** Content that is part of the row, such as a badge. */
   trailing?: ReactNode;
@@ -45,6 +46,7 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const label = [title, subtitle, value].filter(Boolean).join(", ");
   const contentStyle = [
     styles.content,
@@ -57,7 +59,7 @@ export function ListRow({
       {icon && (
         <Icon name={icon} size={layout.rowIconSize} color={tone ?? "primary"} />
       )}
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <Text weight={tone ? "semibold" : "medium"} color={tone}>

@@ -2,12 +2,15 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useAnnouncement } from "../hooks";
+import { useAnnouncement, useIsNarrow } from "../hooks";
 import { spacing, type Tone } from "../theme";
 import type { IconName } from "./Icon";
 import { IconCircle } from "./illustrations/IconCircle";
 import { OpenEnvelope } from "./illustrations/OpenEnvelope";
 import { Text } from "./Text";
+import { Title } from "./Title";
+
+const NARROW_ILLUSTRATION_SIZE = 72;
 
 interface StatusViewProps {
   title: string;
@@ -31,15 +34,21 @@ export function StatusView({
   children,
 }: StatusViewProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const size = isNarrow ? NARROW_ILLUSTRATION_SIZE : undefined;
   useAnnouncement(supportCode && [title, message].filter(Boolean).join(". "));
 
   return (
-    <View style={styles.container}>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : <OpenEnvelope />}
+    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
+      {icon ? (
+        <IconCircle icon={icon} tone={tone} size={size} />
+      ) : (
+        <OpenEnvelope size={size} />
+      )}
       <View style={styles.texts}>
-        <Text role="heading" variant="title" align="center">
+        <Title role="heading" align="center">
           {title}
-        </Text>
+        </Title>
         {!!message && (
           <Text color="textSecondary" align="center">
             {message}
@@ -70,6 +79,11 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xl,
+  },
+  narrowContainer: {
+    gap: spacing.md,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
   },
   texts: { width: "100%", maxWidth: 420, gap: spacing.md },
   actions: { minWidth: 200, maxWidth: "100%", gap: spacing.xs },

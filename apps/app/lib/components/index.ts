@@ -40,5 +40,6 @@ export { Tag } from "./Tag";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
 export { TextInput } from "./TextInput";
+export { Title } from "./Title";
 export { ToggleRow } from "./ToggleRow";
 export { Touchable } from "./Touchable";

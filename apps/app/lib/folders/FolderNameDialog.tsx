@@ -66,7 +66,11 @@ export function FolderNameDialog({
             loading={formState.isSubmitting}
             onPress={() => void submitForm()}
           />
-          <Button variant="text" label={t("common:cancel")} onPress={onClose} />
+          <Button
+            variant="tonal"
+            label={t("common:cancel")}
+            onPress={onClose}
+          />
         </>
       }
     >

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Tag, Text, Touchable } from "../components";
+import { Icon, Text, Touchable } from "../components";
+import { useIsNarrow } from "../hooks";
 import { useFormatter } from "../i18n";
 import { getDeadlineStatus } from "../messages/deadlineStatus";
 import type { UpcomingItem } from "../messages/types";
@@ -30,6 +31,7 @@ export function UpcomingRow({
 }: UpcomingRowProps): ReactElement {
   const { t } = useTranslation("upcoming");
   const { formatDanishDateTime } = useFormatter();
+  const isNarrow = useIsNarrow();
   const isAppointment = item.kind === "appointment";
   const tone = getTone(item, now);
   const date = formatDanishDateTime(item.dueAt, "shortWeekdayDate");
@@ -54,16 +56,20 @@ export function UpcomingRow({
         color={tone}
       />
       <View style={styles.content}>
-        <View style={styles.texts}>
-          <Text variant="subject" weight="medium" numberOfLines={1}>
-            {item.title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
+        <Text
+          variant="subject"
+          weight="medium"
+          numberOfLines={isNarrow ? 3 : 1}
+        >
+          {item.title}
+        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" color="textSecondary" style={styles.dueText}>
             {isAppointment ? date : dueText}
           </Text>
-        </View>
-        <View>
-          <Tag tone={tone} label={describeCountdown()} />
+          <Text variant="caption" weight="semibold" color={tone}>
+            {describeCountdown()}
+          </Text>
         </View>
       </View>
     </Touchable>
@@ -78,13 +84,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.rowPadding,
     paddingVertical: spacing.sm,
   },
-  // With large text the countdown wraps below the title.
-  content: {
-    flex: 1,
+  content: { flex: 1 },
+  // With large text the countdown wraps below the date.
+  details: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 170 },
+  dueText: { flexShrink: 1 },
 });

@@ -3,10 +3,10 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { useTheme } from "../../theme";
 
-export function OpenEnvelope(): ReactElement {
+export function OpenEnvelope({ size = 142 }: { size?: number }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={142} height={142} viewBox="0 0 142 142">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 142 142">
       <Circle cx={71} cy={71} r={71} fill={colors.primaryTint} />
       <Path
         d="M18 60L71 23l53 37v20H18z"

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrow } from "../../hooks";
 import { createStyles, layout, radii, spacing, type Tone } from "../../theme";
 import type { IconName } from "../Icon";
 import { IconCircle } from "../illustrations/IconCircle";
@@ -34,6 +35,7 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   if (!visible) return null;
 
   return (
@@ -48,9 +50,14 @@ export function Dialog({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              isNarrow && styles.narrowContent,
+            ]}
           >
-            {icon && <IconCircle icon={icon} tone={tone} size={56} />}
+            {icon && !isNarrow && (
+              <IconCircle icon={icon} tone={tone} size={56} />
+            )}
             <ModalTitle>{title}</ModalTitle>
             {!!message && <Text color="textSecondary">{message}</Text>}
             {children}
@@ -80,5 +87,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   content: { gap: spacing.md, padding: spacing.xl },
+  narrowContent: { padding: spacing.lg },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { useServices } from "../../platform/ServicesProvider";
-import { Text } from "../Text";
+import { Title } from "../Title";
 import { getFocusOrigin } from "./focusOrigin";
 
 // Screen readers ignore a focus request for a view that is still off screen.
@@ -27,7 +27,7 @@ export function ModalTitle({ children }: { children: string }): ReactElement {
 
   return (
     <View ref={titleRef} accessible role="heading">
-      <Text variant="title">{children}</Text>
+      <Title>{children}</Title>
     </View>
   );
 }

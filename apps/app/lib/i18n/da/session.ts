@@ -73,7 +73,8 @@ export const session: typeof english = {
   support: {
     contact: "Kontakt support",
     message: "Ring til os, så hjælper vi dig.",
-    messageWithCode: "Ring til os, og nævn fejlkode {{code}}.",
+    messageWithCode:
+      "Når du ringer til os, må du gerne nævne fejlkode {{code}}.",
     call: "Ring til support",
     cannotCall: "Enheden kan ikke ringe. Ring til nummeret fra en telefon.",
     numberMissing: "Supportens nummer vises her, når du er online.",

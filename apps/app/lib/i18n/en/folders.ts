@@ -13,7 +13,7 @@ export const folders = {
   delete: "Delete folder",
   deleteTitle: "Delete “{{name}}”?",
   deleteMessage:
-    "The letters in the folder move to the Inbox. None is deleted.",
+    "The letters in the folder move to the Inbox. No letter is deleted.",
   name: {
     label: "Folder name",
     required: "Give the folder a name.",

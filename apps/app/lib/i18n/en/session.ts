@@ -71,7 +71,7 @@ export const session = {
   support: {
     contact: "Contact support",
     message: "Call us, and we will help you.",
-    messageWithCode: "Call us, and mention error code {{code}}.",
+    messageWithCode: "When you call us, please mention error code {{code}}.",
     call: "Call support",
     cannotCall: "This device cannot make calls. Call the number from a phone.",
     numberMissing: "The support number appears here when you are online.",

@@ -2,10 +2,20 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, IconTile, SectorTile, Skeleton, Text } from "../../components";
+import {
+  Icon,
+  IconTile,
+  SectorTile,
+  Skeleton,
+  Text,
+  Title,
+} from "../../components";
+import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
 import type { Message, MessageHeader } from "../../messages/types";
 import { layout, radii, spacing } from "../../theme";
+
+const MAX_REGULAR_TITLE_LENGTH = 80;
 
 /** The no-break space keeps the mark on the line of the name's last word. */
 function VerifiedMark(): ReactElement {
@@ -25,6 +35,7 @@ export function MessageHeading({
 }): ReactElement {
   const { t } = useTranslation("messageDetail");
   const { formatDateTime } = useFormatter();
+  const isNarrow = useIsNarrow();
   const { direction, senderName, recipientName } = header;
   const detail = "fullSubject" in header ? header : undefined;
   const isIncoming = direction === "in";
@@ -41,23 +52,25 @@ export function MessageHeading({
   const label = [title, isIncoming && t("header.verified"), counterpart, date]
     .filter(Boolean)
     .join(", ");
+  const subject = detail?.fullSubject ?? header.subject;
+  const tile =
+    isIncoming || header.sector ? (
+      <SectorTile sector={header.sector} />
+    ) : (
+      <IconTile icon="person-outline" />
+    );
 
   return (
     <>
-      <Text
+      <Title
         selectable
         role="heading"
-        variant="title"
-        android_hyphenationFrequency="normal"
+        compact={subject.length > MAX_REGULAR_TITLE_LENGTH}
       >
-        {detail?.fullSubject ?? header.subject}
-      </Text>
+        {subject}
+      </Title>
       <View accessible aria-label={label} style={styles.sender}>
-        {isIncoming || header.sector ? (
-          <SectorTile sector={header.sector} />
-        ) : (
-          <IconTile icon="person-outline" />
-        )}
+        {!isNarrow && tile}
         <View style={styles.texts}>
           <Text weight="semibold">
             {title}

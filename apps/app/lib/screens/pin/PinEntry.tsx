@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { BrandMark, Text } from "../../components";
+import { BrandMark, Text, Title } from "../../components";
 import { useErrorToast } from "../../errors";
 import { useAnnouncement } from "../../hooks";
 import { useServices } from "../../platform/ServicesProvider";
@@ -60,9 +60,9 @@ export function PinEntry({
   return (
     <View style={styles.container}>
       {hasBrandMark && !isShortWindow && <BrandMark size={80} />}
-      <Text role="heading" variant="title" align="center">
+      <Title role="heading" align="center">
         {title}
-      </Text>
+      </Title>
       <PinDots length={PIN_LENGTH} enteredCount={digits.length} error={error} />
       <Text
         variant="small"

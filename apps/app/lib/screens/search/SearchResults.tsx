@@ -33,7 +33,6 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       emptyState={
         <StatusView
           icon="search-outline"
-          tone="neutral"
           title={t("empty.title")}
           message={t(isOffline ? "empty.offlineMessage" : "empty.message", {
             query,

@@ -10,7 +10,7 @@ import {
   SearchField,
   StatusView,
 } from "../../components";
-import { useDebouncedValue } from "../../hooks";
+import { useDebouncedValue, useIsNarrow } from "../../hooks";
 import { MailboxHeader } from "../../mailboxes/MailboxHeader";
 import { OfflineBanner } from "../../query";
 import { normalizeLine } from "../../text/characters";
@@ -24,14 +24,22 @@ export function SearchScreen(): ReactElement {
   const { t } = useTranslation(["search", "navigation"]);
   const [text, setText] = useState("");
   const query = useDebouncedValue(normalizeLine(text), DEBOUNCE_DELAY_MS);
+  const isNarrow = useIsNarrow();
+  // The header does not scroll, and with large text it would hide the results.
+  const hasRoomForTitle = !isNarrow || text === "";
 
   return (
     <Screen>
       <Column style={styles.header}>
-        <MailboxHeader />
-        <ScreenTitle>{t("navigation:tab.search")}</ScreenTitle>
+        {hasRoomForTitle && (
+          <>
+            <MailboxHeader />
+            <ScreenTitle>{t("navigation:tab.search")}</ScreenTitle>
+          </>
+        )}
         <SearchField
           label={t("label")}
+          placeholder={t(isNarrow ? "navigation:tab.search" : "label")}
           maxLength={LIMITS.searchMaxCharacters}
           value={text}
           onChangeText={setText}
@@ -48,7 +56,6 @@ export function SearchScreen(): ReactElement {
             <OfflineBanner message={t("offline")} />
             <StatusView
               icon="search-outline"
-              tone="primary"
               title={t("start.title")}
               message={t("start.message")}
             />

@@ -32,8 +32,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    paddingLeft: spacing.xl,
-    paddingRight: layout.screenMargin,
+    paddingHorizontal: layout.screenMargin,
     paddingVertical: spacing.sm,
   },
 });

@@ -36,7 +36,9 @@ export function WelcomeScreen({
           <BrandMark size={isShortWindow || signedOutReason ? 96 : 192} />
         </View>
         <View style={styles.texts}>
-          <ScreenTitle>{t("welcome.title")}</ScreenTitle>
+          <View style={styles.title}>
+            <ScreenTitle>{t("welcome.title")}</ScreenTitle>
+          </View>
           {hasRoomForBenefits &&
             BENEFITS.map(({ icon, key }) => (
               <View key={key} style={styles.benefit}>
@@ -56,11 +58,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: "center",
     gap: spacing.xxl,
-    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.lg,
   },
   compact: { gap: spacing.md, paddingVertical: 0 },
   mark: { alignItems: "center" },
+  title: { maxWidth: 300 },
   texts: { gap: 14 },
   benefit: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   benefitText: { flex: 1 },
