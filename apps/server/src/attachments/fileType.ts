@@ -10,15 +10,17 @@ const ENCRYPTED_STREAM_NAME = Buffer.from("EncryptedPackage", "utf16le");
 export async function detectAllowedType(
   bytes: Buffer,
 ): Promise<FileTypeResult> {
-  if (bytes.length === 0)
+  if (bytes.length === 0) {
     throw new ApiError("attachment_empty", "The file is empty.");
+  }
 
   const type = await fileTypeFromBuffer(bytes);
   if (
     type &&
     LIMITS.attachmentMimeTypes.some((mimeType) => mimeType === type.mime)
-  )
+  ) {
     return type;
+  }
   if (type?.ext === "cfb" && bytes.includes(ENCRYPTED_STREAM_NAME)) {
     throw new ApiError(
       "attachment_password_protected",

@@ -31,10 +31,11 @@ async function getOrganisation(
     input,
   );
   const mailbox = await findMailboxByOwnerKey(db, businessNumber);
-  if (!mailbox)
+  if (!mailbox) {
     throw new CliError(
       `No organisation has the business number ${businessNumber}.`,
     );
+  }
   return mailbox;
 }
 

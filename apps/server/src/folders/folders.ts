@@ -87,11 +87,12 @@ async function assertCustomFolder(
   folderId: string,
 ): Promise<void> {
   const { kind } = await getFolder(db, viewer.mailboxId, folderId);
-  if (kind !== "custom")
+  if (kind !== "custom") {
     throw new ApiError(
       "system_folder",
       "A system folder cannot be renamed or deleted.",
     );
+  }
 }
 
 export function createFolder(

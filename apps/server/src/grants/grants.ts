@@ -35,8 +35,9 @@ export function grantAccess(
   const now = context.getCurrentTime();
   return runWithMailboxLock(context.db, mailboxId, async (transaction) => {
     const grantee = await getUser(transaction, granteeUserId);
-    if (grantee.mailboxId === mailboxId)
+    if (grantee.mailboxId === mailboxId) {
       throw createFieldError("grantee", "invalid", "is the mailbox's owner");
+    }
 
     const grants = await selectActiveGrants(transaction, mailboxId, now);
     const existing = grants.find(
@@ -54,8 +55,9 @@ export function grantAccess(
       details: { granteeName: grantee.name },
       createdAt: now,
     });
-    if (!existing)
+    if (!existing) {
       return insertGrant(transaction, { ...grant, createdAt: now });
+    }
     await updateGrant(transaction, existing.id, { accessLevel, expiresAt });
     return existing.id;
   });

@@ -28,21 +28,24 @@ export function convertToApiError(error: unknown): ApiError {
     );
   }
   const status = getHttpStatus(error);
-  if (status === 413)
+  if (status === 413) {
     return new ApiError(
       "request_too_large",
       "The request body exceeds this route's size limit.",
     );
-  if (status === 415)
+  }
+  if (status === 415) {
     return new ApiError(
       "unsupported_media_type",
       "The charset or Content-Encoding is not supported.",
     );
-  if (status < 500)
+  }
+  if (status < 500) {
     return new ApiError(
       "malformed_request",
       "The request's URL or body cannot be parsed.",
     );
+  }
   return new ApiError(
     "internal_error",
     "The server failed to handle the request.",
@@ -61,8 +64,9 @@ export function createProblemHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     if (status === 401) response.set("WWW-Authenticate", "Bearer");
-    if (extensions.retryAfterSeconds)
+    if (extensions.retryAfterSeconds) {
       response.set("Retry-After", String(extensions.retryAfterSeconds));
+    }
     response
       .status(status)
       .type("application/problem+json")

@@ -20,8 +20,9 @@ export async function getHeaders(
   messageIds: string[],
 ): Promise<MessageHeader[]> {
   const headers = await selectHeaders(db, viewer, messageIds);
-  if (headers.length < new Set(messageIds).size)
+  if (headers.length < new Set(messageIds).size) {
     throw createNotFoundError("message");
+  }
   return headers;
 }
 
@@ -64,7 +65,7 @@ export function changeMessages(
     viewer.mailboxId,
     async (transaction) => {
       const headers = await getHeaders(transaction, viewer, messageIds);
-      if (folderId)
+      if (folderId) {
         await moveMessages(
           transaction,
           viewer,
@@ -72,10 +73,12 @@ export function changeMessages(
           folderId,
           context.getCurrentTime(),
         );
-      if (flagged !== undefined)
+      }
+      if (flagged !== undefined) {
         await updateMessages(transaction, viewer.mailboxId, messageIds, {
           flagged,
         });
+      }
       return selectHeaders(transaction, viewer, messageIds);
     },
   );

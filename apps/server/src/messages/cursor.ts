@@ -19,12 +19,13 @@ export function encodeCursor({
 export function decodeCursor(cursor: string): SortKey {
   const [, draftFlag, time, sequenceNumber] =
     /^([01])-(\d{1,14})-(\d{1,18})$/.exec(cursor) ?? [];
-  if (!sequenceNumber)
+  if (!sequenceNumber) {
     throw createFieldError(
       "cursor",
       "invalid",
       "must be the nextCursor of an earlier page",
     );
+  }
   return {
     isDraft: draftFlag === "1",
     receivedAt: new Date(Number(time)),

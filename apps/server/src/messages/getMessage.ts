@@ -14,8 +14,9 @@ export async function getMessage(
   if (!message) throw createNotFoundError("message");
 
   const { recipient } = message;
-  if (message.status !== "draft" || recipient?.type !== "person")
+  if (message.status !== "draft" || recipient?.type !== "person") {
     return message;
+  }
   const identifier = decryptNationalId(context.config, recipient.identifier);
   return { ...message, recipient: { ...recipient, identifier } };
 }

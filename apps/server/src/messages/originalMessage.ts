@@ -16,8 +16,9 @@ export async function findOriginal(
   if (!originalId) return null;
 
   const original = await findMessageRow(db, originalId);
-  if (original?.mailboxId !== submission.mailboxId || original.isDraft)
+  if (original?.mailboxId !== submission.mailboxId || original.isDraft) {
     throw createNotFoundError("message");
+  }
   if (submission.replyToId && !original.replyAllowed) {
     throw new ApiError(
       "reply_not_allowed",

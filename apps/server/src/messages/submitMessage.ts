@@ -65,13 +65,15 @@ async function assertRepeatedSend(
   receipt: SendReceipt,
   contentHash: string,
 ): Promise<void> {
-  if (receipt.mailboxId !== author.mailboxId)
+  if (receipt.mailboxId !== author.mailboxId) {
     throw createNotFoundError("message");
+  }
   if (
     receipt.contentHash === contentHash &&
     (await findMessageRow(db, receipt.messageId))
-  )
+  ) {
     return;
+  }
   throw new ApiError(
     "message_already_sent",
     "A message with this id is already sent.",
@@ -106,8 +108,9 @@ function storeSubmission(
     author.mailboxId,
     async (transaction, mailbox) => {
       const receipt = await findSendReceipt(transaction, submission.id);
-      if (receipt)
+      if (receipt) {
         return assertRepeatedSend(transaction, author, receipt, contentHash);
+      }
 
       const message = {
         submission,
@@ -139,10 +142,12 @@ export async function submitMessage(
     submitMode === "send" && recipient && recipient.type !== "authority";
 
   await consumeRateLimit(context, SUBMIT_LIMITS[submitMode], author.userId);
-  if (isSentToNumber)
+  if (isSentToNumber) {
     await consumeRateLimit(context, FAILED_FORWARD_LIMIT, author.userId);
+  }
   await storeSubmission(context, author, submission);
-  if (isSentToNumber)
+  if (isSentToNumber) {
     await refundRateLimit(context, FAILED_FORWARD_LIMIT, author.userId);
+  }
   return getMessage(context, author, submission.id);
 }

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { test } from "vitest";
 
 import { createUser } from "../support/accounts.js";
 import { startTestServer } from "../support/testServer.js";

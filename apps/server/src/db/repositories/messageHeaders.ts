@@ -61,6 +61,14 @@ export function isInFolder(
     where mailbox_id = ${viewer.mailboxId} and ${folder} in (id::text, kind::text))`;
 }
 
+/**
+ * The subquery hides the number from the planner. Knowing that a page holds an
+ * average folder whole, it would read and sort all of a large one too.
+ */
+export function limitPage({ limit }: PageRequest): RawBuilder<unknown> {
+  return sql`limit (select ${limit}::integer)`;
+}
+
 export async function selectHeaderPage(
   db: Database,
   viewer: Viewer,
@@ -75,7 +83,7 @@ export async function selectHeaderPage(
     where ${isInFolder(viewer, page.folder ?? "inbox")} and ${matchesFilter(viewer, page.filter)}
       and (not is_draft or author_user_id = ${viewer.userId}) and ${isAfterCursor}
     order by is_draft desc, received_at desc, sequence_number desc
-    limit ${sql.lit(page.limit)}`.execute(db);
+    ${limitPage(page)}`.execute(db);
   return rows;
 }
 

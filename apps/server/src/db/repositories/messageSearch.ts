@@ -5,6 +5,7 @@ import { createSignature } from "../../text/signature.js";
 import type { Database } from "../database.js";
 import {
   isInFolder,
+  limitPage,
   matchesFilter,
   type PageRequest,
   selectHeaderColumns,
@@ -53,6 +54,6 @@ export async function selectSearchHits(
     join messages on messages.id = message_id
     where least(${offsets}) > 0 and ${isInFolder(viewer, search.folder)} and ${matchesFilter(viewer, search.filter)}
     order by candidates.received_at desc, candidates.sequence_number desc
-    limit ${sql.lit(search.limit)}`.execute(db);
+    ${limitPage(search)}`.execute(db);
   return rows;
 }
