@@ -1,14 +1,16 @@
-export type EnqueueTask = <Result>(
+import { createTaskQueue, type EnqueueTask } from "../async/taskQueue";
+
+export type EnqueueKeyedTask = <Result>(
   key: string,
   task: () => Promise<Result>,
 ) => Promise<Result>;
 
 /** Tasks with the same key run one at a time, in order, also after a failure. */
-export function createKeyedQueue(): EnqueueTask {
-  const lastTasks = new Map<string, Promise<unknown>>();
+export function createKeyedQueue(): EnqueueKeyedTask {
+  const queues = new Map<string, EnqueueTask>();
   return (key, task) => {
-    const result = (lastTasks.get(key) ?? Promise.resolve()).then(task, task);
-    lastTasks.set(key, result);
-    return result;
+    const enqueue = queues.get(key) ?? createTaskQueue();
+    queues.set(key, enqueue);
+    return enqueue(task);
   };
 }

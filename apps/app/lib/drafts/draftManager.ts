@@ -1,7 +1,7 @@
 import type { Services } from "../platform/services";
 import { createEmitter, type Emitter } from "../platform/subscription";
 import type { UserScope } from "../session/userScope";
-import { createKeyedQueue, type EnqueueTask } from "./createKeyedQueue";
+import { createKeyedQueue, type EnqueueKeyedTask } from "./createKeyedQueue";
 import type { Draft } from "./draft";
 import { createDraftStore, type DraftStore } from "./draftStore";
 
@@ -26,9 +26,9 @@ export interface DraftManager extends DraftScope {
   store: DraftStore;
   events: Emitter<DraftEvent>;
   /** Serializes a draft's save, send and delete requests, by draft id. */
-  enqueueRequest: EnqueueTask;
+  enqueueRequest: EnqueueKeyedTask;
   /** Serializes a draft's uploads, by draft id. */
-  enqueueUpload: EnqueueTask;
+  enqueueUpload: EnqueueKeyedTask;
   /** By attachment id. */
   uploadControllers: Map<string, AbortController>;
   /** By draft id. */

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { removeMessages } from "../../../../dev/api-server/messages";
 import { addMailbox } from "../../../../dev/api-server/state";
@@ -44,6 +45,19 @@ test("a reply has the subject, the quote and the deadline, and leads to Sent", a
   expect(listSentMessages()).toMatchObject([
     { replyToId: letter.id, body: "We accept." },
   ]);
+});
+
+test("after a send, the list of folders lies below Sent", async () => {
+  await startFromLetter("Reply");
+  await typeText("Message", "We accept.");
+  await pressButton("Send");
+  await findSentHeading();
+
+  act(() => router.back());
+
+  expect(
+    await screen.findByRole("heading", { name: "Folders" }),
+  ).toBeOnTheScreen();
 });
 
 test("a reply whose original is gone keeps its text as a new message", async () => {

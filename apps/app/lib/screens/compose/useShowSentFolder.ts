@@ -17,6 +17,6 @@ export function useShowSentFolder(draftId: string): () => void {
     const { mailboxId } = store.getDraft(draftId);
     const hasAccess = mailboxes?.some(({ id }) => id === mailboxId);
     if (hasAccess && mailboxId !== activeMailboxId) switchMailbox(mailboxId);
-    router.dismissTo(SENT_FOLDER_ROUTE);
+    router.dismissTo(SENT_FOLDER_ROUTE, { withAnchor: true });
   };
 }

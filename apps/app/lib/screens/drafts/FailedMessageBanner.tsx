@@ -17,7 +17,7 @@ export function FailedMessageBanner(): ReactElement | null {
       icon="alert-circle-outline"
       title={t("unsent.banner", { count: failedCount })}
       message={t("unsent.bannerAction")}
-      onPress={() => router.navigate(SENT_FOLDER_ROUTE)}
+      onPress={() => router.navigate(SENT_FOLDER_ROUTE, { withAnchor: true })}
     />
   );
 }
