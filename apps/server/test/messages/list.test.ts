@@ -117,6 +117,15 @@ describe("upcoming items", () => {
     expect(await listTitles()).toEqual(["Deadline"]);
   });
 
+  test("name an unserved legal notice by its subject", async () => {
+    await receiveMessage(server, user, {
+      subject: "Summons",
+      legalNotification: true,
+      appointments: [createAppointment("Hearing", 9)],
+    });
+    expect(await listTitles()).toEqual(["Summons"]);
+  });
+
   test("leave out Trash", async () => {
     await trashMessage(
       user,

@@ -18,7 +18,9 @@ export async function selectUpcomingItems(
   now: Date,
 ): Promise<UpcomingItem[]> {
   const { rows } = await sql<UpcomingRow>`
-    select item_id, kind, due_at, title, ${selectHeaderColumns(viewer)}
+    select item_id, kind, due_at, ${selectHeaderColumns(viewer)},
+      -- A legal notice shows only its header until it is served.
+      case when legal_notification and opened_at is null then subject else title end as title
     from (
       select id as item_id, id as message_id, 'deadline' as kind, reply_deadline as due_at, subject as title
       from messages where mailbox_id = ${viewer.mailboxId} and reply_deadline > ${now} and replied_at is null
