@@ -84,6 +84,7 @@ test("reply", async ({ app, capture, page, person, text }) => {
   await app.press(text.common.close);
   await app.press(text.compose.close.keep);
   await app.goBack();
+  await app.waitUntilHidden(toast.saved);
   await capture("failed-banner", app.findText(unsent.banner_one));
   await app.findText(unsent.banner_one).click();
   await capture("failed-row", app.findControl(unsent.resend), SCROLLED);

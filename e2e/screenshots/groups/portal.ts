@@ -10,6 +10,7 @@ test("portal", async ({ app, capture, page, portalText }) => {
   await capture("welcome", app.findText(welcome.title));
   await app.press(welcome.signIn.current, "link");
   await selectLogin(page, CITIZEN.login);
+  await page.waitForURL("**/portal/devices");
   await capture("devices", app.findText(devices.introduction));
   await capture("blocked-devices", app.findText("Pixel 8"), {
     scrollToContent: true,
@@ -35,6 +36,7 @@ test("portal", async ({ app, capture, page, portalText }) => {
   await page.goto(portalUrl);
   await app.press(welcome.signIn.legacy, "link");
   await selectLogin(page, DELEGATOR.login);
+  await page.waitForURL("**/portal/devices");
   await capture("devices-empty", app.findText(devices.introduction));
   await app.press(access.navigation, "link");
   await capture("access", app.findText(access.introduction));

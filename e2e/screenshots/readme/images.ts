@@ -20,7 +20,10 @@ async function takePicture(content: Locator): Promise<Picture> {
 }
 
 test("readme", async ({ app, browser, page, text }) => {
-  const canvas = await browser.newPage({ isMobile: false });
+  const canvas = await browser.newPage({
+    isMobile: false,
+    deviceScaleFactor: 1,
+  });
   function writeImage(
     fileName: string,
     pictures: Picture[],
@@ -30,7 +33,7 @@ test("readme", async ({ app, browser, page, text }) => {
     return writeMontage(canvas, outputPath, pictures, {
       columnCount: pictures.length,
       pictureWidth,
-      cornerRadius: 24,
+      cornerRadius: 32,
     });
   }
 

@@ -60,6 +60,14 @@ export async function setTextScale(page: Page, scale: number): Promise<void> {
   await waitForStableLayout(page);
 }
 
+/** Reserves the space of a status bar and a home indicator. */
+export async function emulateSafeArea(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", {
+    insets: { top: 24, bottom: 20 },
+  });
+}
+
 /** Lets `withTimersPaused` defer long timers, such as a toast's timeout. */
 export async function installTimerGate(context: BrowserContext): Promise<void> {
   await context.addInitScript((minDelayMs) => {

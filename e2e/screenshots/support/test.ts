@@ -7,7 +7,7 @@ import type {} from "../../../dev/services/browser/createBrowserServices";
 import { test as e2eTest } from "../../support/test";
 import { AppDriver, type Translations } from "./AppDriver";
 import { type Capture, createCapture } from "./capture";
-import { installTimerGate } from "./rendering";
+import { emulateSafeArea, installTimerGate } from "./rendering";
 
 interface Fixtures {
   text: Translations;
@@ -25,7 +25,10 @@ export const test = e2eTest.extend<Fixtures>({
   text: ({ locale }, provide) => provide(locale === "da-DK" ? danish : english),
   portalText: ({ locale }, provide) =>
     provide(locale === "da-DK" ? danishPortal : englishPortal),
-  app: ({ page, text }, provide) => provide(new AppDriver(page, text)),
+  app: async ({ page, text }, provide) => {
+    await emulateSafeArea(page);
+    await provide(new AppDriver(page, text));
+  },
   capture: async ({ locale }, provide, { title }) =>
     provide(await createCapture(title, resolveLanguage(locale ?? null))),
 });
