@@ -2,9 +2,8 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { Authority } from "../api/generated/schema";
 import { useApi } from "../session";
+import { HOUR_MS } from "../time/constants";
 import { authorityKeys } from "./authorityKeys";
-
-const STALE_TIME_MS = 60 * 60 * 1000;
 
 /** The whole directory, so that it can be searched offline. */
 export function useAuthorities(): UseQueryResult<Authority[]> {
@@ -13,6 +12,6 @@ export function useAuthorities(): UseQueryResult<Authority[]> {
     queryKey: authorityKeys.list,
     queryFn: async ({ signal }) =>
       (await api.get("/authorities", { signal })).items,
-    staleTime: STALE_TIME_MS,
+    staleTime: HOUR_MS,
   });
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { AppErrorCode } from "../errors/AppError";
 import type { KeyValueStore } from "../platform/cacheStorage";
+import { readJson, tryWriteJson } from "../session/jsonStorage";
 import { type Draft, isUnsent, mayExistOnServer } from "./draft";
 
 const KEY_PREFIX = "drafts/";
@@ -14,6 +15,8 @@ export interface DraftState {
   drafts: Record<string, Draft>;
   /** By attachment id. Not persisted. */
   uploads: Record<string, UploadState | undefined>;
+  /** By draft id. True while the latest change exists only in memory. */
+  hasWriteFailed: Record<string, boolean>;
 }
 
 export interface DraftStore {
@@ -38,10 +41,9 @@ export function selectDraft({ drafts }: DraftState, id: string): Draft {
 function loadDrafts(storage: KeyValueStore): Record<string, Draft> {
   const drafts: Record<string, Draft> = {};
   for (const key of storage.getAllKeys()) {
-    const json = key.startsWith(KEY_PREFIX) ? storage.getItem(key) : null;
-    if (json === null) continue;
-    const draft: Draft = JSON.parse(json);
-    drafts[draft.id] = draft;
+    if (!key.startsWith(KEY_PREFIX)) continue;
+    const draft = readJson<Draft>(storage, key);
+    if (draft) drafts[draft.id] = draft;
   }
   return drafts;
 }
@@ -58,18 +60,26 @@ export function createDraftStore(storage: KeyValueStore): DraftStore {
   const state = createStore<DraftState>(() => ({
     drafts: loadDrafts(storage),
     uploads: {},
+    hasWriteFailed: {},
   }));
 
   function getDraft(id: string): Draft {
     return selectDraft(state.getState(), id);
   }
 
-  function setDraft(draft: Draft): void {
+  function persistDraft(draft: Draft): boolean {
     const key = KEY_PREFIX + draft.id;
-    if (shouldPersist(draft)) storage.setItem(key, JSON.stringify(draft));
-    else storage.deleteItem(key);
-    state.setState(({ drafts }) => ({
+    if (shouldPersist(draft)) return tryWriteJson(storage, key, draft);
+    storage.deleteItem(key);
+    return true;
+  }
+
+  /** Also with a full disk, so that a send or save has the latest text. */
+  function setDraft(draft: Draft): void {
+    const isPersisted = persistDraft(draft);
+    state.setState(({ drafts, hasWriteFailed }) => ({
       drafts: { ...drafts, [draft.id]: draft },
+      hasWriteFailed: { ...hasWriteFailed, [draft.id]: !isPersisted },
     }));
   }
 

@@ -3,6 +3,7 @@ import { closeDraft } from "./closeDraft";
 import { createEmptyDraft } from "./createDraft";
 import { detachFromServer, type Draft, isClosed } from "./draft";
 import type { DraftManager } from "./draftManager";
+import { UNKNOWN_REVISION } from "./serverDraft";
 import { scheduleSave, syncDraft } from "./syncDraft";
 
 type DraftEdit = Partial<Pick<Draft, "content" | "attachments" | "original">>;
@@ -41,13 +42,13 @@ export function discardDraft(manager: DraftManager, id: string): void {
 /** Discards a draft that this device has never opened, also while offline. */
 export function discardServerDraft(
   manager: DraftManager,
-  { id, mailboxId }: MessageHeader,
+  { id, mailboxId, receivedAt }: MessageHeader,
 ): void {
-  // Any revision marks the draft as one that the server has to delete.
   const draft = {
     ...createEmptyDraft(manager.services.crypto.createUuid(), mailboxId),
     messageId: id,
-    revision: 0,
+    revision: UNKNOWN_REVISION,
+    updatedAt: Date.parse(receivedAt),
   };
   manager.store.setDraft(draft);
   discardDraft(manager, draft.id);

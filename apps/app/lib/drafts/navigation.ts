@@ -1,7 +1,13 @@
 import { router } from "expo-router";
 
+import type { ComposeParams } from "./findDraft";
+
 export const SENT_FOLDER_ROUTE = "/folders/sent";
 
-export function showDraft(draftId: string): void {
-  router.push({ pathname: "/compose", params: { draftId } });
+/**
+ * Opens the one Compose screen. After a double tap, a second form beneath it
+ * would hold the old text and write it back to the draft.
+ */
+export function showCompose(params: ComposeParams): void {
+  router.push({ pathname: "/compose", params }, { dangerouslySingular: true });
 }

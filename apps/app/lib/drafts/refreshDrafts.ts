@@ -1,8 +1,9 @@
 import type { Message } from "../messages/types";
-import { closeDraft, fetchMessage } from "./closeDraft";
+import { closeDraft, releaseAttachments } from "./closeDraft";
 import { createDraftFromMessage } from "./createDraft";
 import { type Draft, isDeviceOnly, isUnsent } from "./draft";
 import type { DraftManager } from "./draftManager";
+import { fetchMessage } from "./serverDraft";
 
 /** The server holds all of the draft, so the server's version can replace it. */
 function isReplaceable(
@@ -29,21 +30,22 @@ async function canWriteFrom(
 }
 
 function adoptServerVersion(
-  { store }: DraftManager,
+  manager: DraftManager,
   draft: Draft,
   message: Message,
 ): void {
   const serverDraft = createDraftFromMessage(message);
-  store.setDraft({
-    ...serverDraft,
-    id: draft.id,
-    attachments: serverDraft.attachments.map(
-      (attachment) =>
-        draft.attachments.find(
-          ({ uploadId }) => uploadId === attachment.uploadId,
-        ) ?? attachment,
-    ),
-  });
+  const attachments = serverDraft.attachments.map(
+    (attachment) =>
+      draft.attachments.find(
+        ({ uploadId }) => uploadId === attachment.uploadId,
+      ) ?? attachment,
+  );
+  manager.store.setDraft({ ...serverDraft, id: draft.id, attachments });
+  releaseAttachments(
+    manager,
+    draft.attachments.filter((attachment) => !attachments.includes(attachment)),
+  );
 }
 
 async function refreshDraft(manager: DraftManager, id: string): Promise<void> {

@@ -13,7 +13,7 @@ import { syncDraft } from "./syncDraft";
 
 const drafts = setUpTestDrafts();
 
-function send() {
+function sendMessage() {
   return sendDraft(drafts.manager, DRAFT_ID);
 }
 
@@ -25,14 +25,14 @@ function getSentBodies() {
 async function sendWithoutResponse() {
   drafts.api.dropNextResponse(SUBMIT_ROUTE);
   drafts.api.dropNextResponse(SUBMIT_ROUTE);
-  await send();
+  await sendMessage();
 }
 
 test("a draft is sending, then sent, and leaves nothing on the device", async () => {
   drafts.writeDraft();
   await drafts.attachFiles(createFile("Form.pdf"));
 
-  const sending = send();
+  const sending = sendMessage();
   expect(drafts.getDraft().status).toBe("sending");
   await sending;
 
@@ -43,7 +43,7 @@ test("a draft is sending, then sent, and leaves nothing on the device", async ()
 
 test("a double tap makes one request", async () => {
   drafts.writeDraft();
-  await Promise.all([send(), send()]);
+  await Promise.all([sendMessage(), sendMessage()]);
   expect(drafts.countRequests(SUBMIT_ROUTE)).toBe(1);
 });
 
@@ -52,7 +52,7 @@ test("a send waits for an upload", async () => {
   drafts.writeDraft();
   await drafts.attachFiles(createFile("Form.pdf"));
 
-  const sending = send();
+  const sending = sendMessage();
   await waitUntil(() => drafts.api.state.files.length === 1);
   expect(getSentBodies()).toEqual([]);
   releaseUpload();
@@ -69,7 +69,7 @@ test("a message is not sent without a file whose upload failed", async () => {
   drafts.writeDraft();
   await drafts.attachFiles(createFile("Form.pdf"));
 
-  await send();
+  await sendMessage();
 
   expect(drafts.getDraft().failure?.code).toBe("internal_error");
   expect(getSentBodies()).toEqual([]);
@@ -81,7 +81,7 @@ test("an upload that the server has removed is uploaded again", async () => {
   await syncDraft(drafts.manager, DRAFT_ID);
   drafts.api.state.files = [];
 
-  await send();
+  await sendMessage();
 
   expect(drafts.listSentMessages()).toMatchObject([
     { attachments: [{ fileName: "Form.pdf" }] },
@@ -92,9 +92,9 @@ test("a server error fails the message, and a resend delivers it", async () => {
   drafts.writeDraft();
   drafts.api.refuseNext(SUBMIT_ROUTE, "internal_error");
 
-  await send();
+  await sendMessage();
   expect(drafts.getDraft().status).toBe("failed");
-  await send();
+  await sendMessage();
 
   expect(getSentBodies()).toEqual(["First version"]);
 });
@@ -104,10 +104,10 @@ test("a reply whose original is gone can be sent as a new message", async () => 
   drafts.writeDraft({ original: { kind: "reply", messageId: letter.id } });
   removeMessages(drafts.api.state, [letter.id]);
 
-  await send();
+  await sendMessage();
   expect(drafts.getDraft().failure?.code).toBe("message_not_found");
   removeOriginal(drafts.manager, DRAFT_ID);
-  await send();
+  await sendMessage();
 
   expect(getSentBodies()).toEqual(["First version"]);
 });
@@ -120,7 +120,7 @@ describe("when the response to a send is dropped", () => {
     drafts.manager.events.subscribe(({ type }) => handleEvent(type));
     drafts.api.dropNextResponse(SUBMIT_ROUTE);
 
-    await send();
+    await sendMessage();
 
     expect(handleEvent.mock.calls).toEqual([["sent"]]);
   });
@@ -129,7 +129,7 @@ describe("when the response to a send is dropped", () => {
     await sendWithoutResponse();
     expect(drafts.getDraft().status).toBe("failed");
 
-    await send();
+    await sendMessage();
 
     expect(drafts.getDraft().status).toBe("sent");
     expect(getSentBodies()).toEqual(["First version"]);
@@ -149,7 +149,7 @@ describe("when the response to a send is dropped", () => {
     await sendWithoutResponse();
     drafts.typeBody("Second version");
 
-    await send();
+    await sendMessage();
 
     await waitUntil(() => drafts.listServerDrafts().length === 1);
     expect(getSentBodies()).toEqual(["First version"]);
@@ -177,7 +177,7 @@ describe("when the process is killed during a send", () => {
 
   test("a message that arrived becomes sent", async () => {
     drafts.api.holdNextResponse(SUBMIT_ROUTE);
-    void send();
+    void sendMessage();
     await waitUntil(() => getSentBodies().length === 1);
 
     await drafts.restart();
@@ -189,7 +189,7 @@ describe("when the process is killed during a send", () => {
   test("a message that did not arrive fails, and does not send itself", async () => {
     drafts.api.holdNextResponse(UPLOAD_ROUTE);
     await drafts.attachFiles(createFile("Form.pdf"));
-    void send();
+    void sendMessage();
     await waitUntil(() => drafts.api.state.files.length === 1);
 
     await drafts.restart();

@@ -11,7 +11,7 @@ import { syncDraft } from "./syncDraft";
 
 const drafts = setUpTestDrafts();
 
-function sync() {
+function saveDraft() {
   return syncDraft(drafts.manager, DRAFT_ID);
 }
 
@@ -70,11 +70,11 @@ test("a draft written offline is saved on reconnect, and not sent", async () => 
 test("an edit during a save follows it, with the new revision", async () => {
   const releaseSave = drafts.api.holdNextResponse(SUBMIT_ROUTE);
   drafts.writeDraft();
-  const firstSync = sync();
+  const firstSync = saveDraft();
   await waitUntil(() => getServerBodies().length === 1);
 
   drafts.typeBody("Second version");
-  const secondSync = sync();
+  const secondSync = saveDraft();
   releaseSave();
   await Promise.all([firstSync, secondSync]);
 
@@ -84,18 +84,18 @@ test("an edit during a save follows it, with the new revision", async () => {
 test("a lost response to a save does not duplicate the draft", async () => {
   drafts.writeDraft();
   drafts.api.dropNextResponse(SUBMIT_ROUTE);
-  await sync();
+  await saveDraft();
   drafts.typeBody("Second version");
 
   await drafts.restart();
-  await sync();
+  await saveDraft();
 
   expect(getServerBodies()).toEqual(["Second version"]);
 });
 
 test("a draft discarded offline is deleted from the server after a restart", async () => {
   drafts.writeDraft();
-  await sync();
+  await saveDraft();
   drafts.setOnline(false);
   discardDraft(drafts.manager, DRAFT_ID);
 
@@ -125,7 +125,7 @@ test("changing the sender during a save leaves one draft, in the new mailbox", a
 test("a draft keeps its text when access to its mailbox ends", async () => {
   const company = addCompanyMailbox();
   drafts.writeDraft({ mailboxId: company.id })();
-  await sync();
+  await saveDraft();
   drafts.api.state.mailboxes = drafts.api.state.mailboxes.filter(
     ({ id }) => id !== company.id,
   );
@@ -143,7 +143,7 @@ describe("after a change on another device", () => {
 
   beforeEach(async () => {
     closeForm = drafts.writeDraft();
-    await sync();
+    await saveDraft();
   });
 
   function submitElsewhere(submitMode: "draft" | "send") {
@@ -160,7 +160,7 @@ describe("after a change on another device", () => {
   async function closeAndRefresh() {
     closeForm();
     await refreshDrafts(drafts.manager);
-    await sync();
+    await saveDraft();
   }
 
   test("an edit replaces the device's saved text", async () => {
@@ -173,8 +173,21 @@ describe("after a change on another device", () => {
     await submitElsewhere("draft");
     await refreshDrafts(drafts.manager);
     drafts.typeBody("This device");
-    await sync();
+    await saveDraft();
     expect(getServerBodies().sort()).toEqual(["Other device", "This device"]);
+  });
+
+  test("a file that was removed leaves this device too", async () => {
+    await drafts.attachFiles(createFile("Form.pdf"));
+    await saveDraft();
+    await drafts.manager.api.post("/messages", {
+      body: {
+        ...createSubmission(drafts.getDraft(), "draft"),
+        attachmentIds: [],
+      },
+    });
+    await closeAndRefresh();
+    expect(drafts.controls.files.listPaths()).toEqual([]);
   });
 
   test("a sent draft does not come back", async () => {

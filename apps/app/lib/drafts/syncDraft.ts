@@ -1,7 +1,7 @@
 import { uploadAttachments } from "./attachments/uploadAttachments";
-import { deleteServerDraft } from "./closeDraft";
 import { hasUnsavedEdits } from "./draft";
 import type { DraftManager } from "./draftManager";
+import { deleteServerDraft } from "./serverDraft";
 import { submitDraft } from "./submitDraft";
 
 const SAVE_DELAY_MS = 1500;

@@ -3,13 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { useToast } from "../components";
 import { ERROR_TABLE } from "../errors/errorTable";
+import { useMailboxControls } from "../mailboxes/useMailboxControls";
 import type { DraftManager } from "./draftManager";
-import { showDraft } from "./navigation";
+import { showCompose } from "./navigation";
 
 /** Reports the outcome of a send on whichever screen the user has moved to. */
 export function useSendToasts({ events, openDraftIds }: DraftManager): void {
   const { t } = useTranslation("compose");
   const { showToast } = useToast();
+  const { switchMailbox } = useMailboxControls();
 
   useEffect(
     () =>
@@ -28,10 +30,14 @@ export function useSendToasts({ events, openDraftIds }: DraftManager): void {
               .supportCode,
           action: {
             label: t("toast.open"),
-            onPress: () => showDraft(draft.id),
+            onPress() {
+              // The form reads the original from the active mailbox.
+              switchMailbox(draft.mailboxId);
+              showCompose({ draftId: draft.id });
+            },
           },
         });
       }),
-    [events, openDraftIds, showToast, t],
+    [events, openDraftIds, showToast, switchMailbox, t],
   );
 }

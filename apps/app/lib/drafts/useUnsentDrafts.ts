@@ -7,25 +7,39 @@ import { useServerDrafts } from "./queries";
 import { useWritableMailboxes } from "./useWritableMailboxes";
 
 /**
- * The active mailbox's drafts on this device, the latest first. The user's own
- * mailbox also lists those whose mailbox the user can no longer write from.
+ * Returns a function that gives the mailbox whose Sent folder lists a draft.
+ * That is the user's own if the user can no longer write from the draft's.
  */
-export function useLocalDraftIds(status?: Draft["status"]): string[] {
-  const activeMailboxId = useActiveMailboxId();
+function useListingMailboxId(): (draft: Draft) => string {
   const ownMailboxId = useCurrentUser().mailboxId;
   const mailboxes = useWritableMailboxes();
-
-  function isListed({ mailboxId }: Draft): boolean {
+  return ({ mailboxId }) => {
     const hasAccess = mailboxes?.some(({ id }) => id === mailboxId) ?? true;
-    return (hasAccess ? mailboxId : ownMailboxId) === activeMailboxId;
-  }
+    return hasAccess ? mailboxId : ownMailboxId;
+  };
+}
 
+/** The active mailbox's drafts on this device, the latest first. */
+export function useLocalDraftIds(): string[] {
+  const activeMailboxId = useActiveMailboxId();
+  const getMailboxId = useListingMailboxId();
   return useDraftState(({ drafts }) =>
     Object.values(drafts)
-      .filter((draft) => isUnsent(draft) && isListed(draft))
-      .filter((draft) => status === undefined || draft.status === status)
+      .filter(
+        (draft) => isUnsent(draft) && getMailboxId(draft) === activeMailboxId,
+      )
       .sort((first, second) => second.updatedAt - first.updatedAt)
       .map(({ id }) => id),
+  );
+}
+
+/** For each failed message, the id of the mailbox that lists it. */
+export function useFailedMailboxIds(): string[] {
+  const getMailboxId = useListingMailboxId();
+  return useDraftState(({ drafts }) =>
+    Object.values(drafts)
+      .filter(({ status }) => status === "failed")
+      .map(getMailboxId),
   );
 }
 

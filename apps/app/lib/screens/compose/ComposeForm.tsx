@@ -20,6 +20,7 @@ import { SubjectField } from "./fields/SubjectField";
 import { ForwardConfirmation } from "./ForwardConfirmation";
 import { OriginalSection } from "./OriginalSection";
 import { SaveDraftButton } from "./SaveDraftButton";
+import { StorageNotice } from "./StorageNotice";
 import { useComposeForm } from "./useComposeForm";
 import { useSendAction } from "./useSendAction";
 
@@ -67,34 +68,38 @@ export function ComposeForm({
           />
         }
       >
+        <StorageNotice draftId={draftId} />
         <ComposeNotices
           draftId={draftId}
           original={original}
           onRetry={send.requestSend}
         />
         {kind === "forward" && (
-          <RecipientTypeField original={originalHeader} isLocked={isSending} />
+          <RecipientTypeField
+            original={originalHeader}
+            isReadOnly={isSending}
+          />
         )}
         <Card>
           <FromField
             draftId={draftId}
-            isLocked={isSending || original !== null}
+            isReadOnly={isSending || original !== null}
           />
-          {kind === "new" && <AuthorityFields isLocked={isSending} />}
+          {kind === "new" && <AuthorityFields isReadOnly={isSending} />}
           {kind === "forward" && (
-            <ForwardRecipientFields isLocked={isSending} />
+            <ForwardRecipientFields isReadOnly={isSending} />
           )}
           {original?.kind === "reply" && (
             <ReplyRecipientField originalId={original.messageId} />
           )}
           <Divider inset="text" />
-          <SubjectField isLocked={isSending} />
+          <SubjectField isReadOnly={isSending} />
           <Divider inset="text" />
-          <BodyField kind={kind} isLocked={isSending} />
+          <BodyField kind={kind} isReadOnly={isSending} />
         </Card>
         <AttachmentsSection
           draftId={draftId}
-          isLocked={isSending}
+          isReadOnly={isSending}
           isAddingFiles={isAddingFiles}
           onAddingFilesChange={setIsAddingFiles}
         />

@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from "../../components";
-import { showDraft } from "../../drafts/navigation";
+import { showCompose } from "../../drafts/navigation";
 import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
 import type { MessageHeader } from "../../messages/types";
@@ -61,7 +61,7 @@ export function DraftRow({
         aria-label={[statusText, recipientText, subjectText, dateText].join(
           ", ",
         )}
-        onPress={() => showDraft(draftId)}
+        onPress={() => showCompose({ draftId })}
         style={styles.row}
       >
         {!isNarrow && <SectorTile sector={sector} />}

@@ -6,15 +6,14 @@ import { useAuthorities } from "../../authorities/queries";
 import { Button, Text } from "../../components";
 import type { SendFailure } from "../../drafts/draft";
 import { useDraft, useDraftManager } from "../../drafts/DraftsProvider";
-import { showDraft } from "../../drafts/navigation";
+import { showCompose } from "../../drafts/navigation";
 import { canResend, sendDraft } from "../../drafts/sendDraft";
 import { AppError } from "../../errors";
 import { describeError } from "../../errors/describeError";
 import { useIsOffline } from "../../query";
 import { layout, spacing } from "../../theme";
+import { MINUTE_MS } from "../../time/constants";
 import { DraftRow } from "./DraftRow";
-
-const MINUTE_MS = 60_000;
 
 interface LocalDraftRowProps {
   draftId: string;
@@ -90,7 +89,7 @@ function FailureDetails({
           size="compact"
           icon="create-outline"
           label={t("unsent.edit")}
-          onPress={() => showDraft(draftId)}
+          onPress={() => showCompose({ draftId })}
         />
       )}
     </View>

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionBar, ActionBarButton, Button } from "../../components";
+import { showCompose } from "../../drafts/navigation";
 import { MoveSheet } from "../../folders/MoveSheet";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import { PurgeDialog } from "../../messages/PurgeDialog";
@@ -15,12 +15,6 @@ interface MessageActionBarProps {
   hasFlagButton: boolean;
   /** Called when the message leaves its folder. */
   onClose: () => void;
-}
-
-function openCompose(
-  params: { replyToId: string } | { forwardOfId: string },
-): void {
-  router.push({ pathname: "/compose", params }, { dangerouslySingular: true });
 }
 
 export function MessageActionBar({
@@ -60,7 +54,7 @@ export function MessageActionBar({
       <Button
         icon="arrow-undo"
         label={t("action.reply")}
-        onPress={() => openCompose({ replyToId: id })}
+        onPress={() => showCompose({ replyToId: id })}
       />
     );
   }
@@ -73,7 +67,7 @@ export function MessageActionBar({
           <ActionBarButton
             icon="arrow-redo-outline"
             label={t("action.forward")}
-            onPress={() => openCompose({ forwardOfId: id })}
+            onPress={() => showCompose({ forwardOfId: id })}
           />
         )}
         <ActionBarButton

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, StatusView } from "../../components";
+import { showCompose } from "../../drafts/navigation";
 import { AppError, ErrorBanner, ErrorView } from "../../errors";
 import { OfflineBanner } from "../../query";
 import { BodySkeleton } from "./body/BodySkeleton";
@@ -39,12 +39,7 @@ export function MessageViewContent({
         <StatusView icon="create-outline" title={t("draft.title")}>
           <Button
             label={t("draft.open")}
-            onPress={() =>
-              router.push({
-                pathname: "/compose",
-                params: { draftId: messageId },
-              })
-            }
+            onPress={() => showCompose({ draftId: messageId })}
           />
         </StatusView>
       );

@@ -20,14 +20,14 @@ import { useLimitTexts } from "./useLimitTexts";
 
 interface AttachmentsSectionProps {
   draftId: string;
-  isLocked: boolean;
+  isReadOnly: boolean;
   isAddingFiles: boolean;
   onAddingFilesChange: (isAddingFiles: boolean) => void;
 }
 
 export function AttachmentsSection({
   draftId,
-  isLocked,
+  isReadOnly,
   isAddingFiles,
   onAddingFilesChange,
 }: AttachmentsSectionProps): ReactElement {
@@ -63,7 +63,7 @@ export function AttachmentsSection({
               key={attachment.id}
               draftId={draftId}
               attachment={attachment}
-              isLocked={isLocked}
+              isReadOnly={isReadOnly}
             />
           ))}
         </RowSection>
@@ -73,7 +73,7 @@ export function AttachmentsSection({
         {canAttach && (
           <AttachButtons
             draftId={draftId}
-            disabled={isLocked || isAddingFiles}
+            disabled={isReadOnly || isAddingFiles}
             onAddingFilesChange={onAddingFilesChange}
           />
         )}

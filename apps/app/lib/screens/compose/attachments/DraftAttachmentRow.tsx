@@ -16,13 +16,13 @@ import { useIsOffline } from "../../../query";
 interface DraftAttachmentRowProps {
   draftId: string;
   attachment: DraftAttachment;
-  isLocked: boolean;
+  isReadOnly: boolean;
 }
 
 export function DraftAttachmentRow({
   draftId,
   attachment,
-  isLocked,
+  isReadOnly,
 }: DraftAttachmentRowProps): ReactElement {
   const { t } = useTranslation("compose");
   const manager = useDraftManager();
@@ -83,7 +83,7 @@ export function DraftAttachmentRow({
       subtitle={statusText ? "" : waitingText}
       {...(statusText && { "aria-label": statusText })}
       onPress={showPreview}
-      action={isLocked ? undefined : actions}
+      action={isReadOnly ? undefined : actions}
     >
       {isUploading && (
         <ProgressBar

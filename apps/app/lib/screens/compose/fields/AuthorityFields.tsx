@@ -14,9 +14,9 @@ import { useRecipientError } from "./useRecipientError";
 
 /** The recipient from the directory, then its topic if it has several. */
 export function AuthorityFields({
-  isLocked,
+  isReadOnly,
 }: {
-  isLocked: boolean;
+  isReadOnly: boolean;
 }): ReactElement {
   const { t } = useTranslation("compose");
   const { control, setValue, clearErrors } = useFormContext<DraftContent>();
@@ -49,7 +49,7 @@ export function AuthorityFields({
         value={authorityName}
         placeholder={t("placeholders.authority")}
         error={error}
-        onPress={isLocked ? undefined : directoryPicker.open}
+        onPress={isReadOnly ? undefined : directoryPicker.open}
       />
       {(topics.length > 1 || topic.fieldState.error) && (
         <>
@@ -59,7 +59,7 @@ export function AuthorityFields({
             value={topic.field.value}
             placeholder={t("placeholders.topic")}
             error={topic.fieldState.error && t("errors.topic")}
-            onPress={isLocked ? undefined : topicPicker.open}
+            onPress={isReadOnly ? undefined : topicPicker.open}
           />
         </>
       )}

@@ -14,10 +14,10 @@ import { useTextError } from "./useTextError";
 
 interface BodyFieldProps {
   kind: ComposeKind;
-  isLocked: boolean;
+  isReadOnly: boolean;
 }
 
-export function BodyField({ kind, isLocked }: BodyFieldProps): ReactElement {
+export function BodyField({ kind, isReadOnly }: BodyFieldProps): ReactElement {
   const { t } = useTranslation("compose");
   const {
     field: { ref, value, onChange },
@@ -37,7 +37,7 @@ export function BodyField({ kind, isLocked }: BodyFieldProps): ReactElement {
         accessibilityHint={error}
         value={value}
         onChangeText={onChange}
-        readOnly={isLocked}
+        readOnly={isReadOnly}
         multiline
         scrollEnabled={false}
         style={[styles.input, styles[variant]]}

@@ -11,23 +11,23 @@ import { useRecipientError } from "./useRecipientError";
 const NUMBER_MAX_LENGTH = 40;
 
 export function ForwardRecipientFields({
-  isLocked,
+  isReadOnly,
 }: {
-  isLocked: boolean;
+  isReadOnly: boolean;
 }): ReactElement {
   const type = useWatch<DraftContent, "recipientType">({
     name: "recipientType",
   });
-  if (type === "authority") return <AuthorityFields isLocked={isLocked} />;
-  return <NumberField type={type} isLocked={isLocked} />;
+  if (type === "authority") return <AuthorityFields isReadOnly={isReadOnly} />;
+  return <NumberField type={type} isReadOnly={isReadOnly} />;
 }
 
 interface NumberFieldProps {
   type: "person" | "business";
-  isLocked: boolean;
+  isReadOnly: boolean;
 }
 
-function NumberField({ type, isLocked }: NumberFieldProps): ReactElement {
+function NumberField({ type, isReadOnly }: NumberFieldProps): ReactElement {
   const { t } = useTranslation("compose");
   const {
     field: { ref, value, onChange },
@@ -43,7 +43,7 @@ function NumberField({ type, isLocked }: NumberFieldProps): ReactElement {
       error={error}
       value={value}
       onChangeText={onChange}
-      readOnly={isLocked}
+      readOnly={isReadOnly}
       inputMode="numeric"
       autoComplete="off"
       maxLength={NUMBER_MAX_LENGTH}

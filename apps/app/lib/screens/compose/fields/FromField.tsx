@@ -11,13 +11,13 @@ import { usePicker } from "./usePicker";
 
 interface FromFieldProps {
   draftId: string;
-  isLocked: boolean;
+  isReadOnly: boolean;
 }
 
 /** Renders nothing for a user who can write from one mailbox only. */
 export function FromField({
   draftId,
-  isLocked,
+  isReadOnly,
 }: FromFieldProps): ReactElement | null {
   const { t } = useTranslation("compose");
   const manager = useDraftManager();
@@ -32,7 +32,7 @@ export function FromField({
       <FieldRow
         label={t("fields.from")}
         value={mailbox.ownerName}
-        onPress={isLocked ? undefined : picker.open}
+        onPress={isReadOnly ? undefined : picker.open}
       />
       <Divider inset="text" />
       <ChoiceSheet

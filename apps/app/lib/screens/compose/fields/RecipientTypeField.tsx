@@ -14,12 +14,12 @@ const RECIPIENT_TYPES: RecipientType[] = ["person", "business", "authority"];
 
 interface RecipientTypeFieldProps {
   original: MessageHeader | undefined;
-  isLocked: boolean;
+  isReadOnly: boolean;
 }
 
 export function RecipientTypeField({
   original,
-  isLocked,
+  isReadOnly,
 }: RecipientTypeFieldProps): ReactElement {
   const { t } = useTranslation("compose");
   const { control, setValue, clearErrors } = useFormContext<DraftContent>();
@@ -59,7 +59,7 @@ export function RecipientTypeField({
             key={type}
             label={t(`recipientType.${type}`)}
             selected={type === selectedType}
-            disabled={isLocked}
+            disabled={isReadOnly}
             onPress={() => selectType(type)}
           />
         ))}

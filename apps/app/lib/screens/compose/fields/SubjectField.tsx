@@ -13,9 +13,9 @@ import { FieldRow } from "./FieldRow";
 import { useTextError } from "./useTextError";
 
 export function SubjectField({
-  isLocked,
+  isReadOnly,
 }: {
-  isLocked: boolean;
+  isReadOnly: boolean;
 }): ReactElement {
   const { t } = useTranslation("compose");
   const { control, setFocus } = useFormContext<DraftContent>();
@@ -42,7 +42,7 @@ export function SubjectField({
         accessibilityHint={error}
         value={value}
         onChangeText={onChange}
-        readOnly={isLocked}
+        readOnly={isReadOnly}
         // A long subject wraps, but Return still moves on.
         multiline
         scrollEnabled={false}
