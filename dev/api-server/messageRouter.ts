@@ -7,16 +7,16 @@ import type {
   MessageHeader,
   UpcomingItem,
 } from "../../apps/app/lib/api/generated/schema";
-import { foldText } from "../../apps/server/src/text/folding";
+import { foldText, splitSearchWords } from "../../apps/server/src/text/folding";
 import { getMailbox, getMessage } from "./access";
 import { getDetail, getHeader, removeMessages, sortMessages } from "./messages";
 import { ProblemError } from "./problems";
 import type { ApiState } from "./state";
 
 function containsWords(text: string, query: unknown): boolean {
-  return foldText(String(query ?? ""))
-    .split(/\s+/)
-    .every((word) => foldText(text).includes(word));
+  return splitSearchWords(String(query ?? "")).every((word) =>
+    foldText(text).includes(word),
+  );
 }
 
 function getSearchHit(message: Message, query: unknown): MessageHeader {
@@ -105,8 +105,9 @@ export function createMessageRouter(state: ApiState): Router {
     }
     message.flagged = flagged ?? message.flagged;
     if (opened) message.openedAt ??= now;
-    if (opened && message.legalNotification && accessLevel === "full")
+    if (opened && message.legalNotification && accessLevel === "full") {
       message.servedAt ??= now;
+    }
     return getHeader(message);
   }
 
@@ -114,8 +115,9 @@ export function createMessageRouter(state: ApiState): Router {
     const messages = messageIds.map((id) => getMessage(state, request, id));
     if (
       messages.some(({ status, trashedAt }) => status !== "draft" && !trashedAt)
-    )
+    ) {
       throw new ProblemError("message_not_in_trash");
+    }
     removeMessages(
       state,
       messages.map(({ id }) => id),

@@ -1,9 +1,9 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
+import { createServer } from "node:http";
 
 import express from "express";
 
 import type { Message } from "../../apps/app/lib/api/generated/schema";
+import { listenOnLoopback } from "../http/listen";
 import { createFaults, type FaultControls } from "./faults";
 import { createMailboxRouter } from "./mailboxRouter";
 import { createMessageRouter } from "./messageRouter";
@@ -27,7 +27,7 @@ export interface ApiServer extends FaultControls {
 export async function startApiServer(): Promise<ApiServer> {
   const state = createState();
   const faults = createFaults();
-  const server = express()
+  const app = express()
     .use(express.json({ limit: "1mb" }), faults.middleware)
     .get("/health", (_request, response) => response.json({ status: "ok" }))
     .use(
@@ -36,20 +36,14 @@ export async function startApiServer(): Promise<ApiServer> {
       createMessageRouter(state),
       createSubmissionRouter(state),
     )
-    .use(sendProblem)
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  // A TCP server's address is never a string.
-  const { port } = server.address() as AddressInfo;
+    .use(sendProblem);
+  const { port, close } = await listenOnLoopback(createServer(app), 0);
 
   return {
     ...faults.controls,
     url: `http://127.0.0.1:${port}`,
     state,
     addMessage: (fields) => addMessage(state, fields),
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, "close");
-    },
+    close,
   };
 }

@@ -1,13 +1,14 @@
 import { createHash, randomBytes } from "node:crypto";
 
-import type { components } from "../../apps/app/lib/api/generated/schema";
+import type {
+  DeviceDescription,
+  Session,
+} from "../../apps/app/lib/api/generated/schema";
 import { submitLogin } from "../eid-provider/submitLogin";
 import { sendRequest } from "../http/sendRequest";
 import { APP_REDIRECT_URI } from "./settings";
 
-type Schemas = components["schemas"];
-
-const DEFAULT_DEVICE: Schemas["DeviceDescription"] = {
+const DEFAULT_DEVICE: DeviceDescription = {
   name: "Command line",
   platform: "android",
   formFactor: "phone",
@@ -56,7 +57,7 @@ export async function createSession(
   serverUrl: string,
   login: string,
   device = DEFAULT_DEVICE,
-): Promise<Schemas["Session"]> {
+): Promise<Session> {
   const codeVerifier = randomBytes(32).toString("base64url");
   const code = await requestSignInCode(serverUrl, login, codeVerifier);
   const response = await sendRequest(`${serverUrl}/auth/session`, {

@@ -14,7 +14,7 @@ interface EidProviderOptions {
   accounts: EidAccount[];
 }
 
-export interface EidProvider extends RunningService {
+interface EidProvider extends RunningService {
   /** Replaces an account that has the same login. */
   addAccount: (account: EidAccount) => void;
 }

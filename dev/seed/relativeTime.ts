@@ -27,6 +27,6 @@ export function resolvePastTime(relativeTime: RelativeTime): Date {
 }
 
 /** Returns a context whose clock is fixed at `time`. */
-export function backdate(context: Context, time: Date): Context {
+export function backdateContext(context: Context, time: Date): Context {
   return { ...context, getCurrentTime: () => time };
 }

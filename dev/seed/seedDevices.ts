@@ -8,7 +8,7 @@ import {
   blockDevice,
   confirmWipe,
 } from "../../apps/server/src/devices/deviceState";
-import { backdate, resolveTime } from "./relativeTime";
+import { backdateContext, resolveTime } from "./relativeTime";
 
 /** Gives a user without devices two active ones and one that was lost. */
 export async function seedDevices(
@@ -46,6 +46,6 @@ export async function seedDevices(
 
   const blockedAt = resolveTime({ day: -314, time: "21:04" });
   const wipedAt = resolveTime({ day: -313, time: "07:12" });
-  await blockDevice(backdate(context, blockedAt), lostDeviceId, userId);
-  await confirmWipe(backdate(context, wipedAt), lostDeviceId);
+  await blockDevice(backdateContext(context, blockedAt), lostDeviceId, userId);
+  await confirmWipe(backdateContext(context, wipedAt), lostDeviceId);
 }

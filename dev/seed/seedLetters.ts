@@ -14,7 +14,7 @@ import { openMessage } from "../../apps/server/src/messages/openMessage";
 import { submitMessage } from "../../apps/server/src/messages/submitMessage";
 import { createDelivery, getMessageUuid } from "./createDelivery";
 import type { SeedLetter, SeedReply } from "./letters/seedLetter";
-import { backdate, resolvePastTime, resolveTime } from "./relativeTime";
+import { backdateContext, resolvePastTime, resolveTime } from "./relativeTime";
 
 interface SeedMailbox {
   recipient: Delivery["recipient"];
@@ -59,12 +59,12 @@ async function receiveLetter(
 ): Promise<string> {
   const { businessNumber, name, sector } = letter.sender;
   const { messageId } = await deliverMessage(
-    backdate(context, resolvePastTime(letter.received)),
+    backdateContext(context, resolvePastTime(letter.received)),
     { id: businessNumber, name, sector },
     { ...(await createDelivery(recipient, letter)), referencedMessageIds },
   );
 
-  const readingContext = backdate(
+  const readingContext = backdateContext(
     context,
     resolvePastTime({ day: letter.received.day, time: "19:30" }),
   );
@@ -73,7 +73,7 @@ async function receiveLetter(
     await openMessage(readingContext, delegate, messageId);
   }
   await changeMessage(
-    backdate(context, resolveTime(TRASH_TIME)),
+    backdateContext(context, resolveTime(TRASH_TIME)),
     reader,
     messageId,
     {
@@ -93,7 +93,7 @@ async function sendReply(
   reply: SeedReply,
 ): Promise<string> {
   const { id } = await submitMessage(
-    backdate(context, resolveTime(reply.sent)),
+    backdateContext(context, resolveTime(reply.sent)),
     reader,
     {
       id: randomUUID(),
@@ -115,7 +115,7 @@ async function sendReply(
     time: "08:05",
   });
   await acknowledgeInboxEntry(
-    backdate(context, acknowledgedAt),
+    backdateContext(context, acknowledgedAt),
     entry.authorityId,
     entry.id,
   );

@@ -17,7 +17,7 @@ import { COMPANY_LETTERS } from "./letters/company";
 import { DELEGATOR_LETTERS } from "./letters/delegator";
 import { MINOR_LETTERS } from "./letters/minor";
 import type { SeedLetter } from "./letters/seedLetter";
-import { backdate, resolveTime } from "./relativeTime";
+import { backdateContext, resolveTime } from "./relativeTime";
 import { seedDevices } from "./seedDevices";
 import { seedLetters } from "./seedLetters";
 import { CITIZEN, DELEGATOR, EMPTY_MAILBOX, MINOR } from "./testLogins";
@@ -76,7 +76,7 @@ async function seedGrant(
     .where((where) => where.and({ mailboxId, granteeUserId }))
     .executeTakeFirst();
   if (existingGrant) return;
-  await grantAccess(backdate(context, resolveTime(GRANT_TIME)), {
+  await grantAccess(backdateContext(context, resolveTime(GRANT_TIME)), {
     mailboxId,
     granteeUserId,
     accessLevel,

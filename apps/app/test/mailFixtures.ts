@@ -1,5 +1,4 @@
-import type { Folder } from "../lib/folders/types";
-import type { MessageHeader } from "../lib/messages/types";
+import type { Folder, MessageHeader } from "../lib/api/generated/schema";
 
 export const MAILBOX_ID = "mailbox";
 

@@ -3,7 +3,8 @@ import { getMailboxDirectory } from "../mailboxes/getMailboxDirectory";
 import type { KeyValueStore } from "../platform/cacheStorage";
 import type { Clock } from "../platform/clock";
 import type { FileStorage } from "../platform/fileStorage";
-import { readJson, writeJson } from "../session/jsonStorage";
+import { deleteDirectoryData } from "../storage/deleteDirectoryData";
+import { readJson, writeJson } from "../storage/jsonStorage";
 import { getViewableExtension } from "./fileTypes";
 import type { ServerFile } from "./types";
 
@@ -96,8 +97,5 @@ export async function deleteMessageFiles(
   messageId: string,
 ): Promise<void> {
   const directory = getMessageDirectory(mailboxId, messageId);
-  await files.deleteDirectory(directory);
-  for (const key of storage.getAllKeys()) {
-    if (key.startsWith(`${directory}/`)) storage.deleteItem(key);
-  }
+  await deleteDirectoryData(files, storage, directory);
 }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useCallback } from "react";
 
-import { createScopedHook } from "../mailboxes/createScopedHook";
+import { createScopedHook } from "../session/createScopedHook";
 import { stripBidiControls } from "./fileTypes";
 import type { ViewableFile } from "./types";
 

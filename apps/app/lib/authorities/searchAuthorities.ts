@@ -1,4 +1,5 @@
 import type { Authority } from "../api/generated/schema";
+import { filterByWords } from "../text/filterByWords";
 import { foldText, splitSearchWords } from "../text/folding";
 
 const RECENT_MAX_COUNT = 5;
@@ -14,11 +15,9 @@ export function searchAuthorities(
   authorities: Authority[],
   query: string,
 ): AuthorityMatches {
-  const words = splitSearchWords(query);
-  const matches = authorities.filter(({ name, topics }) => {
-    const text = foldText([name, ...topics].join("\n"));
-    return words.every((word) => text.includes(word));
-  });
+  const matches = filterByWords(authorities, query, ({ name, topics }) =>
+    [name, ...topics].join("\n"),
+  );
   const recent = matches
     .filter(({ lastContactedAt }) => lastContactedAt !== null)
     .sort((first, second) => getContactTime(second) - getContactTime(first))

@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Appointment } from "../api/generated/schema";
-import { Button, ConfirmDialog, useToast } from "../components";
+import { Button, useToast } from "../components";
 import { toAppError, useErrorToast } from "../errors";
-import { createScopedHook } from "../mailboxes/createScopedHook";
+import { PermissionDeniedDialog } from "../links/PermissionDeniedDialog";
 import { useServices } from "../platform/ServicesProvider";
+import { createScopedHook } from "../session/createScopedHook";
 import { createAppointmentSaver } from "./appointmentSaver";
 
 const useAppointmentSaver = createScopedHook(createAppointmentSaver);
@@ -20,8 +21,8 @@ export function AddToCalendarButton({
   mailboxId,
   appointment,
 }: AddToCalendarButtonProps): ReactElement {
-  const { t } = useTranslation(["calendar", "common"]);
-  const { calendar, links } = useServices();
+  const { t } = useTranslation("calendar");
+  const { calendar } = useServices();
   const saver = useAppointmentSaver();
   const { showToast } = useToast();
   const showError = useErrorToast();
@@ -37,13 +38,6 @@ export function AddToCalendarButton({
     },
   });
 
-  function openSettings(): void {
-    save.reset();
-    links
-      .openSystemSettings()
-      .catch((error: unknown) => showError(toAppError(error, "link_failed")));
-  }
-
   return (
     <>
       <Button
@@ -55,13 +49,11 @@ export function AddToCalendarButton({
         loading={save.isPending}
         onPress={() => save.mutate()}
       />
-      <ConfirmDialog
+      <PermissionDeniedDialog
         visible={save.data === "denied"}
         icon="calendar-outline"
         title={t("denied.title")}
         message={t("denied.message")}
-        confirmLabel={t("common:openSettings")}
-        onConfirm={openSettings}
         onClose={save.reset}
       />
     </>

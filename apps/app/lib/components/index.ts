@@ -23,6 +23,7 @@ export { ConfirmDialog } from "./overlay/ConfirmDialog";
 export { Dialog } from "./overlay/Dialog";
 export { OverlayProvider } from "./overlay/OverlayProvider";
 export { Sheet } from "./overlay/Sheet";
+export { SheetRow } from "./overlay/SheetRow";
 export type { ToastOptions } from "./overlay/Toast";
 export { useToast } from "./overlay/ToastProvider";
 export { useToastClearance } from "./overlay/useToastClearance";

@@ -1,4 +1,4 @@
-import type { Message, MessageHeader } from "../messages/types";
+import type { Message, MessageHeader } from "../api/generated/schema";
 import type { Draft, DraftContent, DraftOriginal } from "./draft";
 import { prefixSubject } from "./prefixSubject";
 

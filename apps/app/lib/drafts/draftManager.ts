@@ -1,7 +1,7 @@
+import { createKeyedQueue, type EnqueueKeyedTask } from "../async/keyedQueue";
 import type { Services } from "../platform/services";
 import { createEmitter, type Emitter } from "../platform/subscription";
 import type { UserScope } from "../session/userScope";
-import { createKeyedQueue, type EnqueueKeyedTask } from "./createKeyedQueue";
 import type { Draft } from "./draft";
 import { createDraftStore, type DraftStore } from "./draftStore";
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { AppErrorCode } from "../errors/AppError";
 import type { KeyValueStore } from "../platform/cacheStorage";
-import { readJson, tryWriteJson } from "../session/jsonStorage";
+import { readJson, tryWriteJson } from "../storage/jsonStorage";
 import { type Draft, isUnsent, mayExistOnServer } from "./draft";
 
 const KEY_PREFIX = "drafts/";

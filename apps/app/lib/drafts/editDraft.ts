@@ -1,4 +1,4 @@
-import type { MessageHeader } from "../messages/types";
+import type { MessageHeader } from "../api/generated/schema";
 import { closeDraft } from "./closeDraft";
 import { createEmptyDraft } from "./createDraft";
 import { detachFromServer, type Draft, isClosed } from "./draft";

@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { Api } from "../api";
+import type { Message, MessageHeader } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { messageKeys } from "../messages/messageKeys";
-import type { Message, MessageHeader } from "../messages/types";
 import { TRANSIENT_QUERY_OPTIONS } from "../query";
 import { useDraftManager } from "./DraftsProvider";
 import { refreshDrafts } from "./refreshDrafts";

@@ -1,4 +1,4 @@
-import type { Message } from "../messages/types";
+import type { Message } from "../api/generated/schema";
 import { closeDraft, releaseAttachments } from "./closeDraft";
 import { createDraftFromMessage } from "./createDraft";
 import { type Draft, isDeviceOnly, isUnsent } from "./draft";

@@ -1,6 +1,6 @@
+import type { Message } from "../api/generated/schema";
 import { hasErrorCode } from "../errors/AppError";
 import { invalidateMailbox } from "../messages/invalidateMailbox";
-import type { Message } from "../messages/types";
 import { type Draft, mayExistOnServer } from "./draft";
 import type { DraftManager } from "./draftManager";
 

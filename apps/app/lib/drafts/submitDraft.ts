@@ -1,7 +1,6 @@
-import type { Submission } from "../api/generated/schema";
+import type { Message, Submission } from "../api/generated/schema";
 import { isTransientError, toAppError } from "../errors/AppError";
 import { invalidateMailbox } from "../messages/invalidateMailbox";
-import type { Message } from "../messages/types";
 import { closeDraft } from "./closeDraft";
 import { createSubmission } from "./createSubmission";
 import {

@@ -1,5 +1,5 @@
+import type { MessageHeader } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
-import type { MessageHeader } from "../messages/types";
 import { useCurrentUser } from "../session";
 import { type Draft, isUnsent } from "./draft";
 import { useDraftState } from "./DraftsProvider";

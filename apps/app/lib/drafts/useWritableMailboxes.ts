@@ -1,5 +1,5 @@
+import type { Mailbox } from "../api/generated/schema";
 import { useMailboxes } from "../mailboxes/queries";
-import type { Mailbox } from "../mailboxes/types";
 
 /** The user's own mailbox comes first. Undefined until the list has loaded. */
 export function useWritableMailboxes(): Mailbox[] | undefined {

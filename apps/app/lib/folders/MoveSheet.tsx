@@ -1,18 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { ListRow, Sheet } from "../components";
+import type { Folder, MessageHeader } from "../api/generated/schema";
+import { Sheet, SheetRow } from "../components";
 import { ErrorBanner } from "../errors";
-import type { MessageHeader } from "../messages/types";
 import { useMoveActions } from "../messages/useMoveActions";
-import { radii } from "../theme";
 import { getFolderIcon, useFolderName } from "./folderDisplay";
 import { FolderNameDialog } from "./FolderNameDialog";
 import { FolderSkeletons } from "./FolderSkeletons";
 import { getMoveTargets } from "./getMoveTargets";
 import { useFolders } from "./queries";
-import type { Folder } from "./types";
 import { useFolderActions } from "./useFolderActions";
 
 interface MoveSheetProps {
@@ -62,19 +60,17 @@ function OpenMoveSheet({
         {folders && (
           <View>
             {getMoveTargets(folders, messages).map((folder) => (
-              <ListRow
+              <SheetRow
                 key={folder.id}
                 icon={getFolderIcon(folder.kind)}
                 title={getFolderName(folder)}
-                style={styles.row}
                 onPress={() => moveToFolder(folder)}
               />
             ))}
-            <ListRow
+            <SheetRow
               tone="primary"
               icon="add-circle-outline"
               title={t("newFolder")}
-              style={styles.row}
               onPress={() => setIsCreating(true)}
             />
           </View>
@@ -91,5 +87,3 @@ function OpenMoveSheet({
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { borderRadius: radii.card } });

@@ -1,4 +1,4 @@
-import type { Folder } from "./types";
+import type { Folder } from "../api/generated/schema";
 
 /** `reference` is a folder id or the kind of a system folder. */
 export function findFolder(

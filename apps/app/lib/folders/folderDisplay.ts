@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Folder } from "../api/generated/schema";
 import type { IconName } from "../components";
-import type { Folder } from "./types";
 
 const FOLDER_ICONS = {
   inbox: "file-tray",

@@ -1,5 +1,4 @@
-import type { MessageHeader } from "../messages/types";
-import type { Folder } from "./types";
+import type { Folder, MessageHeader } from "../api/generated/schema";
 
 /** Trash is left out, because Delete leads there. */
 export function getMoveTargets(
@@ -7,12 +6,15 @@ export function getMoveTargets(
   messages: MessageHeader[],
 ): Folder[] {
   return folders.filter(({ id, kind }) => {
-    if (kind === "trash" || messages.every(({ folderId }) => folderId === id))
+    if (kind === "trash" || messages.every(({ folderId }) => folderId === id)) {
       return false;
-    if (kind === "sent")
+    }
+    if (kind === "sent") {
       return messages.every(({ direction }) => direction === "out");
-    if (kind === "inbox")
+    }
+    if (kind === "inbox") {
       return messages.some(({ direction }) => direction === "in");
+    }
     return true;
   });
 }

@@ -5,13 +5,13 @@ import {
 } from "@tanstack/react-query";
 
 import type { Api } from "../api";
+import type { Folder } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import type { OptimisticUpdates } from "../messages/optimisticUpdates";
 import { keepEditedCounts } from "../messages/unreadCounts";
 import { useMessageSync } from "../messages/useMessageSync";
 import { useApi } from "../session";
 import { folderKeys } from "./folderKeys";
-import type { Folder } from "./types";
 
 export function getFoldersQueryOptions(
   api: Api,

@@ -1,8 +1,8 @@
+import type { Folder } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { invalidateMailbox } from "../messages/invalidateMailbox";
 import { useUserScope } from "../session";
 import { folderKeys } from "./folderKeys";
-import type { Folder } from "./types";
 
 interface FolderActions {
   createFolder(name: string): Promise<Folder>;

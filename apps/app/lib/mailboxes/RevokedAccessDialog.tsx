@@ -3,42 +3,13 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Dialog } from "../components";
-import { reportError } from "../errors/reportError";
-import { useMessageSync } from "../messages/useMessageSync";
-import { useServices } from "../platform/ServicesProvider";
-import { removeMailboxQueries } from "../query";
-import { updateQueryData } from "../query/updateQueryData";
 import { useUserScope } from "../session";
-import { getMailboxDirectory } from "./getMailboxDirectory";
-import { mailboxKeys } from "./mailboxKeys";
 import type { ActiveMailbox } from "./mailboxStore";
-import type { Mailbox } from "./types";
+import { useDeleteMailboxData } from "./useDeleteMailboxData";
 import { useMailboxStore } from "./useMailboxStore";
 import { watchMailboxAccess } from "./watchMailboxAccess";
 
 const MAX_LISTED_NAMES = 3;
-
-/** Returns a function that deletes what this device holds from a mailbox. */
-function useDeleteMailboxData(): (mailboxId: string) => void {
-  const { queryClient, storage } = useUserScope();
-  const { files, crashReporter } = useServices();
-  const { queue } = useMessageSync();
-
-  return (mailboxId) => {
-    const directory = getMailboxDirectory(mailboxId);
-    removeMailboxQueries(queryClient, mailboxId);
-    updateQueryData<Mailbox[]>(queryClient, mailboxKeys.list, (mailboxes) =>
-      mailboxes.filter(({ id }) => id !== mailboxId),
-    );
-    queue.discardMailbox(mailboxId);
-    for (const key of storage.getAllKeys()) {
-      if (key.startsWith(`${directory}/`)) storage.deleteItem(key);
-    }
-    files
-      .deleteDirectory(directory)
-      .catch((error: unknown) => reportError(crashReporter, error));
-  };
-}
 
 /** Leaves and deletes each mailbox whose grant has ended, and explains why. */
 export function RevokedAccessDialog(): ReactElement {

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand";
 
-import { readJson, tryWriteJson } from "../session/jsonStorage";
+import type { Mailbox } from "../api/generated/schema";
 import type { UserScope } from "../session/userScope";
+import { readJson, tryWriteJson } from "../storage/jsonStorage";
 import { mailboxKeys } from "./mailboxKeys";
-import type { Mailbox } from "./types";
 
 const STORAGE_KEY = "activeMailbox";
 

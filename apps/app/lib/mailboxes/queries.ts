@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import type { Mailbox } from "../api/generated/schema";
 import { invalidateMailboxesWithNewPost } from "../messages/invalidateMailbox";
 import { keepEditedCounts } from "../messages/unreadCounts";
 import { useMessageSync } from "../messages/useMessageSync";
 import { useApi } from "../session";
 import { mailboxKeys } from "./mailboxKeys";
-import type { Mailbox } from "./types";
 
 /** The user's own mailbox first, then those that they have access to. */
 export function useMailboxes(): UseQueryResult<Mailbox[]> {

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import { createScopedHook } from "./createScopedHook";
+import { createScopedHook } from "../session/createScopedHook";
 import { createMailboxStore, type MailboxState } from "./mailboxStore";
 
 export const useMailboxStore = createScopedHook(createMailboxStore);

@@ -1,10 +1,10 @@
 import type { QueryCacheNotifyEvent, QueryClient } from "@tanstack/react-query";
 
+import type { Mailbox } from "../api/generated/schema";
 import { hasErrorCode } from "../errors/AppError";
 import type { Unsubscribe } from "../platform/subscription";
 import { mailboxKeys } from "./mailboxKeys";
 import type { ActiveMailbox } from "./mailboxStore";
-import type { Mailbox } from "./types";
 
 interface AccessWatcher {
   getActiveMailbox(): ActiveMailbox;

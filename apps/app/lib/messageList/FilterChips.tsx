@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "../components";
-import type { MessageFilter } from "../messages/types";
+import type { MessageFilter } from "../messages/listSource";
 import { spacing } from "../theme";
 
 interface FilterChipsProps {

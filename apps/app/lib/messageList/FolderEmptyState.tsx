@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Folder } from "../api/generated/schema";
 import { type IconName, StatusView } from "../components";
 import { getFolderIcon } from "../folders/folderDisplay";
-import type { Folder } from "../folders/types";
-import type { MessageFilter } from "../messages/types";
+import type { MessageFilter } from "../messages/listSource";
 
 interface FolderEmptyStateProps {
   kind: Folder["kind"];

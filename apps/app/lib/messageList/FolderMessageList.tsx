@@ -12,7 +12,7 @@ import { useFolders } from "../folders/queries";
 import { useLayoutSize } from "../hooks";
 import { ReadOnlyBanner } from "../mailboxes/ReadOnlyBanner";
 import { useActiveMailboxId, useCanWrite } from "../mailboxes/useActiveMailbox";
-import type { MessageFilter } from "../messages/types";
+import type { MessageFilter } from "../messages/listSource";
 import { useMessageList } from "../messages/useMessageList";
 import { OfflineBanner, useIsOffline } from "../query";
 import { DraftsSection } from "../screens/drafts/DraftsSection";

@@ -8,20 +8,20 @@ import {
 } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { Column, FLOATING_BUTTON_CLEARANCE } from "../components";
 import { findFolder } from "../folders/findFolder";
 import { useFolders } from "../folders/queries";
 import { useCanWrite } from "../mailboxes/useActiveMailbox";
 import { useMailboxState } from "../mailboxes/useMailboxStore";
-import type { MessageHeader } from "../messages/types";
 import type { MessageListState } from "../messages/useMessageList";
 import { useOpenMessage } from "../messages/useOpenMessage";
 import { spacing, useTheme } from "../theme";
+import { useCurrentTime } from "../time/useCurrentTime";
 import { ListFooter, ListPlaceholder } from "./ListStatus";
 import { MessageCell } from "./row/MessageCell";
 import type { RowAction } from "./row/MessageRow";
 import { SelectionBar } from "./SelectionBar";
-import { useCurrentTime } from "./useCurrentTime";
 import { useListActions } from "./useListActions";
 import { usePaging } from "./usePaging";
 import { useRefresh } from "./useRefresh";

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { ActionBar, ActionBarButton, IconButton, Text } from "../components";
 import { useAnnouncement } from "../hooks";
 import { useCanWrite } from "../mailboxes/useActiveMailbox";
-import type { MessageHeader } from "../messages/types";
 import {
   ACTION_ICONS,
   getAvailableActions,

@@ -1,5 +1,5 @@
+import type { MessageHeader } from "../api/generated/schema";
 import type { IconName } from "../components";
-import type { MessageHeader } from "../messages/types";
 
 export const ACTION_ICONS = {
   flag: "flag-outline",

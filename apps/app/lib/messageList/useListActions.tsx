@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useState } from "react";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { MoveSheet } from "../folders/MoveSheet";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { PurgeDialog } from "../messages/PurgeDialog";
-import type { MessageHeader } from "../messages/types";
 import { useMessageActions } from "../messages/useMessageActions";
 import type { MessageAction } from "./messageActions";
 

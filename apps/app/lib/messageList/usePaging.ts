@@ -1,7 +1,7 @@
 import type { ViewToken } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { MessageHeader } from "../messages/types";
+import type { MessageHeader } from "../api/generated/schema";
 import type { MessageListState } from "../messages/useMessageList";
 
 const PREFETCH_ROW_COUNT = 20;

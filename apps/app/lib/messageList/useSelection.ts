@@ -2,9 +2,9 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 
 import { LIMITS } from "../api/generated/limits";
+import type { MessageHeader } from "../api/generated/schema";
 import { useBackHandler } from "../hooks";
 import { useMailboxStore } from "../mailboxes/useMailboxStore";
-import type { MessageHeader } from "../messages/types";
 import { useServices } from "../platform/ServicesProvider";
 
 interface Selection {

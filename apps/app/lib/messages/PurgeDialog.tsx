@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { ConfirmDialog } from "../components";
-import type { MessageHeader } from "./types";
 import { useMoveActions } from "./useMoveActions";
 
 interface PurgeDialogProps {

@@ -1,6 +1,7 @@
+import type { MessageHeader } from "../api/generated/schema";
 import { compareHeaders, isInLoadedRange, type ListData } from "./listData";
+import type { MessageFilter } from "./listSource";
 import { isUnread, type MessageEdit } from "./messageChange";
-import type { MessageFilter, MessageHeader } from "./types";
 
 /** Returns `header` itself if no edit concerns it, so its row does not render. */
 export function applyEditsToHeader<Header extends MessageHeader>(

@@ -1,7 +1,7 @@
 import { hasErrorCode, isTransientError } from "../errors/AppError";
 import type { KeyValueStore } from "../platform/cacheStorage";
 import { createEmitter, type Unsubscribe } from "../platform/subscription";
-import { readJson, tryWriteJson } from "../session/jsonStorage";
+import { readJson, tryWriteJson } from "../storage/jsonStorage";
 import type { MessageChange } from "./messageChange";
 import type { OptimisticUpdate, OptimisticUpdates } from "./optimisticUpdates";
 

@@ -1,5 +1,5 @@
+import type { MessageHeader } from "../api/generated/schema";
 import { DAY_MS } from "../time/constants";
-import type { MessageHeader } from "./types";
 
 const URGENT_PERIOD_MS = 2 * DAY_MS;
 

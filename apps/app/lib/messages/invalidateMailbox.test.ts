@@ -1,5 +1,5 @@
 import { MAILBOX_ID } from "../../test/mailFixtures";
-import type { Mailbox } from "../mailboxes/types";
+import type { Mailbox } from "../api/generated/schema";
 import { createQueryClient } from "../query/queryClient";
 import { invalidateMailboxesWithNewPost } from "./invalidateMailbox";
 import { messageKeys } from "./messageKeys";

@@ -1,8 +1,8 @@
 import type { QueryClient } from "@tanstack/react-query";
 
+import type { Mailbox } from "../api/generated/schema";
 import { folderKeys } from "../folders/folderKeys";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
-import type { Mailbox } from "../mailboxes/types";
 import { messageKeys } from "./messageKeys";
 
 export async function invalidateUnreadCounts(

@@ -1,4 +1,4 @@
-import type { MessageHeader, MessagePage } from "./types";
+import type { MessageHeader, MessageList } from "../api/generated/schema";
 
 type SortKey = Pick<MessageHeader, "status" | "receivedAt">;
 
@@ -32,7 +32,7 @@ export function getFreshItems({ items, nextPage }: ListData): MessageHeader[] {
 
 function mergePage(
   freshItems: MessageHeader[],
-  page: MessagePage,
+  page: MessageList,
   staleItems: MessageHeader[],
 ): ListData {
   const pageIds = new Set(page.items.map(({ id }) => id));
@@ -56,7 +56,7 @@ function mergePage(
 
 export function mergeFirstPage(
   list: ListData | undefined,
-  page: MessagePage,
+  page: MessageList,
 ): ListData {
   return mergePage([], page, list?.items ?? []);
 }
@@ -64,7 +64,7 @@ export function mergeFirstPage(
 /** Ignores `page` if a refresh has replaced `cursor` since it was requested. */
 export function mergeNextPage(
   list: ListData,
-  page: MessagePage,
+  page: MessageList,
   cursor: string,
 ): ListData {
   if (list.nextPage?.cursor !== cursor) return list;

@@ -5,12 +5,13 @@ import type {
 } from "@tanstack/react-query";
 
 import type { Api } from "../api";
+import type { MessageList } from "../api/generated/schema";
 import { TRANSIENT_QUERY_OPTIONS } from "../query/queryClient";
 import { updateQueryData } from "../query/updateQueryData";
 import { type ListData, mergeFirstPage, mergeNextPage } from "./listData";
+import type { ListSource } from "./listSource";
 import { messageKeys } from "./messageKeys";
 import type { OptimisticUpdates } from "./optimisticUpdates";
-import type { ListSource, MessagePage } from "./types";
 import { applyEditsToList } from "./writeEdits";
 
 export interface ListContext {
@@ -30,7 +31,7 @@ function getListKey({ mailboxId, source }: ListContext): QueryKey {
 function fetchPage(
   { api, mailboxId, source }: ListContext,
   { cursor, signal }: { cursor?: string; signal?: AbortSignal },
-): Promise<MessagePage> {
+): Promise<MessageList> {
   const parameters = "query" in source ? { q: source.query } : source;
   return api.get("/mailboxes/{id}/messages", {
     path: { id: mailboxId },

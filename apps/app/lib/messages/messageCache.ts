@@ -1,8 +1,12 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
+import type {
+  Message,
+  MessageHeader,
+  UpcomingItem,
+} from "../api/generated/schema";
 import { compareHeaders, type ListData } from "./listData";
 import { messageKeys } from "./messageKeys";
-import type { Message, MessageHeader, UpcomingItem } from "./types";
 
 interface CachedHeaders {
   headers: MessageHeader[];

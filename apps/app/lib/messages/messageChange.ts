@@ -1,5 +1,4 @@
-import type { Folder } from "../folders/types";
-import type { MessageHeader } from "./types";
+import type { Folder, MessageHeader } from "../api/generated/schema";
 
 /** One user action, which is one request. `headers` is the state before it. */
 export type MessageChange = { mailboxId: string; headers: MessageHeader[] } & (

@@ -1,5 +1,5 @@
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
-import type { FolderSource } from "./types";
+import type { FolderSource } from "./listSource";
 
 export const messageKeys = {
   all: (mailboxId: string) =>

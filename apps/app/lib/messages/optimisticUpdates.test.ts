@@ -3,17 +3,16 @@ import {
   createHeader,
   MAILBOX_ID,
 } from "../../test/mailFixtures";
+import type { Folder, Mailbox, MessageHeader } from "../api/generated/schema";
 import { folderKeys } from "../folders/folderKeys";
-import type { Folder } from "../folders/types";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
-import type { Mailbox } from "../mailboxes/types";
 import { createQueryClient } from "../query/queryClient";
 import { applyEditsToFolderList } from "./applyEdits";
 import type { ListData } from "./listData";
+import type { MessageFilter } from "./listSource";
 import { createEdits } from "./messageChange";
 import { messageKeys } from "./messageKeys";
 import { createOptimisticUpdates } from "./optimisticUpdates";
-import type { MessageFilter, MessageHeader } from "./types";
 import { keepEditedCounts } from "./unreadCounts";
 
 const first = createHeader(1);

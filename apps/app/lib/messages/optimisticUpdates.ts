@@ -36,7 +36,7 @@ export function createOptimisticUpdates(
   const editsByRequest = new Set<Set<MessageEdit>>();
 
   /** Starts from the cached state, so that no count is adjusted twice. */
-  function write(mailboxId: string, edits: MessageEdit[]): void {
+  function writeToCache(mailboxId: string, edits: MessageEdit[]): void {
     const currentEdits = edits.map((edit) => ({
       ...edit,
       header:
@@ -60,7 +60,7 @@ export function createOptimisticUpdates(
       if (laterEdit) laterEdit.header = edit.header;
       else inverseEdits.push(invertEdit(edit));
     }
-    write(mailboxId, inverseEdits);
+    writeToCache(mailboxId, inverseEdits);
     // A refusal often means that another device changed the mailbox.
     void invalidateMailbox(queryClient, mailboxId);
   }
@@ -71,7 +71,7 @@ export function createOptimisticUpdates(
       for (const editSet of [pendingEdits, ...editsByRequest]) {
         for (const edit of edits) editSet.add(edit);
       }
-      write(change.mailboxId, edits);
+      writeToCache(change.mailboxId, edits);
       return {
         commit() {
           edits.forEach((edit) => pendingEdits.delete(edit));

@@ -1,7 +1,6 @@
+import type { Folder, MessageHeader } from "../api/generated/schema";
 import { AppError } from "../errors/AppError";
 import { findFolder } from "../folders/findFolder";
-import type { Folder } from "../folders/types";
-import type { MessageHeader } from "./types";
 
 export interface Move {
   folder: Folder;

@@ -4,6 +4,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import type {
+  Message,
+  MessageHeader,
+  UpcomingItem,
+} from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { useQueryCacheValue } from "../query/useQueryCacheValue";
 import { useApi } from "../session";
@@ -11,7 +16,6 @@ import { applyEditsToHeader } from "./applyEdits";
 import { findCachedHeader } from "./messageCache";
 import { messageKeys } from "./messageKeys";
 import { OtherMailboxError } from "./OtherMailboxError";
-import type { Message, MessageHeader, UpcomingItem } from "./types";
 import { useMessageSync } from "./useMessageSync";
 import { applyEditsToUpcoming } from "./writeEdits";
 

@@ -1,11 +1,10 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 import { LIMITS } from "../api/generated/limits";
+import type { Mailbox, Message } from "../api/generated/schema";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
-import type { Mailbox } from "../mailboxes/types";
 import { DAY_MS } from "../time/constants";
 import { messageKeys } from "./messageKeys";
-import type { Message } from "./types";
 
 function countDaysInTrash(trashedAt: string, now: number): number {
   return Math.max(0, Math.floor((now - Date.parse(trashedAt)) / DAY_MS));

@@ -1,5 +1,5 @@
+import type { MessageHeader } from "../api/generated/schema";
 import { isUnread, type MessageEdit } from "./messageChange";
-import type { MessageHeader } from "./types";
 
 interface UnreadCounter {
   id: string;

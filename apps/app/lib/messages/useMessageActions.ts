@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { useServices } from "../platform/ServicesProvider";
 import { useCurrentUser } from "../session";
-import type { MessageHeader } from "./types";
 import { useMessageSync } from "./useMessageSync";
 import { type MoveActions, useMoveActions } from "./useMoveActions";
 

@@ -1,13 +1,14 @@
 import { hashKey, useMutation, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { useUserScope } from "../session";
 import { matchesFilter } from "./applyEdits";
 import { invalidateMailbox } from "./invalidateMailbox";
 import { getFreshItems, type ListData } from "./listData";
 import { getListQueryOptions, type ListContext, loadPage } from "./listQuery";
-import type { ListSource, MessageHeader } from "./types";
+import type { ListSource } from "./listSource";
 import { useMessageSync } from "./useMessageSync";
 
 export interface MessageListState {

@@ -1,4 +1,4 @@
-import { createScopedHook } from "../mailboxes/createScopedHook";
+import { createScopedHook } from "../session/createScopedHook";
 import { createMessageSync } from "./messageSync";
 
 export const useMessageSync = createScopedHook(createMessageSync);

@@ -1,17 +1,16 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Folder, MessageHeader } from "../api/generated/schema";
 import { useToast } from "../components";
 import { useErrorToast } from "../errors";
 import { useFolderName } from "../folders/folderDisplay";
 import { getFoldersQueryOptions } from "../folders/queries";
-import type { Folder } from "../folders/types";
 import { useMailboxStore } from "../mailboxes/useMailboxStore";
 import { useServices } from "../platform/ServicesProvider";
 import { useUserScope } from "../session";
 import { createEdits, type MessageChange } from "./messageChange";
 import { type Move, planMoves } from "./planMoves";
-import type { MessageHeader } from "./types";
 import { useMessageSync } from "./useMessageSync";
 
 export interface MoveActions {

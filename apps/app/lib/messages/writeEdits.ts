@@ -4,11 +4,15 @@ import {
   type QueryKey,
 } from "@tanstack/react-query";
 
+import type {
+  Folder,
+  Mailbox,
+  Message,
+  UpcomingItem,
+} from "../api/generated/schema";
 import { findFolder } from "../folders/findFolder";
 import { folderKeys } from "../folders/folderKeys";
-import type { Folder } from "../folders/types";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
-import type { Mailbox } from "../mailboxes/types";
 import { updateQueryData } from "../query/updateQueryData";
 import {
   applyEditsToFolderList,
@@ -19,7 +23,6 @@ import type { ListData } from "./listData";
 import { getListKeys } from "./messageCache";
 import type { MessageEdit } from "./messageChange";
 import { messageKeys } from "./messageKeys";
-import type { Message, UpcomingItem } from "./types";
 import { applyUnreadDeltas, getUnreadDeltas } from "./unreadCounts";
 
 /** `queryKey` comes from `messageKeys.list` or `messageKeys.search`. */

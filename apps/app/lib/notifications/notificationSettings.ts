@@ -1,5 +1,5 @@
 import type { KeyValueStore } from "../platform/cacheStorage";
-import { readJson, writeJson } from "../session/jsonStorage";
+import { readJson, writeJson } from "../storage/jsonStorage";
 
 const SETTINGS_KEY = "notifications.settings";
 

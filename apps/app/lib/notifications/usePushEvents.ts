@@ -2,15 +2,15 @@ import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
+import type { Mailbox } from "../api/generated/schema";
 import { mailboxKeys } from "../mailboxes/mailboxKeys";
 import { useMailboxes } from "../mailboxes/queries";
-import type { Mailbox } from "../mailboxes/types";
 import { useMailboxControls } from "../mailboxes/useMailboxControls";
 import { invalidateMailbox } from "../messages/invalidateMailbox";
 import type { PushNotification } from "../platform/pushService";
 import { useServices } from "../platform/ServicesProvider";
+import { useAppStatus } from "../platform/useAppStatus";
 import { useIsLocked } from "../session";
-import { useAppStatus } from "../session/useAppStatus";
 
 /** A push in the foreground refreshes its mailbox, and a tap opens it. */
 export function usePushEvents(): void {

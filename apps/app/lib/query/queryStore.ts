@@ -1,7 +1,7 @@
 import type { QueryKey } from "@tanstack/react-query";
 
 import type { KeyValueStore } from "../platform/cacheStorage";
-import { readJson, writeJson } from "../session/jsonStorage";
+import { readJson, writeJson } from "../storage/jsonStorage";
 
 const ENTRY_PREFIX = "query:";
 const USAGE_ORDER_KEY = "queryUsageOrder";

@@ -1,17 +1,14 @@
-import type { MessageHeader } from "../messages/types";
-import { foldText, splitSearchWords } from "../text/folding";
+import type { MessageHeader } from "../api/generated/schema";
+import { filterByWords } from "../text/filterByWords";
 
 /** The header part of the server's search: every word is in the subject or the correspondent's name. */
 export function searchCachedHeaders(
   headers: MessageHeader[],
   query: string,
 ): MessageHeader[] {
-  const words = splitSearchWords(query);
-  if (words.length === 0) return [];
-  return headers.filter(({ subject, direction, senderName, recipientName }) => {
-    const text = foldText(
-      `${subject} ${direction === "in" ? senderName : recipientName}`,
-    );
-    return words.every((word) => text.includes(word));
+  if (query.trim() === "") return [];
+  return filterByWords(headers, query, (header) => {
+    const { subject, direction, senderName, recipientName } = header;
+    return `${subject} ${direction === "in" ? senderName : recipientName}`;
   });
 }

@@ -5,9 +5,9 @@ import {
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import type { MessageHeader } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { getCachedHeaders } from "../messages/messageCache";
-import type { MessageHeader } from "../messages/types";
 import {
   type MessageListState,
   useMessageList,

@@ -1,6 +1,6 @@
 import { AppError } from "../errors/AppError";
 import type { BiometricPrompt } from "../platform/biometrics";
-import { writeJson } from "./jsonStorage";
+import { writeJson } from "../storage/jsonStorage";
 import type { SessionContext } from "./sessionState";
 import { PLAIN_KEYS } from "./storageKeys";
 

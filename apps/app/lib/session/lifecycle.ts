@@ -1,9 +1,9 @@
 import { reportError } from "../errors/reportError";
 import type { AppStatus } from "../platform/appState";
 import type { Unsubscribe } from "../platform/subscription";
+import { readJson, writeJson } from "../storage/jsonStorage";
 import { confirmWipes } from "./confirmWipes";
 import { checkDeviceStatus } from "./endSession";
-import { readJson, writeJson } from "./jsonStorage";
 import { startLockTimer } from "./lockTimer";
 import { closeScope, type SessionContext } from "./sessionState";
 import { PLAIN_KEYS } from "./storageKeys";

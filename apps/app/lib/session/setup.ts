@@ -1,4 +1,4 @@
-import { writeJson } from "./jsonStorage";
+import { writeJson } from "../storage/jsonStorage";
 import { savePinVerifier } from "./pinVerifier";
 import {
   hasStatus,

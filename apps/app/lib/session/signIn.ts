@@ -1,6 +1,7 @@
 import type { EidMethod, Session } from "../api/generated/schema";
 import { AppError, toAppError } from "../errors/AppError";
 import { isAppErrorCode } from "../errors/errorTable";
+import { writeJson } from "../storage/jsonStorage";
 import { disableBiometrics } from "./biometricSettings";
 import { resetPinAttempts } from "./checkPin";
 import { confirmWipes } from "./confirmWipes";
@@ -8,7 +9,6 @@ import {
   readDeviceCredentials,
   saveDeviceCredentials,
 } from "./deviceCredentials";
-import { writeJson } from "./jsonStorage";
 import { hasStatus, type SessionContext } from "./sessionState";
 import { PLAIN_KEYS, SECURE_KEYS, USER_KEYS } from "./storageKeys";
 import { openUserScope } from "./userScope";

@@ -1,10 +1,10 @@
 import type { User } from "../api/generated/schema";
 import type { BiometricOutcome, BiometricPrompt } from "../platform/biometrics";
+import { readJson } from "../storage/jsonStorage";
 import { disableBiometrics } from "./biometricSettings";
 import { checkPin, type PinCheck, resetPinAttempts } from "./checkPin";
 import { readDeviceCredentials } from "./deviceCredentials";
 import { expireSession } from "./endSession";
-import { readJson } from "./jsonStorage";
 import { closeScope, hasStatus, type SessionContext } from "./sessionState";
 import { USER_KEYS } from "./storageKeys";
 import { openUserScope } from "./userScope";

@@ -5,7 +5,7 @@ import type { IconName } from "../components";
 import { reportError } from "../errors/reportError";
 import type { BiometricKind, BiometricPrompt } from "../platform/biometrics";
 import { useServices } from "../platform/ServicesProvider";
-import { useAppStatus } from "./useAppStatus";
+import { useAppStatus } from "../platform/useAppStatus";
 
 interface BiometricsDescription {
   /** Null while loading, and if the device has none enrolled. */

@@ -59,11 +59,11 @@ export function openUserScope(
 ): OpenUserScope {
   const { services, transport } = context;
   const controller = new AbortController();
-  const report = (error: unknown): void =>
+  const reportDefect = (error: unknown): void =>
     reportError(services.crashReporter, error);
-  const queryClient = createQueryClient(report);
+  const queryClient = createQueryClient(reportDefect);
   const persister = startQueryPersister(queryClient, storage, (error) =>
-    report(toAppError(error, "storage_failed")),
+    reportDefect(toAppError(error, "storage_failed")),
   );
 
   const api = createApi({
@@ -77,7 +77,7 @@ export function openUserScope(
     sessionSignal: controller.signal,
     waitUntilUnlocked: () => waitUntilUnlocked(context),
     onDeviceBlocked: () =>
-      void wipeBlockedDevice(context, credentials.deviceId).catch(report),
+      void wipeBlockedDevice(context, credentials.deviceId).catch(reportDefect),
   });
 
   return {

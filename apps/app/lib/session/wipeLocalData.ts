@@ -1,7 +1,7 @@
 import { reportError } from "../errors/reportError";
 import type { Services } from "../platform/services";
+import { readJson, writeJson } from "../storage/jsonStorage";
 import { addUnconfirmedWipe, readDeviceCredentials } from "./deviceCredentials";
-import { readJson, writeJson } from "./jsonStorage";
 import {
   closeScope,
   type SessionContext,

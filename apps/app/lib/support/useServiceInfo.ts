@@ -4,8 +4,8 @@ import type { ServiceInfo } from "../api/generated/schema";
 import { reportError } from "../errors/reportError";
 import { useServices } from "../platform/ServicesProvider";
 import { useIsOffline } from "../query/useIsOffline";
-import { readJson, writeJson } from "../session/jsonStorage";
 import { useSession } from "../session/SessionProvider";
+import { readJson, writeJson } from "../storage/jsonStorage";
 
 const SERVICE_INFO_KEY = "serviceInfo";
 

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { UpcomingItem } from "../api/generated/schema";
 import { RowSection, Sheet, Text, Touchable } from "../components";
-import { useCurrentTime } from "../messageList/useCurrentTime";
 import { useUpcomingItems } from "../messages/queries";
-import type { UpcomingItem } from "../messages/types";
 import { useOpenMessage } from "../messages/useOpenMessage";
 import { layout, spacing } from "../theme";
+import { useCurrentTime } from "../time/useCurrentTime";
 import { UpcomingRow } from "./UpcomingRow";
 
 const CARD_ITEM_COUNT = 3;

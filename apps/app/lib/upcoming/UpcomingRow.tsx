@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { UpcomingItem } from "../api/generated/schema";
 import { Icon, Text, Touchable } from "../components";
 import { useIsNarrow } from "../hooks";
 import { useFormatter } from "../i18n";
 import { getDeadlineStatus } from "../messages/deadlineStatus";
-import type { UpcomingItem } from "../messages/types";
 import { layout, spacing } from "../theme";
 import { countDaysUntil } from "./countDaysUntil";
 

@@ -12,14 +12,13 @@ export const common: typeof english = {
   loading: "Henter",
   ok: "OK",
   openSettings: "Åbn indstillinger",
-  save: "Gem",
   tryAgain: "Prøv igen",
   undo: "Fortryd",
   date: {
     today: "I dag",
     yesterday: "I går",
     earlierThisMonth: "Tidligere på måneden",
-    dateAndTime: "{{date}} kl. {{time}}",
+    dateAndTime: "{{date}} kl.\u00a0{{time}}",
     danishTime: "{{time}} dansk tid",
   },
 };

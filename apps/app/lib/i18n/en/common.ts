@@ -10,7 +10,6 @@ export const common = {
   loading: "Loading",
   ok: "OK",
   openSettings: "Open settings",
-  save: "Save",
   tryAgain: "Try again",
   undo: "Undo",
   date: {

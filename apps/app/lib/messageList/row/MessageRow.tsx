@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, View } from "react-native";
 
+import type { Folder, MessageHeader } from "../../api/generated/schema";
 import { Icon, SectorTile, Touchable } from "../../components";
 import { getFolderIcon, useFolderName } from "../../folders/folderDisplay";
-import type { Folder } from "../../folders/types";
 import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
-import type { MessageHeader } from "../../messages/types";
 import { createStyles, layout, spacing } from "../../theme";
 import { getAvailableActions, type MessageAction } from "../messageActions";
 import { describeRow } from "./describeRow";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import { Tag, Text } from "../../components";
 import { isUnread } from "../../messages/messageChange";
-import type { MessageHeader } from "../../messages/types";
 import { spacing } from "../../theme";
 import type { RowDescription } from "./describeRow";
 import { HighlightedText } from "./HighlightedText";

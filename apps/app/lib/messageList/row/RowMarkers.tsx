@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import { Icon } from "../../components";
 import { isUnread } from "../../messages/messageChange";
-import type { MessageHeader } from "../../messages/types";
 import { spacing } from "../../theme";
 
 export function RowMarkers({

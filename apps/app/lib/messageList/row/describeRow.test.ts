@@ -1,7 +1,7 @@
 import { createHeader } from "../../../test/mailFixtures";
+import type { MessageHeader } from "../../api/generated/schema";
 import { createFormatter } from "../../i18n/formatter";
 import { i18n } from "../../i18n/i18n";
-import type { MessageHeader } from "../../messages/types";
 import { describeRow } from "./describeRow";
 
 const context = {

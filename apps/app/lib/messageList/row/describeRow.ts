@@ -1,5 +1,5 @@
+import type { MessageHeader } from "../../api/generated/schema";
 import { isUnread } from "../../messages/messageChange";
-import type { MessageHeader } from "../../messages/types";
 import {
   getMessageTags,
   type MessageTag,

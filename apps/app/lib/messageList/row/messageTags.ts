@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import type { IconName } from "../../components";
 import type { Formatter } from "../../i18n";
 import { getDeadlineStatus } from "../../messages/deadlineStatus";
 import { countDaysInTrashLeft } from "../../messages/trashRetention";
-import type { MessageHeader } from "../../messages/types";
 import type { Tone } from "../../theme";
 
 export interface MessageTag {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import {
   IconButton,
   type IconName,
@@ -13,7 +14,6 @@ import {
 import { showCompose } from "../../drafts/navigation";
 import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
-import type { MessageHeader } from "../../messages/types";
 import { useServices } from "../../platform/ServicesProvider";
 import { layout, spacing, type Tone } from "../../theme";
 

@@ -1,20 +1,19 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
+import type { Folder } from "../../api/generated/schema";
 import {
   ConfirmDialog,
   IconButton,
-  ListRow,
   Sheet,
+  SheetRow,
   useToast,
 } from "../../components";
 import { useErrorToast } from "../../errors";
 import { FolderNameDialog } from "../../folders/FolderNameDialog";
-import type { Folder } from "../../folders/types";
 import { useFolderActions } from "../../folders/useFolderActions";
-import { radii } from "../../theme";
 
 interface EditFolderButtonProps {
   folder: Folder;
@@ -61,17 +60,15 @@ export function EditFolderButton({
       />
       <Sheet visible={step === "menu"} title={name} onClose={closePrompt}>
         <View>
-          <ListRow
+          <SheetRow
             icon="pencil-outline"
             title={t("rename")}
-            style={styles.row}
             onPress={() => setStep("rename")}
           />
-          <ListRow
+          <SheetRow
             tone="danger"
             icon="trash-outline"
             title={t("delete")}
-            style={styles.row}
             onPress={() => setStep("delete")}
           />
         </View>
@@ -99,5 +96,3 @@ export function EditFolderButton({
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { borderRadius: radii.card } });

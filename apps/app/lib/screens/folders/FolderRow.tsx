@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LIMITS } from "../../api/generated/limits";
+import type { Folder } from "../../api/generated/schema";
 import { ListRow } from "../../components";
 import { useUnsentCount } from "../../drafts/useUnsentCount";
 import { getFolderReference } from "../../folders/findFolder";
 import { getFolderIcon, useFolderName } from "../../folders/folderDisplay";
-import type { Folder } from "../../folders/types";
 
 interface FolderRowProps {
   folder: Folder;
@@ -23,10 +23,12 @@ export function FolderRow({ folder, action }: FolderRowProps): ReactElement {
 
   function describeContents(): string | undefined {
     if (showsUnread) return t("unread", { count: folder.unreadCount });
-    if (folder.kind === "trash")
+    if (folder.kind === "trash") {
       return t("trashRetention", { days: LIMITS.trashRetentionDays });
-    if (folder.kind === "sent" && unsentCount > 0)
+    }
+    if (folder.kind === "sent" && unsentCount > 0) {
       return t("drafts", { count: unsentCount });
+    }
     return undefined;
   }
 

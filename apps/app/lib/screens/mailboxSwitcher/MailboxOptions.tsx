@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { Mailbox } from "../../api/generated/schema";
 import { Button, SearchField, SectionHeader, Text } from "../../components";
-import type { Mailbox } from "../../mailboxes/types";
 import { useActiveMailboxId } from "../../mailboxes/useActiveMailbox";
 import { layout, spacing } from "../../theme";
 import { groupMailboxes } from "./groupMailboxes";

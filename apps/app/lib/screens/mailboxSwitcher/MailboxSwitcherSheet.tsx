@@ -2,10 +2,10 @@ import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
+import type { Mailbox } from "../../api/generated/schema";
 import { Sheet, Skeleton, SkeletonGroup } from "../../components";
 import { ErrorBanner } from "../../errors";
 import { useMailboxes } from "../../mailboxes/queries";
-import type { Mailbox } from "../../mailboxes/types";
 import { useMailboxControls } from "../../mailboxes/useMailboxControls";
 import { useMailboxState } from "../../mailboxes/useMailboxStore";
 import { radii } from "../../theme";

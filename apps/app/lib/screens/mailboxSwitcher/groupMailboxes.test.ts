@@ -1,4 +1,4 @@
-import type { Mailbox } from "../../mailboxes/types";
+import type { Mailbox } from "../../api/generated/schema";
 import { groupMailboxes } from "./groupMailboxes";
 
 function createMailbox(

@@ -1,5 +1,5 @@
-import type { Mailbox } from "../../mailboxes/types";
-import { foldText, splitSearchWords } from "../../text/folding";
+import type { Mailbox } from "../../api/generated/schema";
+import { filterByWords } from "../../text/filterByWords";
 
 const OWNER_TYPES = ["self", "delegated", "organisation"] as const;
 
@@ -15,10 +15,7 @@ export function groupMailboxes(
   query: string,
   limit: number,
 ): MailboxGroups {
-  const words = splitSearchWords(query);
-  const matches = mailboxes.filter(({ ownerName }) =>
-    words.every((word) => foldText(ownerName).includes(word)),
-  );
+  const matches = filterByWords(mailboxes, query, ({ ownerName }) => ownerName);
   const visibleMatches = OWNER_TYPES.flatMap((ownerType) =>
     matches.filter((mailbox) => mailbox.ownerType === ownerType),
   ).slice(0, limit);

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { Folder } from "../../api/generated/schema";
 import { Button, SectionHeader } from "../../components";
 import { findFolder, SYSTEM_FOLDER_KINDS } from "../../folders/findFolder";
 import { getFolderIcon } from "../../folders/folderDisplay";
 import { useFolders } from "../../folders/queries";
-import type { Folder } from "../../folders/types";
 import { SwitcherControls } from "../../mailboxes/SwitcherControls";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import { createStyles, layout, spacing } from "../../theme";

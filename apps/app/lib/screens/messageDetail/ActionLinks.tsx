@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import type { ActionLink } from "../../api/generated/schema";
 import { Icon, IconTile, ListRow, RowSection } from "../../components";
+import { useLinks } from "../../links/useLinks";
 import { parseHttpsUrl } from "./parseHttpsUrl";
-import { useOpenLink } from "./useOpenLink";
 
 /** Each link shows its host, so the user knows where a tap leads. */
 export function ActionLinks({ links }: { links: ActionLink[] }): ReactElement {
   const { t } = useTranslation("messageDetail");
-  const openLink = useOpenLink();
+  const { openUrl } = useLinks();
 
   return (
     <RowSection leading="tile" title={t("links")}>
@@ -24,7 +24,7 @@ export function ActionLinks({ links }: { links: ActionLink[] }): ReactElement {
               trailing={<Icon name="open-outline" size={18} />}
               title={link.label}
               subtitle={url.host}
-              onPress={() => openLink(url.href)}
+              onPress={() => openUrl(url.href)}
             />
           )
         );

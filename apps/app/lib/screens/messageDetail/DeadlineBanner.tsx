@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import { Banner } from "../../components";
 import { useFormatter } from "../../i18n";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
-import { useCurrentTime } from "../../messageList/useCurrentTime";
 import { getDeadlineStatus } from "../../messages/deadlineStatus";
-import type { MessageHeader } from "../../messages/types";
+import { useCurrentTime } from "../../time/useCurrentTime";
 
 const APPEARANCES = {
   open: { tone: "warning", icon: "time-outline" },

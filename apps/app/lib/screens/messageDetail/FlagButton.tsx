@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import { ActionBarButton, IconButton } from "../../components";
-import type { MessageHeader } from "../../messages/types";
 import { useMessageActions } from "../../messages/useMessageActions";
 import { useServices } from "../../platform/ServicesProvider";
 

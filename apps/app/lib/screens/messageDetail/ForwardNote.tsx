@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { Message } from "../../api/generated/schema";
 import { Icon, Text } from "../../components";
 import { useFormatter } from "../../i18n";
-import type { Message } from "../../messages/types";
 import { createStyles, radii, spacing } from "../../theme";
 import { PlainText } from "./body/PlainText";
 

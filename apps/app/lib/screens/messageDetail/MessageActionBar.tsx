@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import { ActionBar, ActionBarButton, Button } from "../../components";
 import { showCompose } from "../../drafts/navigation";
 import { MoveSheet } from "../../folders/MoveSheet";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import { PurgeDialog } from "../../messages/PurgeDialog";
-import type { MessageHeader } from "../../messages/types";
 import { useMessageActions } from "../../messages/useMessageActions";
 import { FlagButton } from "./FlagButton";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Message } from "../../api/generated/schema";
 import { AppointmentCard } from "../../calendar/AppointmentCard";
 import { useFormatter } from "../../i18n";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
-import type { Message } from "../../messages/types";
 import { ActionLinks } from "./ActionLinks";
 import { MessageBody } from "./body/MessageBody";
 import { BodySourceButton } from "./BodySourceButton";

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { Message, MessageHeader } from "../../api/generated/schema";
 import {
   Icon,
   IconTile,
@@ -12,7 +13,6 @@ import {
 } from "../../components";
 import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
-import type { Message, MessageHeader } from "../../messages/types";
 import { layout, radii, spacing } from "../../theme";
 
 const MAX_REGULAR_TITLE_LENGTH = 80;

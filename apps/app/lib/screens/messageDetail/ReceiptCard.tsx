@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { Message } from "../../api/generated/schema";
 import { useShareAction } from "../../attachments/useShareAction";
 import { Button, Card, Divider, IconTile, ListRow } from "../../components";
 import { useFormatter } from "../../i18n";
-import type { Message } from "../../messages/types";
 import { useServices } from "../../platform/ServicesProvider";
 import { layout, spacing } from "../../theme";
 import { formatReceipt } from "./formatReceipt";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { MessageHeader } from "../../api/generated/schema";
 import { Banner } from "../../components";
 import { useFormatter } from "../../i18n";
 import { ReadOnlyBanner } from "../../mailboxes/ReadOnlyBanner";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
-import { useCurrentTime } from "../../messageList/useCurrentTime";
 import { countDaysInTrashLeft } from "../../messages/trashRetention";
-import type { MessageHeader } from "../../messages/types";
+import { useCurrentTime } from "../../time/useCurrentTime";
 import { DeadlineBanner } from "./DeadlineBanner";
 
 export function StatusBanners({

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ThreadEntry } from "../../api/generated/schema";
+import type { Message, ThreadEntry } from "../../api/generated/schema";
 import {
   type IconName,
   IconTile,
@@ -11,7 +11,6 @@ import {
 } from "../../components";
 import { useFormatter } from "../../i18n";
 import { useMessageHeader } from "../../messages/queries";
-import type { Message } from "../../messages/types";
 import { useOpenMessage } from "../../messages/useOpenMessage";
 
 type EntryStatus = "sent" | "opened" | "unopened";

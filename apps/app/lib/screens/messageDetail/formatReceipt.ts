@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next";
 
+import type { Message } from "../../api/generated/schema";
 import { stripBidiControls } from "../../attachments/fileTypes";
 import type { Formatter } from "../../i18n";
-import type { Message } from "../../messages/types";
 
 /** The user's proof of what was sent and when. The ISO timestamps carry the seconds and the zone. */
 export function formatReceipt(

@@ -1,6 +1,5 @@
-import type { Attachment } from "../../api/generated/schema";
+import type { Attachment, Message } from "../../api/generated/schema";
 import { normalizeMimeType } from "../../attachments/fileTypes";
-import type { Message } from "../../messages/types";
 
 const TEXT_MIME_TYPES = ["text/plain", "text/html", "application/xhtml+xml"];
 

@@ -1,5 +1,4 @@
-import type { Mailbox } from "../../mailboxes/types";
-import type { MessageHeader } from "../../messages/types";
+import type { Mailbox, MessageHeader } from "../../api/generated/schema";
 
 /** True if showing the content would serve the message. A delegate's view does not. */
 export function needsLegalConsent(

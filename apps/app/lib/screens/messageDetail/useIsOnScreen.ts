@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 
+import { useAppStatus } from "../../platform/useAppStatus";
 import { useIsLocked } from "../../session";
-import { useAppStatus } from "../../session/useAppStatus";
 
 /** False while the lock, another screen or another app is in front. */
 export function useIsOnScreen(): boolean {

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 
-import type { MessageHeader } from "../../messages/types";
+import type { MessageHeader } from "../../api/generated/schema";
 import { useMessageActions } from "../../messages/useMessageActions";
 import { useIsOnScreen } from "./useIsOnScreen";
 

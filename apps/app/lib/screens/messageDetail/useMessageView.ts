@@ -1,13 +1,13 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+import type { Message, MessageHeader } from "../../api/generated/schema";
 import { AppError, hasErrorCode, isConnectionError } from "../../errors";
 import { useActiveMailbox } from "../../mailboxes/useActiveMailbox";
 import { invalidateMailbox } from "../../messages/invalidateMailbox";
 import { messageKeys } from "../../messages/messageKeys";
 import { OtherMailboxError } from "../../messages/OtherMailboxError";
 import { useMessage, useMessageHeader } from "../../messages/queries";
-import type { Message, MessageHeader } from "../../messages/types";
 import { needsLegalConsent } from "./needsLegalConsent";
 
 /** Only the "ready" state carries content. */

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { Screen } from "../../components";
 import { useUserScope } from "../../session";
-import { readJson, writeJson } from "../../session/jsonStorage";
 import { USER_KEYS } from "../../session/storageKeys";
+import { readJson, writeJson } from "../../storage/jsonStorage";
 import { MinorNoticeDialog } from "./MinorNoticeDialog";
 
 /** Shows the notice before `children`, once per sign-in. */

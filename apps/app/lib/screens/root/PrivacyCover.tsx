@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BrandMark, Screen } from "../../components";
-import { useAppStatus } from "../../session/useAppStatus";
+import { useAppStatus } from "../../platform/useAppStatus";
 
 /** Keeps post out of the app switcher without blocking screenshots. */
 export function PrivacyCover(): ReactElement | null {

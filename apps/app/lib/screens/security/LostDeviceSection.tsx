@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, SectionHeader, Text } from "../../components";
-import { toAppError, useErrorToast } from "../../errors";
-import { useServices } from "../../platform/ServicesProvider";
+import { useLinks } from "../../links/useLinks";
 import { useServiceInfo } from "../../support/useServiceInfo";
 import { createStyles, radii, spacing } from "../../theme";
 
@@ -18,15 +17,8 @@ const STEP_KEYS = [
 export function LostDeviceSection(): ReactElement {
   const { t } = useTranslation("settings");
   const styles = useStyles();
-  const { links } = useServices();
-  const showError = useErrorToast();
+  const { openUrl } = useLinks();
   const serviceInfo = useServiceInfo();
-
-  function openPortal(portalUrl: string): void {
-    links
-      .openUrl(portalUrl)
-      .catch((error) => showError(toAppError(error, "link_failed")));
-  }
 
   return (
     <View>
@@ -53,7 +45,7 @@ export function LostDeviceSection(): ReactElement {
               icon="open-outline"
               role="link"
               label={t("security.openPortal")}
-              onPress={() => openPortal(serviceInfo.portalUrl)}
+              onPress={() => openUrl(serviceInfo.portalUrl)}
             />
             <Text selectable variant="small" color="textSecondary">
               {t("security.lostEid", {

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Icon, ListRow, Sheet } from "../../components";
+import { Icon, ListRow, Sheet, SheetRow } from "../../components";
 import { LANGUAGE_NAMES, LANGUAGES, useLanguage } from "../../i18n";
 import { useServices } from "../../platform/ServicesProvider";
 import { selectLanguage } from "../../preferences/language";
-import { radii } from "../../theme";
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation("settings");
@@ -31,7 +29,7 @@ export function LanguageRow(): ReactElement {
         {LANGUAGES.map((language) => {
           const isCurrent = language === currentLanguage;
           return (
-            <ListRow
+            <SheetRow
               key={language}
               role="radio"
               aria-checked={isCurrent}
@@ -39,7 +37,6 @@ export function LanguageRow(): ReactElement {
               title={LANGUAGE_NAMES[language]}
               selected={isCurrent}
               trailing={isCurrent && <Icon name="checkmark" color="primary" />}
-              style={styles.option}
               onPress={() => {
                 selectLanguage(services, language);
                 setIsSheetVisible(false);
@@ -51,5 +48,3 @@ export function LanguageRow(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ option: { borderRadius: radii.card } });

@@ -18,7 +18,7 @@ import {
   useNotificationManager,
   useNotificationState,
 } from "../../notifications/NotificationProvider";
-import { foldText } from "../../text/folding";
+import { filterByWords } from "../../text/filterByWords";
 import { spacing } from "../../theme";
 import { NotificationStatusBanner } from "./NotificationStatusBanner";
 import { returnToSettings } from "./returnToSettings";
@@ -31,9 +31,7 @@ export function MailboxNotificationsScreen(): ReactElement {
   const { mutedMailboxIds } = useNotificationState().settings;
   const mailboxes = useMailboxes().data ?? [];
   const [query, setQuery] = useState("");
-  const matches = mailboxes.filter(({ ownerName }) =>
-    foldText(ownerName).includes(foldText(query.trim())),
-  );
+  const matches = filterByWords(mailboxes, query, ({ ownerName }) => ownerName);
 
   function setMailboxEnabled(mailboxId: string, isEnabled: boolean): void {
     const otherIds = mutedMailboxIds.filter((id) => id !== mailboxId);

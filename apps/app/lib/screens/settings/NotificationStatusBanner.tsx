@@ -3,17 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../components";
 import { ErrorBanner, isConnectionError, useErrorToast } from "../../errors";
+import { useLinks } from "../../links/useLinks";
 import {
   useNotificationManager,
   useNotificationState,
 } from "../../notifications/NotificationProvider";
-import { useServices } from "../../platform/ServicesProvider";
 import { OfflineBanner } from "../../query";
 
 /** Says why notifications may not arrive as the toggles promise. */
 export function NotificationStatusBanner(): ReactElement | null {
   const { t } = useTranslation(["settings", "session", "common"]);
-  const { links } = useServices();
+  const { openSystemSettings } = useLinks();
   const showError = useErrorToast();
   const manager = useNotificationManager();
   const { permissionStatus, registrationError } = useNotificationState();
@@ -23,7 +23,7 @@ export function NotificationStatusBanner(): ReactElement | null {
       permissionStatus === "denied"
         ? {
             label: t("common:openSettings"),
-            onPress: () => void links.openSystemSettings().catch(showError),
+            onPress: openSystemSettings,
           }
         : {
             label: t("session:notifications.enable"),

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { Button, ConfirmDialog } from "../../../components";
+import { Button } from "../../../components";
 import type { Refusal } from "../../../drafts/attachments/attachmentLimits";
 import { addAttachments } from "../../../drafts/attachments/editAttachments";
 import { useDraftManager } from "../../../drafts/DraftsProvider";
 import { toAppError, useErrorToast } from "../../../errors";
+import { PermissionDeniedDialog } from "../../../links/PermissionDeniedDialog";
 import { useServices } from "../../../platform/ServicesProvider";
 import { spacing } from "../../../theme";
 import { RefusalDialog } from "./RefusalDialog";
@@ -30,8 +31,8 @@ export function AttachButtons({
   disabled,
   onAddingFilesChange,
 }: AttachButtonsProps): ReactElement {
-  const { t } = useTranslation(["compose", "common"]);
-  const { pickers, links } = useServices();
+  const { t } = useTranslation("compose");
+  const { pickers } = useServices();
   const manager = useDraftManager();
   const showError = useErrorToast();
   const [refusals, setRefusals] = useState<Refusal[]>([]);
@@ -56,13 +57,6 @@ export function AttachButtons({
     }
   }
 
-  function openSettings(): void {
-    setIsCameraDenied(false);
-    links
-      .openSystemSettings()
-      .catch((error: unknown) => showError(toAppError(error, "link_failed")));
-  }
-
   return (
     <View style={styles.buttons}>
       {SOURCES.map((source) => (
@@ -79,14 +73,12 @@ export function AttachButtons({
         />
       ))}
       <RefusalDialog refusals={refusals} onClose={() => setRefusals([])} />
-      <ConfirmDialog
+      <PermissionDeniedDialog
         visible={isCameraDenied}
         onClose={() => setIsCameraDenied(false)}
         icon="camera-outline"
         title={t("cameraDenied.title")}
         message={t("cameraDenied.message")}
-        confirmLabel={t("common:openSettings")}
-        onConfirm={openSettings}
       />
     </View>
   );

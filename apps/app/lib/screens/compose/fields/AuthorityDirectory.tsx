@@ -10,10 +10,10 @@ import {
 } from "../../../authorities/searchAuthorities";
 import {
   Icon,
-  ListRow,
   SearchField,
   SectionHeader,
   SectorTile,
+  SheetRow,
   Skeleton,
   SkeletonGroup,
   StatusView,
@@ -67,7 +67,7 @@ export function AuthorityDirectory({
       <View>
         <SectionHeader title={title} style={styles.sectionHeader} />
         {items.map((authority) => (
-          <ListRow
+          <SheetRow
             key={authority.id}
             leading={!isNarrow && <SectorTile sector={authority.sector} />}
             title={authority.name}
@@ -87,7 +87,6 @@ export function AuthorityDirectory({
                 ? () => handleSelect(authority)
                 : undefined
             }
-            style={styles.row}
           />
         ))}
       </View>
@@ -143,6 +142,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.rowPadding,
     paddingTop: spacing.sm,
   },
-  row: { borderRadius: radii.card },
   skeletons: { gap: spacing.md },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Icon, ListRow, Sheet } from "../../../components";
-import { radii } from "../../../theme";
+import { Icon, Sheet, SheetRow } from "../../../components";
 
 interface ChoiceSheetProps {
   visible: boolean;
@@ -26,7 +25,7 @@ export function ChoiceSheet({
   return (
     <Sheet {...sheetProps}>
       {choices.map(({ value, label }) => (
-        <ListRow
+        <SheetRow
           key={value}
           title={label}
           selected={value === selectedValue}
@@ -34,7 +33,6 @@ export function ChoiceSheet({
             value === selectedValue && <Icon name="checkmark" color="primary" />
           }
           onPress={() => handleSelect(value)}
-          style={{ borderRadius: radii.card }}
         />
       ))}
     </Sheet>

@@ -3,11 +3,13 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { RecipientType } from "../../../api/generated/schema";
+import type {
+  MessageHeader,
+  RecipientType,
+} from "../../../api/generated/schema";
 import { Banner, Chip, SectionHeader } from "../../../components";
 import type { DraftContent } from "../../../drafts/draft";
 import { prefixSubject } from "../../../drafts/prefixSubject";
-import type { MessageHeader } from "../../../messages/types";
 import { spacing } from "../../../theme";
 
 const RECIPIENT_TYPES: RecipientType[] = ["person", "business", "authority"];

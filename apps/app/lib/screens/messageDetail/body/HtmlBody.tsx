@@ -8,6 +8,7 @@ import {
 import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLinks } from "../../../links/useLinks";
 import {
   fontFamilies,
   layout,
@@ -16,7 +17,6 @@ import {
   useTheme,
 } from "../../../theme";
 import { parseHttpsUrl } from "../parseHttpsUrl";
-import { useOpenLink } from "../useOpenLink";
 import { HtmlList } from "./HtmlList";
 import { HtmlParagraph } from "./HtmlParagraph";
 import { createTagStyles } from "./htmlStyles";
@@ -54,7 +54,7 @@ export const HtmlBody = memo(function HtmlBody({
   html: string;
 }): ReactElement {
   const { colors } = useTheme();
-  const openLink = useOpenLink();
+  const { openUrl } = useLinks();
   const source = useMemo(() => ({ html }), [html]);
   const themeProps = useMemo(
     () => ({
@@ -64,8 +64,8 @@ export const HtmlBody = memo(function HtmlBody({
     [colors],
   );
   const renderersProps = useMemo(
-    () => ({ a: { onPress: (_event: unknown, url: string) => openLink(url) } }),
-    [openLink],
+    () => ({ a: { onPress: (_event: unknown, url: string) => openUrl(url) } }),
+    [openUrl],
   );
 
   return (

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { Attachment } from "../../../api/generated/schema";
+import type { Attachment, Message } from "../../../api/generated/schema";
 import { Card, SectionHeader } from "../../../components";
-import type { Message } from "../../../messages/types";
 import { Note } from "../Note";
 import { BodySkeleton } from "./BodySkeleton";
 import { DocumentCard } from "./DocumentCard";

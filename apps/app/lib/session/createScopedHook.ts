@@ -1,5 +1,5 @@
-import { useUserScope } from "../session";
-import type { UserScope } from "../session/userScope";
+import { useUserScope } from ".";
+import type { UserScope } from "./userScope";
 
 /**
  * Returns a hook for one instance per signed-in session. Unlike a context

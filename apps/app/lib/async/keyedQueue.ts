@@ -1,4 +1,4 @@
-import { createTaskQueue, type EnqueueTask } from "../async/taskQueue";
+import { createTaskQueue, type EnqueueTask } from "./taskQueue";
 
 export type EnqueueKeyedTask = <Result>(
   key: string,

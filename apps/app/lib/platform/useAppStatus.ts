@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
 
-import type { AppStatus } from "../platform/appState";
-import { useServices } from "../platform/ServicesProvider";
+import type { AppStatus } from "./appState";
+import { useServices } from "./ServicesProvider";
 
 export function useAppStatus(): AppStatus {
   const { appState } = useServices();

@@ -1,3 +1,0 @@
-import type { components } from "../api/generated/schema";
-
-export type Mailbox = components["schemas"]["Mailbox"];
