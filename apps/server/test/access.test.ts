@@ -141,10 +141,7 @@ test.each(tokenOperations)(
 describe("an access token", () => {
   async function createShortLivedClient() {
     const user = await createUser(server);
-    const { accessToken } = await issueAccessToken(
-      server.context,
-      user.sessionId,
-    );
+    const { accessToken } = issueAccessToken(server.context, user.sessionId);
     return { ...user, ...createClient(server.url, accessToken) };
   }
 

@@ -33,10 +33,7 @@ export function getBearerToken(request: Request): string {
   return /^Bearer +(\S+)$/i.exec(request.get("Authorization") ?? "")?.[1] ?? "";
 }
 
-function readClaims(
-  context: Context,
-  request: Request,
-): Promise<AccessTokenClaims> {
+function readClaims(context: Context, request: Request): AccessTokenClaims {
   return readAccessToken(context, getBearerToken(request));
 }
 
@@ -53,7 +50,7 @@ export const allowAnyone: Guard<null> = {
 export const requireSession: Guard<Caller> = {
   securityScheme: "accessToken",
   authenticate: async (context, request) =>
-    checkSession(context, await readClaims(context, request)),
+    checkSession(context, readClaims(context, request)),
 };
 
 /** Requires `level` on the mailbox that holds the resource with the path's `id`. */
@@ -64,7 +61,7 @@ export function requireAccess(
   return {
     securityScheme: "accessToken",
     authenticate: async (context, request) =>
-      checkAccess(context, await readClaims(context, request), {
+      checkAccess(context, readClaims(context, request), {
         resource,
         id: getPathId(request),
         level,

@@ -1,53 +1,45 @@
-import { compactVerify, SignJWT } from "jose";
+// A token is `<session id>.<expiry in ms>.<HMAC>`. Only this server reads it, so
+// it needs no JWT, whose asynchronous WebCrypto calls would slow every request.
+import { sign, unsign } from "cookie-signature";
 
 import type { Context } from "../context.js";
 import { ApiError } from "../errors/ApiError.js";
+import { addDuration, MINUTE_MS } from "../time.js";
 
-const ALGORITHM = "HS256";
-const LIFETIME_MS = 15 * 60 * 1000;
+const LIFETIME_MS = 15 * MINUTE_MS;
 
 export interface AccessTokenClaims {
   sessionId: string;
   expiresAt: Date;
 }
 
-export async function issueAccessToken(
+export function issueAccessToken(
   context: Context,
   sessionId: string,
-): Promise<{ accessToken: string; expiresAt: Date }> {
-  const expiresAt = new Date(context.getCurrentTime().getTime() + LIFETIME_MS);
-  const accessToken = await new SignJWT()
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(sessionId)
-    .setExpirationTime(expiresAt)
-    .sign(context.config.accessTokenKey);
-  return { accessToken, expiresAt };
+): { accessToken: string; expiresAt: Date } {
+  const expiresAt = addDuration(context.getCurrentTime(), LIFETIME_MS);
+  const payload = `${sessionId}.${expiresAt.getTime()}`;
+  return {
+    accessToken: sign(payload, context.config.accessTokenKey),
+    expiresAt,
+  };
 }
 
 /**
  * Verifies the signature only. The access check judges `expiresAt`, because a
  * block must be reported even for an expired token.
  */
-export async function readAccessToken(
+export function readAccessToken(
   context: Context,
   accessToken: string,
-): Promise<AccessTokenClaims> {
-  try {
-    const { payload } = await compactVerify(
-      accessToken,
-      context.config.accessTokenKey,
-      { algorithms: [ALGORITHM] },
-    );
-    // The signature proves that issueAccessToken wrote this payload.
-    const { sub, exp } = JSON.parse(Buffer.from(payload).toString()) as {
-      sub: string;
-      exp: number;
-    };
-    return { sessionId: sub, expiresAt: new Date(exp * 1000) };
-  } catch {
+): AccessTokenClaims {
+  const payload = unsign(accessToken, context.config.accessTokenKey);
+  const [sessionId, expiryTime] = payload ? payload.split(".") : [];
+  if (!sessionId || !expiryTime) {
     throw new ApiError(
       "unauthenticated",
       "The Authorization header has no valid bearer token.",
     );
   }
+  return { sessionId, expiresAt: new Date(Number(expiryTime)) };
 }

@@ -135,7 +135,7 @@ export async function refreshSession(
     );
   }
   return {
-    ...(await issueAccessToken(context, rotated.sessionId)),
+    ...issueAccessToken(context, rotated.sessionId),
     refreshToken: rotated.refreshToken,
   };
 }

@@ -93,7 +93,7 @@ export function createSession(
       now,
     );
     return {
-      ...(await issueAccessToken(context, sessionId)),
+      ...issueAccessToken(context, sessionId),
       refreshToken: await issueRefreshToken(transaction, sessionId, null, now),
       ...credentials,
       user: describeUser(user, now),

@@ -5,6 +5,7 @@ import type { Context } from "../context.js";
 import type { Database } from "../db/database.js";
 import { runWithMailboxLock } from "../db/repositories/mailboxes.js";
 import {
+  updateFlag,
   updateMessageFolder,
   updateMessages,
 } from "../db/repositories/messageChanges.js";
@@ -91,17 +92,15 @@ export async function changeMessage(
   change: MessageChange,
 ): Promise<MessageHeader> {
   const { opened, flagged, folderId } = change;
-  if (folderId) {
-    await changeMessages(context, viewer, [messageId], change);
-  } else if (flagged !== undefined) {
-    // One row needs no mailbox lock.
-    await updateMessages(context.db, viewer.mailboxId, [messageId], {
-      flagged,
-    });
-  }
+  if (folderId)
+    await changeMessages(context, viewer, [messageId], { folderId });
   if (opened) await openMessage(context, viewer, messageId);
 
-  const [header] = await selectHeaders(context.db, viewer, [messageId]);
+  // Flagging one row needs no mailbox lock.
+  const header =
+    flagged === undefined
+      ? (await selectHeaders(context.db, viewer, [messageId]))[0]
+      : await updateFlag(context.db, viewer, messageId, flagged);
   if (!header) throw createNotFoundError("message");
   return header;
 }

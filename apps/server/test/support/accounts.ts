@@ -39,7 +39,7 @@ export async function createDevice(server, userId, columns = {}) {
     ...server.context,
     getCurrentTime: () => new Date(now.getTime() + 3650 * DAY_MS),
   };
-  const { accessToken } = await issueAccessToken(futureContext, sessionId);
+  const { accessToken } = issueAccessToken(futureContext, sessionId);
   return {
     deviceId,
     deviceSecret,

@@ -1,9 +1,11 @@
 import { sql, type Updateable } from "kysely";
 
+import type { MessageHeader } from "../../api/messages/schemas.js";
 import type { Viewer } from "../../auth/access.js";
 import type { Database } from "../database.js";
 import type { Messages } from "../generated/schema.js";
 import { type FolderRow, selectSystemFolderId } from "./folders.js";
+import { selectHeaderColumns } from "./messageHeaders.js";
 
 export async function updateMessages(
   db: Database,
@@ -18,6 +20,20 @@ export async function updateMessages(
     .where("mailboxId", "=", mailboxId)
     .where("isDraft", "=", false)
     .execute();
+}
+
+/** Returns the header, or undefined for a draft or a message that is gone. */
+export async function updateFlag(
+  db: Database,
+  viewer: Viewer,
+  messageId: string,
+  flagged: boolean,
+): Promise<MessageHeader | undefined> {
+  const { rows } = await sql<MessageHeader>`
+    update messages set flagged = ${flagged}
+    where id = ${messageId} and mailbox_id = ${viewer.mailboxId} and not is_draft
+    returning ${selectHeaderColumns(viewer)}`.execute(db);
+  return rows[0];
 }
 
 /** A message that is already in the folder keeps its Trash time. */

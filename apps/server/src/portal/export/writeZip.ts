@@ -61,8 +61,9 @@ export async function writeZip(
       );
     }
     try {
-      for (const source of sources)
+      for (const source of sources) {
         await finished(source, { signal: closed.signal });
+      }
     } catch (error) {
       if (closed.signal.aborted) return;
       throw error;
