@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, type Tone, tones, useTheme } from "../theme";
+import { FirstLineIcon } from "./FirstLineIcon";
 import { Icon, type IconName } from "./Icon";
 import type { LabelledAction } from "./labelledAction";
 import { Text } from "./Text";
@@ -33,16 +34,19 @@ export function Banner({
   const { foreground, tint } = tones[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[tint] }];
   const { t } = useTranslation();
-  // An error has several lines, which an action beside them would squeeze.
-  const isStacked = !!supportCode && !!action;
 
   const content = (
-    <>
+    <View style={styles.content}>
       <View style={styles.icon}>
-        <Icon name={icon} size={18} color={foreground} />
+        <FirstLineIcon
+          textVariant="small"
+          name={icon}
+          size={18}
+          color={foreground}
+        />
       </View>
       <View style={styles.body}>
-        <View style={[styles.text, isStacked && styles.stackedText]}>
+        <View style={[styles.text, action && styles.textAboveAction]}>
           <Text variant="small" color={foreground}>
             {!!title && (
               <Text variant="small" weight="semibold" color={foreground}>
@@ -70,7 +74,7 @@ export function Banner({
           </Touchable>
         )}
       </View>
-    </>
+    </View>
   );
 
   if (!onPress) return <View style={bannerStyle}>{content}</View>;
@@ -90,17 +94,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.tile,
   },
-  icon: { alignSelf: "flex-start", paddingTop: 11 },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "flex-start",
-    columnGap: spacing.md,
-  },
-  text: { flexGrow: 1, flexBasis: 170, paddingVertical: 10 },
-  stackedText: { flexBasis: "100%", paddingBottom: 0 },
+  content: { flex: 1, flexDirection: "row", gap: 10 },
+  icon: { paddingTop: 10 },
+  body: { flex: 1 },
+  text: { paddingVertical: 10 },
+  textAboveAction: { paddingBottom: 0 },
   action: {
+    alignSelf: "flex-start",
     justifyContent: "center",
     maxWidth: "100%",
     paddingVertical: spacing.sm,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../hooks";
 import { spacing } from "../theme";
-import { Icon } from "./Icon";
+import { FirstLineIcon } from "./FirstLineIcon";
 import { Text } from "./Text";
 
 export function FieldError({
@@ -15,9 +15,12 @@ export function FieldError({
   if (!message) return null;
   return (
     <View style={styles.error}>
-      <View style={styles.icon}>
-        <Icon name="alert-circle" size={16} color="danger" />
-      </View>
+      <FirstLineIcon
+        textVariant="small"
+        name="alert-circle"
+        size={16}
+        color="danger"
+      />
       <Text role="alert" variant="small" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -27,6 +30,5 @@ export function FieldError({
 
 const styles = StyleSheet.create({
   error: { flexDirection: "row", gap: spacing.xs },
-  icon: { paddingTop: spacing.xxs },
   message: { flex: 1 },
 });

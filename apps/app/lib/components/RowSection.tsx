@@ -14,7 +14,7 @@ import { SectionHeader } from "./SectionHeader";
 interface RowSectionProps {
   title?: string;
   /** What the rows start with, which sets where the dividers start. */
-  leading: "text" | "icon" | "tile";
+  leading: "icon" | "tile";
   children: ReactNode;
 }
 

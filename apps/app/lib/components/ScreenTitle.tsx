@@ -5,7 +5,10 @@ import { Text } from "./Text";
 
 export function ScreenTitle({ children }: { children: string }): ReactElement {
   return (
-    <Text role="heading" variant={useIsNarrow() ? "title" : "largeTitle"}>
+    <Text
+      role="heading"
+      variant={useIsNarrow() ? "compactLargeTitle" : "largeTitle"}
+    >
       {children}
     </Text>
   );

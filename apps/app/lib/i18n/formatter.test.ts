@@ -43,7 +43,7 @@ describe("list dates", () => {
 
 test("writes a full date and time in each language", () => {
   expect(english.formatDateTime(NOW)).toBe("10 Jan 2027, 09:41");
-  expect(danish.formatDateTime(NOW)).toBe("10. jan. 2027 kl. 09.41");
+  expect(danish.formatDateTime(NOW)).toBe("10. jan. 2027 kl.\u00a009.41");
 });
 
 describe("deadlines and appointments", () => {

@@ -15,6 +15,7 @@ const { regular, medium, serif } = fontFamilies;
 export const typography = {
   largeTitle: { fontFamily: serif, fontSize: 32, lineHeight: 38 },
   title: { fontFamily: serif, fontSize: 24, lineHeight: 30 },
+  compactLargeTitle: { fontFamily: serif, fontSize: 22, lineHeight: 28 },
   compactTitle: { fontFamily: serif, fontSize: 20, lineHeight: 25 },
   letter: { fontFamily: regular, fontSize: 17, lineHeight: 26 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 24 },

@@ -116,7 +116,7 @@ export const compose: typeof english = {
     tooLarge: "En fil må højst fylde {{fileSize}}.",
     totalTooLarge: "Filerne må højst fylde {{totalSize}} i alt.",
     typeNotAllowed:
-      "Du kan vedhæfte PDF-, JPEG-, PNG- og DOCX-filer. Gem den som PDF, og prøv igen.",
+      "Du kan vedhæfte PDF-, JPEG-, PNG- og DOCX-filer. Gem filen som PDF, og prøv igen.",
     passwordProtected:
       "Dokumentet er beskyttet med en adgangskode. Gem en kopi uden, og prøv igen.",
     empty: "Filen er tom.",
@@ -156,7 +156,7 @@ export const compose: typeof english = {
     deleteLabel: "Slet {{subject}}",
     deleteTitle: "Vil du slette beskeden?",
     deleteMessage:
-      "“{{subject}}” er ikke sendt. Tekst og filer bliver slettet for altid.",
+      "“{{subject}}” er ikke sendt. Tekst og filer bliver slettet permanent.",
     banner_one: "En besked blev ikke sendt.",
     banner_other: "{{count}} beskeder blev ikke sendt.",
     bannerAction: "Gå til Sendt for at prøve igen.",

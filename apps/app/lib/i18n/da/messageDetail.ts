@@ -24,9 +24,9 @@ export const messageDetail: typeof english = {
   legalNotice: {
     title: "Dette er en forkyndelse",
     explanation:
-      "Når du åbner brevet fra {{sender}}, er det forkyndt for dig. Afsenderen får tidspunktet at vide, og frister kan løbe fra da.",
+      "Når du åbner brevet fra {{sender}}, er det forkyndt for dig. Afsenderen får tidspunktet at vide, og frister kan begynde at løbe.",
     organisationExplanation:
-      "Når du åbner brevet fra {{sender}}, er det forkyndt for {{owner}}. Afsenderen får tidspunktet at vide, og frister kan løbe fra da.",
+      "Når du åbner brevet fra {{sender}}, er det forkyndt for {{owner}}. Afsenderen får tidspunktet at vide, og frister kan begynde at løbe.",
     cancelNote:
       "Hvis du annullerer, forbliver brevet uåbnet. Afsenderen kan så forkynde det på en anden måde.",
     offline:
@@ -47,7 +47,7 @@ export const messageDetail: typeof english = {
     pending: "Teksten bliver gjort klar. Du kan åbne den officielle udgave nu.",
     noText: "Brevet er et dokument uden tekst, der kan vises her.",
     read: "Læs dokumentet",
-    source: "Original fil: {{name}}",
+    source: "Originalfil: {{name}}",
   },
   wideTable: "Rul til siden for at se hele tabellen.",
   noBody: "Brevet har ingen tekst.",

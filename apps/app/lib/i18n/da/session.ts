@@ -28,7 +28,7 @@ export const session: typeof english = {
     deleteDigit: "Slet ciffer",
     forgot: "Glemt din pinkode?",
     forgotMessage:
-      "Log ind med eID, og vælg en ny pinkode. Din post og dine kladder bliver gemt.",
+      "Log ind med eID, og vælg en ny pinkode. Du beholder din post og dine kladder.",
   },
   biometrics: {
     title: "Lås hurtigere op",
@@ -50,7 +50,7 @@ export const session: typeof english = {
   notifications: {
     title: "Få besked om ny post",
     message:
-      "Breve kan have frister, så Kuvert giver dig besked, når der kommer et, uden at vise indholdet.",
+      "Breve kan have frister. Derfor giver Kuvert dig besked om ny post, men viser aldrig indholdet.",
     enable: "Slå notifikationer til",
     channelName: "Ny post",
   },

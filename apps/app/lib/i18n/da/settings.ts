@@ -11,7 +11,7 @@ export const settings: typeof english = {
     title: "Notifikationer",
     newPost: "Ny post",
     newPostHint: "Viser aldrig indholdet",
-    reminders: "Påmindelser",
+    reminders: "På\u00admindelser",
     remindersHint: "Hvis et brev ikke åbnes",
     mailboxes: "Postkasser",
     mailboxCount: "{{enabledCount}} af {{totalCount}}",

@@ -1,7 +1,7 @@
 export const errors = {
   no_connection: {
     title: "No connection",
-    message: "Check your internet connection and try again.",
+    message: "Check your connection and try again.",
   },
   timeout: {
     title: "Kuvert took too long to answer",

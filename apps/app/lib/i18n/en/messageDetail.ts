@@ -17,7 +17,7 @@ export const messageDetail = {
   trash: {
     title: "In Trash.",
     daysLeft_one: "It will be deleted for good within {{count}} day.",
-    daysLeft_other: "It will be deleted for good in {{count}} days.",
+    daysLeft_other: "It will be deleted for good in {{count}}\u00a0days.",
   },
   legalNotice: {
     title: "This is a legal notice",

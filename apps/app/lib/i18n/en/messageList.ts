@@ -2,7 +2,7 @@ export const messageList = {
   filter: { all: "All", unread: "Unread", flagged: "Flagged" },
   refresh: "Refresh",
   refreshed: "The list is up to date",
-  trashNote: "Letters in Trash are deleted for good after {{days}} days.",
+  trashNote: "Letters in Trash are deleted for good after {{days}}\u00a0days.",
   row: {
     to: "To {{name}}",
     unopened: "Unopened",

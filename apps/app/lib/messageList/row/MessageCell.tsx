@@ -2,7 +2,6 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Column, Divider, SectionHeader } from "../../components";
-import { useIsNarrow } from "../../hooks";
 import { useFormatter } from "../../i18n";
 import { createStyles, radii, spacing } from "../../theme";
 import { MessageRow, type MessageRowProps } from "./MessageRow";
@@ -24,7 +23,6 @@ export const MessageCell = memo(function MessageCell({
 }: MessageCellProps): ReactElement {
   const { formatDateGroup } = useFormatter();
   const styles = useStyles();
-  const dividerInset = useIsNarrow() ? "text" : "tile";
   const { header, now } = rowProps;
   const groupTitle = formatDateGroup(header.receivedAt, now);
   const isFirst =
@@ -37,7 +35,7 @@ export const MessageCell = memo(function MessageCell({
       <View
         style={[styles.slice, isFirst && styles.first, isLast && styles.last]}
       >
-        {!isFirst && <Divider inset={dividerInset} />}
+        {!isFirst && <Divider inset="tile" />}
         <MessageRow {...rowProps} />
       </View>
     </Column>

@@ -9,7 +9,6 @@ import {
   useLocalDraftIds,
   useServerOnlyDrafts,
 } from "../../drafts/useUnsentDrafts";
-import { useIsNarrow } from "../../hooks";
 import { DraftRow } from "./DraftRow";
 import { LocalDraftRow } from "./LocalDraftRow";
 
@@ -25,7 +24,6 @@ export function DraftsSection(): ReactElement | null {
   const manager = useDraftManager();
   const localDraftIds = useLocalDraftIds();
   const serverDrafts = useServerOnlyDrafts();
-  const isNarrow = useIsNarrow();
   const [deletion, setDeletion] = useState<Deletion | null>(null);
 
   function confirmDeletion(): void {
@@ -66,10 +64,7 @@ export function DraftsSection(): ReactElement | null {
 
   return (
     <View>
-      <RowSection
-        title={t("unsent.title")}
-        leading={isNarrow ? "text" : "tile"}
-      >
+      <RowSection title={t("unsent.title")} leading="tile">
         {rows}
       </RowSection>
       <ConfirmDialog

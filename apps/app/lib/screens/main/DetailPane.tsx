@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ScrollScreen, StatusView } from "../../components";
+import { Icon, ScrollScreen, Text } from "../../components";
 import {
   useMailboxState,
   useMailboxStore,
@@ -10,8 +10,31 @@ import {
 import { createStyles } from "../../theme";
 import { MessageDetail } from "../messageDetail/MessageDetail";
 
-export function DetailPane(): ReactElement {
+/** Quieter than a StatusView, because the list beside it can show one. */
+function EmptyPane(): ReactElement {
   const { t } = useTranslation("navigation");
+  const styles = useStyles();
+  return (
+    <ScrollScreen contentStyle={styles.placeholder}>
+      <Icon name="mail-outline" size={48} color="outline" />
+      <View>
+        <Text
+          role="heading"
+          weight="semibold"
+          color="textSecondary"
+          align="center"
+        >
+          {t("emptyPane.title")}
+        </Text>
+        <Text variant="small" color="textSecondary" align="center">
+          {t("emptyPane.message")}
+        </Text>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+export function DetailPane(): ReactElement {
   const styles = useStyles();
   const mailboxStore = useMailboxStore();
   const messageId = useMailboxState((state) => state.paneMessageId);
@@ -26,14 +49,7 @@ export function DetailPane(): ReactElement {
           onClose={() => mailboxStore.setState({ paneMessageId: null })}
         />
       ) : (
-        <ScrollScreen>
-          <StatusView
-            icon="document-text-outline"
-            tone="primary"
-            title={t("emptyPane.title")}
-            message={t("emptyPane.message")}
-          />
-        </ScrollScreen>
+        <EmptyPane />
       )}
     </View>
   );
@@ -41,4 +57,5 @@ export function DetailPane(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   pane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
+  placeholder: { alignItems: "center", justifyContent: "center" },
 }));

@@ -37,7 +37,7 @@ export const da: typeof en = {
     title: "Pas godt på din post",
     introduction:
       "Spær en mistet telefon, vælg, hvem der må læse din post, og hent en kopi af den.",
-    signIn: { current: "Log ind med eID", legacy: "Brug det ældre eID" },
+    signIn: { current: "Log ind med eID", legacy: "Brug det gamle eID" },
     lostEidTitle: "Har du mistet dit eID sammen med telefonen?",
     lostEid: "Ring til supporten, så spærrer vi dine enheder for dig.",
   },
@@ -109,7 +109,7 @@ export const da: typeof en = {
     pages: "Sider",
     emptyTitle: "Ingen ældre aktivitet",
     empty: "Du har set alt, hvad der er sket i din postkasse.",
-    eidMethods: { current: "med eID", legacy: "med det ældre eID" },
+    eidMethods: { current: "med eID", legacy: "med det gamle eID" },
     bySupport: "af supporten",
     signedInToPortal: "Logget ind på portalen",
     signedInOnDevice: (deviceName) => `Logget ind på ${deviceName}`,
