@@ -15,7 +15,12 @@ export default defineConfig<ContractOptions>({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Chromium preloads these address bar pages for every window, which takes
+      // as long as loading the app.
+      args: ["--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup"],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,

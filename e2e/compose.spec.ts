@@ -3,11 +3,8 @@ import type { Page } from "@playwright/test";
 import { deliverLetter, getInboxEntries } from "./support/authority";
 import { createApiSession, createPerson } from "./support/people";
 import { signIn } from "./support/signIn";
+import { pressButton } from "./support/steps";
 import { expect, test } from "./support/test";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function writeMessage(page: Page): Promise<void> {
   await pressButton(page, "Write");

@@ -103,5 +103,8 @@ test("a 120-character sender and a 200-character subject keep the date on screen
 
   const row = page.getByRole("button", { name: /M{120}, W{200}/ });
 
-  await expect(row.getByText(/^\d\d:\d\d$/)).toBeInViewport({ ratio: 1 });
+  // After midnight the row shows the date instead of the time.
+  await expect(row.getByText(/^(\d\d:\d\d|\d+ \w+)$/)).toBeInViewport({
+    ratio: 1,
+  });
 });

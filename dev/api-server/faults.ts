@@ -13,7 +13,7 @@ export interface LoggedRequest {
   body: unknown;
 }
 
-/** Each fault names a route as in `LoggedRequest`, and hits its next request only. */
+/** A fault names routes as in `LoggedRequest`. */
 export interface FaultControls {
   requests: LoggedRequest[];
   setReachable(isReachable: boolean): void;
@@ -26,6 +26,8 @@ export interface FaultControls {
   dropNextResponse(route: string): void;
   /** Handles the request, and holds the response until the result is called. */
   holdNextResponse(route: string): () => void;
+  /** From now on, handles requests for other routes but never answers them. */
+  holdAllResponsesExcept(routes: string[]): void;
 }
 
 type Fault = (response: Response) => void;
@@ -53,6 +55,7 @@ export function createFaults(): {
   const requests: LoggedRequest[] = [];
   const queuedFaults = new Map<string, Fault[]>();
   let isReachable = true;
+  let answeredRoutes: string[] | undefined;
 
   function queueFault(route: string, fault: Fault): void {
     queuedFaults.set(route, [...(queuedFaults.get(route) ?? []), fault]);
@@ -64,6 +67,9 @@ export function createFaults(): {
       const route = getRoute(request);
       requests.push({ route, url: request.url, body: request.body });
       queuedFaults.get(route)?.shift()?.(response);
+      if (answeredRoutes?.includes(route) === false) {
+        interceptResponse(response, () => {});
+      }
       next();
     },
     controls: {
@@ -90,6 +96,9 @@ export function createFaults(): {
           interceptResponse(response, (send) => void released.then(send)),
         );
         return release;
+      },
+      holdAllResponsesExcept(routes) {
+        answeredRoutes = routes;
       },
     },
   };

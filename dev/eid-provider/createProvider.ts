@@ -9,6 +9,7 @@ import {
   type EidClient,
   METHOD_PARAMETER,
 } from "./brokerProfile";
+import { createMemoryAdapter } from "./memoryAdapter";
 import { renderErrorPage } from "./pages";
 
 const LIFETIME_SECONDS = 60 * 60;
@@ -38,6 +39,7 @@ export function createProvider(
   accounts: ReadonlyMap<string, EidAccount>,
 ): Provider {
   return new Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: client.id,

@@ -3,6 +3,20 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { pressButton } from "./testApp";
 
 const ANY_ROW = /^(Unopened|Opened), /;
+const ROW_HEIGHT = 80;
+// Fixed, so that the number of date headings does not depend on the time of day.
+const NEWEST_RECEIVED_AT = Date.parse("2026-06-15T12:00:00Z");
+
+/** "Letter 0" is the newest. */
+export function addLetters(api, count: number) {
+  for (let index = 0; index < count; index++) {
+    const receivedAt = new Date(NEWEST_RECEIVED_AT - index * 1000);
+    api.addMessage({
+      subject: `Letter ${index}`,
+      receivedAt: receivedAt.toISOString(),
+    });
+  }
+}
 
 /** By label, because a role query over a full list takes seconds. */
 function matchRow(subject: string) {
@@ -19,6 +33,16 @@ export function queryRow(subject: string) {
 
 export function getRows() {
   return screen.getAllByLabelText(ANY_ROW);
+}
+
+export function scrollToRow(index: number) {
+  fireEvent.scroll(getRows()[0], {
+    nativeEvent: {
+      contentOffset: { x: 0, y: index * ROW_HEIGHT },
+      contentSize: { width: 400, height: 1_000_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
 }
 
 export async function runRowAction(subject: string, actionName: string) {

@@ -1,6 +1,9 @@
 // Third-party native code only. The app's own services come from dev/services.
 import "react-native-gesture-handler/jestSetup";
 
+// Babel inlines this value, but expo-router is loaded untransformed.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );

@@ -2,6 +2,7 @@ import { join } from "node:path";
 
 import {
   act,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -19,11 +20,17 @@ import {
   createFakeServices,
   type FakeDevice,
 } from "../../../dev/services/createFakeServices";
+import { i18n } from "../lib/i18n";
 import { ServicesProvider } from "../lib/platform/ServicesProvider";
 
 export const PIN = "2580";
 
 const ROUTES = requireContext(join(__dirname, "../app"));
+// Transforming the routes can take a minute, which no test's timeout should include.
+for (const routePath of ROUTES.keys()) ROUTES(routePath);
+
+// React captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 // Only a failing test waits this long.
 configure({ asyncUtilTimeout: 20_000 });
@@ -32,14 +39,25 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole("button", { name }));
 }
 
+export async function selectTab(name: string) {
+  fireEvent.press(await screen.findByRole("tab", { name }));
+}
+
+export function findHeading(name: string | RegExp) {
+  return screen.findByRole("heading", { name });
+}
+
 export async function enterPin(heading: string, pin = PIN) {
-  await screen.findByRole("heading", { name: heading });
-  for (const digit of pin) await pressButton(digit);
+  await findHeading(heading);
+  for (const digit of pin) {
+    // By label, because most tests enter a PIN and a role query is slower.
+    fireEvent.press(await screen.findByLabelText(digit));
+  }
 }
 
 /**
  * The whole app on a fake device, against a fresh API stand-in for each test.
- * Call it once, at the top of a test file.
+ * Call it once, at the top of a file in flows/.
  */
 export function setUpTestApp() {
   let api: ApiServer;
@@ -72,9 +90,15 @@ export function setUpTestApp() {
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     api = await startApiServer();
     createDevice();
+    await i18n.changeLanguage("en");
   });
 
-  afterEach(() => api.close());
+  afterEach(async () => {
+    await cleanupAsync();
+    jest.restoreAllMocks();
+    jest.clearAllMocks();
+    await api.close();
+  });
 
   return {
     get api() {
@@ -82,6 +106,9 @@ export function setUpTestApp() {
     },
     get controls() {
       return device.controls;
+    },
+    get storage() {
+      return device.storage;
     },
     get services() {
       return device.services;
@@ -97,7 +124,7 @@ export function setUpTestApp() {
       await pressButton("Sign in with eID");
       await enterPin("Choose a PIN");
       await enterPin("Repeat your PIN");
-      await screen.findByRole("heading", { name: "Inbox" });
+      await findHeading("Inbox");
     },
     /** A cold start, up to and including the PIN. */
     async restart(location = "/") {

@@ -9,8 +9,6 @@ const SUBJECT = "Your tax assessment";
 const BODY = "You get 1,200 kroner back.";
 const app = setUpTestApp();
 
-afterEach(() => jest.restoreAllMocks());
-
 async function signInWithLetter() {
   const letter = app.api.addMessage({ subject: SUBJECT, body: BODY });
   await app.signIn();

@@ -8,18 +8,13 @@ import { AccessibilityInfo } from "react-native";
 
 import { addFolder } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
-import { pressButton, setUpTestApp } from "../testApp";
+import { findRow, runRowAction } from "../mailQueries";
+import { pressButton, selectTab, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
 
-const findRow = (subject) =>
-  screen.findByRole("button", { name: new RegExp(`pened, .*${subject}`) });
 const inDays = (dayCount) =>
   new Date(Date.now() + dayCount * 86_400_000).toISOString();
-
-async function selectTab(name) {
-  fireEvent.press(await screen.findByRole("tab", { name }));
-}
 
 async function typeFolderName(name) {
   fireEvent.changeText(await screen.findByLabelText("Folder name"), name);
@@ -76,9 +71,7 @@ describe("folders", () => {
   test("moves a letter into a folder that the Move sheet creates", async () => {
     const message = app.api.addMessage({ subject: "Building permit" });
     await app.signIn();
-    fireEvent(await findRow("Building permit"), "accessibilityAction", {
-      nativeEvent: { actionName: "move" },
-    });
+    await runRowAction("Building permit", "move");
     await pressButton("New folder");
     await typeFolderName("House");
     await pressButton("Create and move");

@@ -3,13 +3,9 @@ import { router } from "expo-router";
 
 import { addMailbox } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
-import { enterPin, pressButton, setUpTestApp } from "../testApp";
+import { enterPin, findHeading, pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
-
-function findHeading(name: string) {
-  return screen.findByRole("heading", { name });
-}
 
 async function openSettings() {
   await act(async () => router.navigate("/settings"));

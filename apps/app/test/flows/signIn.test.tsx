@@ -1,16 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { i18n } from "../../lib/i18n";
 import { findUnlabelledControls } from "../accessibility";
-import { enterPin, pressButton, setUpTestApp } from "../testApp";
+import { enterPin, findHeading, pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
-
-beforeEach(() => i18n.changeLanguage("en"));
-
-function findHeading(name: string) {
-  return screen.findByRole("heading", { name });
-}
 
 async function signInAndChoosePin(buttonName = "Sign in with eID") {
   await pressButton(buttonName);
