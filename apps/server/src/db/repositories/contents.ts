@@ -24,8 +24,12 @@ export async function insertContent(
   bytes: Buffer,
 ): Promise<string> {
   const contentId = randomUUID();
-  await db.insertInto("contents").values({ id: contentId }).execute();
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+  // Most files are one chunk, and take one statement.
+  await sql`
+    with content as (insert into contents (id) values (${contentId}))
+    insert into content_chunks (content_id, chunk_index, data)
+    values (${contentId}, 0, ${bytes.subarray(0, CHUNK_BYTES)})`.execute(db);
+  for (let offset = CHUNK_BYTES; offset < bytes.length; offset += CHUNK_BYTES) {
     const data = bytes.subarray(offset, offset + CHUNK_BYTES);
     await db
       .insertInto("contentChunks")

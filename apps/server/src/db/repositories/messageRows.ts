@@ -50,20 +50,17 @@ export async function insertMessage(
   transaction: Database,
   { header, details, attachments }: NewMessage,
 ): Promise<void> {
+  const folderId = selectSystemFolderId(
+    header.mailboxId,
+    header.direction === "in" ? "inbox" : "sent",
+  );
+  const hasAttachments = attachments.some((file) =>
+    isShownAsFile(file, details.body),
+  );
   await transaction
-    .insertInto("messages")
-    .values({
-      ...header,
-      folderId: selectSystemFolderId(
-        header.mailboxId,
-        header.direction === "in" ? "inbox" : "sent",
-      ),
-      hasAttachments: attachments.some((file) =>
-        isShownAsFile(file, details.body),
-      ),
-    })
-    .execute();
-  await transaction
+    .with("header", (db) =>
+      db.insertInto("messages").values({ ...header, folderId, hasAttachments }),
+    )
     .insertInto("messageDetails")
     .values({ ...details, messageId: header.id })
     .execute();
