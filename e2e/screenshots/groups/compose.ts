@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { renderPdf } from "../../../dev/seed/documents/renderPdf";
 import { CITIZEN } from "../../../dev/seed/testLogins";
 import { deliverMemo } from "../../support/authority";
+import { createApiSession } from "../../support/people";
 import { failRequests, suspendRequests } from "../support/network";
 import { test } from "../support/test";
 
@@ -25,6 +26,15 @@ test("compose", async ({ app, capture, page, text }) => {
   await app.findRow("eye clinic").waitFor();
   await app.press(text.navigation.write);
   await capture("new", app.findControl(fields.from), { includePortrait: true });
+  await app.press(fields.from);
+  await capture("from", app.findDialog());
+  await app.dismissOverlay();
+  await page.evaluate(() =>
+    window.kuvertDev.pickers.setCameraPermission("denied"),
+  );
+  await app.press(text.compose.attachments.cameraLabel);
+  await capture("camera-denied", app.findDialog());
+  await app.dismissOverlay();
   await app.press(send);
   await capture("invalid", app.findText(errors.subject));
 
@@ -93,16 +103,25 @@ test("reply", async ({ app, capture, page, person, text }) => {
   await capture("sent", app.findText(toast.sent));
 });
 
-test("forward", async ({ app, capture, text }) => {
+test("forward", async ({ app, capture, person, text }) => {
   const { fields, errors, forward, send } = text.compose;
+  await createApiSession(person);
   await app.signIn(CITIZEN);
   await app.openLetter("Your deed has been registered");
   await app.press(text.messageDetail.action.forward);
-  await app.fill(fields.person, "050348123");
+  await app.fill(fields.person, person.nationalId.slice(0, 9));
   await app.press(send);
   await capture("invalid-number", app.findText(errors.person));
   await capture("included", app.findText(forward.includedFiles), SCROLLED);
-  await app.fill(fields.person, "0503481234");
+  await app.fill(fields.person, person.nationalId);
+  await app.fill(fields.note, "Here is the deed that we talked about.");
   await app.press(send);
   await capture("confirm", app.findText(forward.confirmTitle));
+  await app.press(forward.confirm);
+  await app.findText(text.compose.toast.sent).waitFor();
+
+  await app.signOut();
+  await app.authenticate(person);
+  await app.findRow("Your deed").click();
+  await capture("received", app.findText(text.messageDetail.forward.original));
 });

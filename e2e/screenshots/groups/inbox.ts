@@ -22,7 +22,10 @@ test("inbox", async ({ app, capture, page, text }) => {
   await restoreRequests();
   await app.press(text.common.tryAgain);
   await row.waitFor();
-  await capture("list", app.findControl(refresh), { includePortrait: true });
+  await capture("list", app.findControl(refresh), {
+    includePortrait: true,
+    scrollToContent: true,
+  });
   await app.press(text.upcoming.showAll);
   await capture("upcoming", app.findDialog());
   await app.dismissOverlay();

@@ -37,6 +37,25 @@ test("folders", async ({ app, capture, text }) => {
   });
 });
 
+test("empty-folders", async ({ app, capture, page, person, text }) => {
+  const foldersUrl = "**/api/mailboxes/*/folders";
+  const restoreRequests = await failRequests(page, foldersUrl);
+  const resumeRequests = await suspendRequests(page, foldersUrl);
+  await app.signIn(person);
+  await app.openTab("folders");
+  await capture("loading", app.findSkeleton());
+  await resumeRequests();
+  await capture("error", app.findControl(text.common.tryAgain));
+  await restoreRequests();
+  await app.press(text.common.tryAgain);
+
+  for (const kind of ["sent", "archive", "trash"] as const) {
+    await app.press(text.navigation.systemFolder[kind]);
+    await capture(kind, app.findText(text.messageList.empty[kind].title));
+    await app.goBack();
+  }
+});
+
 test("search", async ({ app, capture, page, text }) => {
   const { start, empty, offline, resultCount_other } = text.search;
   const searchUrl = "**/api/mailboxes/*/messages?*q=*";

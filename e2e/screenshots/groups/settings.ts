@@ -10,6 +10,10 @@ test("settings", async ({ app, capture, page, text }) => {
     includePortrait: true,
   });
 
+  await capture("toggles", app.findText(notifications.remindersHint), {
+    scrollToContent: true,
+  });
+
   await app.press(notifications.mailboxes);
   await capture("mailboxes", app.findText(notifications.mailboxesHint));
   await app.goBack();
@@ -48,6 +52,11 @@ test("security", async ({ app, capture, page, person, text }) => {
   await restoreRequests();
   await app.press(text.common.tryAgain);
   await capture("devices", app.findText(security.thisDevice));
+  await capture("lost-device", app.findControl(security.openPortal), {
+    scrollToContent: true,
+  });
   await page.context().setOffline(true);
-  await capture("offline", app.findText(security.offline));
+  await capture("offline", app.findText(security.offline), {
+    scrollToContent: true,
+  });
 });

@@ -92,13 +92,27 @@ export class AppDriver {
     return popup;
   }
 
-  async signIn({ login }: { login: string }): Promise<void> {
-    const { pin, notifications } = this.text.session;
+  /** Signs in with eID and sets the PIN. */
+  async authenticate({ login }: { login: string }): Promise<void> {
+    const { pin } = this.text.session;
     await this.page.goto("/");
     await selectLogin(await this.openEidPage(), login);
     await enterPin(this.page);
     await this.findText(pin.repeat).waitFor();
     await enterPin(this.page);
-    await this.press(notifications.enable);
+  }
+
+  /** The first sign-in on a device, which also offers notifications. */
+  async signIn(account: { login: string }): Promise<void> {
+    await this.authenticate(account);
+    await this.press(this.text.session.notifications.enable);
+  }
+
+  async signOut(): Promise<void> {
+    const { action } = this.text.settings.signOut;
+    await this.openTab("settings");
+    await this.press(action);
+    await this.findDialog().getByRole("button", { name: action }).click();
+    await this.findText(this.text.session.welcome.title).waitFor();
   }
 }

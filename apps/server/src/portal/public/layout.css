@@ -26,7 +26,13 @@ h2 {
 }
 
 h1 {
-  font: 600 clamp(1.5rem, 8.25vw, 2rem) / 1.1875 var(--title-font);
+  font: 600 2rem/1.1875 var(--title-font);
+}
+
+@media (max-width: 22rem) {
+  h1 {
+    font-size: 1.5rem;
+  }
 }
 
 header {
