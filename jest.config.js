@@ -61,7 +61,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
   projects: [

@@ -10,8 +10,9 @@ test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", as
   page,
   person,
 }) => {
-  for (const number of [1, 2, 3])
+  for (const number of [1, 2, 3]) {
     await deliverLetter(person, { subject: `Assessment ${number}` });
+  }
   await signIn(page, person);
   await getRows(page).first().click({ delay: 800 });
   await page.getByText("Assessment 2").click();

@@ -36,8 +36,9 @@ export function getMailbox(
     ({ id }) => id === mailboxId,
   );
   if (!mailbox) throw new ProblemError("mailbox_not_found");
-  if (level === "full" && mailbox.accessLevel === "read")
+  if (level === "full" && mailbox.accessLevel === "read") {
     throw new ProblemError("read_only_access");
+  }
   return mailbox;
 }
 
@@ -48,7 +49,8 @@ export function getMessage(
 ): Message {
   const mailboxes = listOwnMailboxes(state, request);
   const message = state.messages.find(({ id }) => id === messageId);
-  if (!message || !mailboxes.some(({ id }) => id === message.mailboxId))
+  if (!message || !mailboxes.some(({ id }) => id === message.mailboxId)) {
     throw new ProblemError("message_not_found");
+  }
   return message;
 }

@@ -6,7 +6,7 @@ import type {
 } from "../../apps/app/lib/api/generated/schema";
 import { ProblemError } from "./problems";
 
-export interface LoggedRequest {
+interface LoggedRequest {
   /** Method and path with ids replaced: `PATCH /messages/{id}`. */
   route: string;
   url: string;

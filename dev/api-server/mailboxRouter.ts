@@ -100,8 +100,9 @@ export function createMailboxRouter(state: ApiState): Router {
     const messages = state.messages.filter(
       ({ folderId }) => folderId === folder.id,
     );
-    for (const message of messages)
+    for (const message of messages) {
       message.folderId = getFolderId(state, "inbox", folder.mailboxId);
+    }
     state.folders = state.folders.filter(({ id }) => id !== folder.id);
     response.json({ movedCount: messages.length });
   });

@@ -37,8 +37,9 @@ export function createSessionRouter(state: ApiState): Router {
   function endSession(device: StoredDevice): void {
     device.settings = null;
     for (const tokens of [state.accessTokens, state.refreshTokens]) {
-      for (const [token, deviceId] of tokens)
+      for (const [token, deviceId] of tokens) {
         if (deviceId === device.id) tokens.delete(token);
+      }
     }
   }
 
@@ -94,8 +95,9 @@ export function createSessionRouter(state: ApiState): Router {
     const body: RefreshRequest = request.body;
     const device = findDevice(body.deviceId, body.deviceSecret);
     if (device?.blocked) throw new ProblemError("device_blocked");
-    if (!device || state.refreshTokens.get(body.refreshToken) !== device.id)
+    if (!device || state.refreshTokens.get(body.refreshToken) !== device.id) {
       throw new ProblemError("session_revoked");
+    }
     response.json(issueTokens(device.id));
   });
 

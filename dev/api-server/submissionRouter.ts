@@ -25,8 +25,9 @@ export function createSubmissionRouter(state: ApiState): Router {
     const missingIds = attachmentIds.filter(
       (id) => !state.files.some((file) => file.id === id),
     );
-    if (missingIds.length > 0)
+    if (missingIds.length > 0) {
       throw new ProblemError("attachment_not_found", { missingIds });
+    }
     return state.files
       .filter(({ id }) => attachmentIds.includes(id))
       .map(({ content, ...upload }) => ({
@@ -40,12 +41,13 @@ export function createSubmissionRouter(state: ApiState): Router {
     { recipient }: Submission,
     answered: Message | null,
   ): Recipient | null {
-    if (answered)
+    if (answered) {
       return {
         type: "authority",
         identifier: answered.senderId,
         displayName: answered.senderName,
       };
+    }
     if (!recipient) return null;
     const authority = state.authorities.find(
       ({ id }) => id === recipient.identifier,
@@ -80,8 +82,13 @@ export function createSubmissionRouter(state: ApiState): Router {
     const isSend = submission.submitMode === "send";
     const now = new Date().toISOString();
 
-    if (storedDraft && !isSend && storedDraft.revision !== submission.revision)
+    if (
+      storedDraft &&
+      !isSend &&
+      storedDraft.revision !== submission.revision
+    ) {
       storedDraft.id = randomUUID();
+    }
     removeMessages(state, [id]);
     if (answered && isSend) answered.repliedAt ??= now;
     return addMessage(state, {
@@ -127,10 +134,11 @@ export function createSubmissionRouter(state: ApiState): Router {
     });
     const stored = state.messages.find(({ id }) => id === submission.id);
     const isUnchanged = stored && storedContents.get(stored) === content;
-    if (stored?.status === "sent" && !isUnchanged)
+    if (stored?.status === "sent" && !isUnchanged) {
       throw new ProblemError("message_already_sent", {
         sentAt: stored.receivedAt,
       });
+    }
 
     const isRepeat =
       isUnchanged &&

@@ -12,6 +12,8 @@ export async function listenOnLoopback(
   server: Server,
   port: number,
 ): Promise<RunningService> {
+  // On a busy machine a client can reuse a socket just as it times out.
+  server.keepAliveTimeout = 0;
   await once(server.listen(port, "127.0.0.1"), "listening");
   const address = server.address();
   if (address === null || typeof address === "string") {

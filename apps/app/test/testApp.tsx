@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import { timeoutManager } from "@tanstack/react-query";
 import {
   act,
   cleanupAsync,
@@ -25,15 +26,20 @@ import { ServicesProvider } from "../lib/platform/ServicesProvider";
 
 export const PIN = "2580";
 
+// An unmounted query's garbage collection timer would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
 const ROUTES = requireContext(join(__dirname, "../app"));
 // Transforming the routes can take a minute, which no test's timeout should include.
 for (const routePath of ROUTES.keys()) ROUTES(routePath);
 
-// React captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 10;
-
-// Only a failing test waits this long.
-configure({ asyncUtilTimeout: 20_000 });
+// React Native loads components lazily, and a cold transform blocks the wait.
+configure({ asyncUtilTimeout: 45_000 });
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole("button", { name }));
@@ -49,10 +55,12 @@ export function findHeading(name: string | RegExp) {
 
 export async function enterPin(heading: string, pin = PIN) {
   await findHeading(heading);
-  for (const digit of pin) {
-    // By label, because most tests enter a PIN and a role query is slower.
-    fireEvent.press(await screen.findByLabelText(digit));
-  }
+  // One query for all keys, because nearly every test enters a PIN.
+  const keys = await screen.findAllByLabelText(/^\d$/);
+  const keysByDigit = new Map(
+    keys.map((key) => [key.props.accessibilityLabel, key]),
+  );
+  for (const digit of pin) fireEvent.press(keysByDigit.get(digit)!);
 }
 
 /**

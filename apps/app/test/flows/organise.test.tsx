@@ -28,8 +28,9 @@ async function searchFor(text) {
 describe("folders", () => {
   test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", async () => {
     const { id: folderId } = addFolder(app.api.state, "Tax");
-    for (const number of [1, 2, 3])
+    for (const number of [1, 2, 3]) {
       app.api.addMessage({ subject: `Assessment ${number}`, folderId });
+    }
     await app.signIn();
     await selectTab("Folders");
     await pressButton("Edit Tax");
@@ -128,11 +129,12 @@ describe("Upcoming", () => {
     screen.findAllByRole("button", { name: /^In \d+ days, / });
 
   test("shows the three soonest items, and the rest with Show all", async () => {
-    for (const days of [20, 5, 15, 10])
+    for (const days of [20, 5, 15, 10]) {
       app.api.addMessage({
         subject: `Due ${days}`,
         replyDeadline: inDays(days),
       });
+    }
     await app.signIn();
     const titles = (await findCardItems()).map(
       (item) => within(item).getByText(/^Due/).props.children,

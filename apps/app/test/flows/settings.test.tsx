@@ -152,7 +152,7 @@ describe("a push", () => {
     expect(await screen.findByText("Your pension")).toBeOnTheScreen();
   });
 
-  test("with an ambiguous name opens the switcher", async () => {
+  test("with an ambiguous name opens the switcher above the Inbox", async () => {
     addMailbox(app.api.state, { ownerName: "Inger Holm" });
     await app.signIn();
     await openSettings();
@@ -162,5 +162,10 @@ describe("a push", () => {
     );
 
     expect(await findHeading("Mailboxes")).toBeOnTheScreen();
+    await screen.findByRole("tab", {
+      name: "Inbox",
+      selected: true,
+      includeHiddenElements: true,
+    });
   });
 });
