@@ -52,7 +52,7 @@ test("security", async ({ app, capture, page, person, text }) => {
   await restoreRequests();
   await app.press(text.common.tryAgain);
   await capture("devices", app.findText(security.thisDevice));
-  await capture("lost-device", app.findControl(security.openPortal), {
+  await capture("lost-device", app.findText(security.openPortal), {
     scrollToContent: true,
   });
   await page.context().setOffline(true);
