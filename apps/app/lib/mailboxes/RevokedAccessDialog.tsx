@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Dialog } from "../components";
+import { showInbox } from "../navigation/showInbox";
 import { useUserScope } from "../session";
 import type { ActiveMailbox } from "./mailboxStore";
 import { useDeleteMailboxData } from "./useDeleteMailboxData";
@@ -23,7 +23,7 @@ export function RevokedAccessDialog(): ReactElement {
     const { activeMailbox, controls } = mailboxStore.getState();
     if (activeMailbox.id === id) {
       controls.switchMailbox(user.mailboxId);
-      router.dismissTo("/");
+      showInbox();
     }
     deleteMailboxData(id);
     setOwnerNames((previousNames) => [...previousNames, ownerName]);

@@ -1,5 +1,4 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import type { Mailbox } from "../api/generated/schema";
@@ -7,6 +6,7 @@ import { mailboxKeys } from "../mailboxes/mailboxKeys";
 import { useMailboxes } from "../mailboxes/queries";
 import { useMailboxControls } from "../mailboxes/useMailboxControls";
 import { invalidateMailbox } from "../messages/invalidateMailbox";
+import { showInbox } from "../navigation/showInbox";
 import type { PushNotification } from "../platform/pushService";
 import { useServices } from "../platform/ServicesProvider";
 import { useAppStatus } from "../platform/useAppStatus";
@@ -40,7 +40,7 @@ export function usePushEvents(): void {
 
   const handleOpen = useEffectEvent(({ mailboxName }: PushNotification) => {
     const [mailbox, ...otherMatches] = refreshNamedMailboxes(mailboxName);
-    router.dismissTo("/");
+    showInbox();
     if (mailbox && otherMatches.length === 0) switchMailbox(mailbox.id);
     else openSwitcher();
   });
