@@ -162,10 +162,7 @@ describe("a push", () => {
     );
 
     expect(await findHeading("Mailboxes")).toBeOnTheScreen();
-    await screen.findByRole("tab", {
-      name: "Inbox",
-      selected: true,
-      includeHiddenElements: true,
-    });
+    await pressButton(/^Mette Holm, Your/);
+    expect(await findHeading("Inbox")).toBeOnTheScreen();
   });
 });
