@@ -93,7 +93,7 @@ export async function changeMessage(
 ): Promise<MessageHeader> {
   const { opened, flagged, folderId } = change;
   if (folderId)
-    await changeMessages(context, viewer, [messageId], { folderId });
+    {await changeMessages(context, viewer, [messageId], { folderId });}
   if (opened) await openMessage(context, viewer, messageId);
 
   // Flagging one row needs no mailbox lock.

@@ -195,7 +195,7 @@ test("opens no further file while the client is stalled, and stops when it leave
       yield {
         path: `${index}.bin`,
         modifiedAt: new Date(),
-        chunks: readChunks(),
+        readChunks,
       };
     }
   }

@@ -21,7 +21,7 @@ export function useSaveDraft(draftId: string): () => void {
     void syncDraft(manager, draftId);
     const { hasWriteFailed } = manager.store.state.getState();
     if (hasWriteFailed[draftId])
-      return showError(new AppError("storage_failed"));
+      {return showError(new AppError("storage_failed"));}
 
     const isOffline = manager.connectivity.isOffline();
     showToast({

@@ -39,24 +39,32 @@ export async function insertContent(
   return contentId;
 }
 
+async function readSlice(
+  db: Database,
+  contentId: string,
+  offset: number,
+): Promise<Buffer> {
+  const position = (offset % CHUNK_BYTES) + 1;
+  const { data } = await db
+    .selectFrom("contentChunks")
+    .select(
+      sql<string>`encode(substr(data, ${position}, ${READ_BYTES}), 'base64')`.as(
+        "data",
+      ),
+    )
+    .where("contentId", "=", contentId)
+    .where("chunkIndex", "=", Math.floor(offset / CHUNK_BYTES))
+    .executeTakeFirstOrThrow();
+  return Buffer.from(data, "base64");
+}
+
 /** Holds a connection only during each read, so a slow client blocks no one. */
 export async function* readContent(
   db: Database,
   { contentId, sizeBytes }: Pick<StoredFile, "contentId" | "sizeBytes">,
 ): AsyncGenerator<Buffer> {
   for (let offset = 0; offset < sizeBytes; offset += READ_BYTES) {
-    const position = (offset % CHUNK_BYTES) + 1;
-    const { data } = await db
-      .selectFrom("contentChunks")
-      .select(
-        sql<string>`encode(substr(data, ${position}, ${READ_BYTES}), 'base64')`.as(
-          "data",
-        ),
-      )
-      .where("contentId", "=", contentId)
-      .where("chunkIndex", "=", Math.floor(offset / CHUNK_BYTES))
-      .executeTakeFirstOrThrow();
-    yield Buffer.from(data, "base64");
+    yield await readSlice(db, contentId, offset);
   }
 }
 

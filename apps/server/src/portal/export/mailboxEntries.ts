@@ -1,6 +1,9 @@
 import type { Database } from "../../db/database.js";
 import { selectVisibleAttachments } from "../../db/repositories/attachments.js";
-import { readContent } from "../../db/repositories/contents.js";
+import {
+  readContent,
+  type StoredFile,
+} from "../../db/repositories/contents.js";
 import type { ExportFolder } from "../../db/repositories/exportIndex.js";
 import {
   findMessageRow,
@@ -33,6 +36,29 @@ function getDirectoryName(
   return `${dates.formatIsoDate(message.receivedAt)} ${title}`;
 }
 
+// Entries wait in batches. Made out here, they retain no database row: once rows
+// outlive a collection, V8 allocates all of them, file content too, as long-lived.
+function createTextEntry(
+  path: string,
+  modifiedAt: Date,
+  text: string,
+): ZipEntry {
+  return { path, modifiedAt, readChunks: () => [Buffer.from(text)] };
+}
+
+function createFileEntry(
+  db: Database,
+  path: string,
+  modifiedAt: Date,
+  { contentId, sizeBytes }: StoredFile,
+): ZipEntry {
+  return {
+    path,
+    modifiedAt,
+    readChunks: () => readContent(db, { contentId, sizeBytes }),
+  };
+}
+
 async function getMessageEntries(
   db: Database,
   locale: ExportLocale,
@@ -41,20 +67,15 @@ async function getMessageEntries(
 ): Promise<ZipEntry[]> {
   const { letter } = locale.text;
   const allocateName = createNameAllocator(letter.untitled);
-  const createEntry = (name: string, chunks: ZipEntry["chunks"]): ZipEntry => ({
-    path: `${directory}/${name}`,
-    modifiedAt: message.receivedAt,
-    chunks,
-  });
-  const createTextEntry = (text: string, name: string): ZipEntry =>
-    createEntry(name, [Buffer.from(text)]);
+  const { receivedAt } = message;
 
   // Reading a legal notice is service, which only opening it in the app records.
   if (message.legalNotification && !message.openedAt) {
     return [
       createTextEntry(
+        `${directory}/${letter.fileName}.txt`,
+        receivedAt,
         formatUnservedNotice(locale, message),
-        `${letter.fileName}.txt`,
       ),
     ];
   }
@@ -75,8 +96,14 @@ async function getMessageEntries(
     files.map(({ fileName }) => fileName),
   );
   return [
-    createTextEntry(text, allocateName(`${letter.fileName}.txt`)),
-    ...files.map((file) => createEntry(file.fileName, readContent(db, file))),
+    createTextEntry(
+      `${directory}/${allocateName(`${letter.fileName}.txt`)}`,
+      receivedAt,
+      text,
+    ),
+    ...files.map((file) =>
+      createFileEntry(db, `${directory}/${file.fileName}`, receivedAt, file),
+    ),
   ];
 }
 

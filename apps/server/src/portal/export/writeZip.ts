@@ -1,12 +1,18 @@
 import { Readable, type Writable } from "node:stream";
-import { finished } from "node:stream/promises";
 
 import { ZipFile } from "yazl";
 
 export interface ZipEntry {
   path: string;
   modifiedAt: Date;
-  chunks: Iterable<Buffer> | AsyncIterable<Buffer>;
+  /** Called when the entry's turn comes, so that its reader is short-lived garbage. */
+  readChunks(): Iterable<Buffer> | AsyncIterable<Buffer>;
+}
+
+interface Batch {
+  pendingEntries: ZipEntry[];
+  resolve(): void;
+  reject(error: unknown): void;
 }
 
 // yazl keeps each path in a slice of Node's 8 kB buffer pool until the end.
@@ -21,7 +27,7 @@ async function* groupIntoBatches(
     batch.push(entry);
     if (batch.length === BATCH_SIZE) yield batch.splice(0);
   }
-  yield batch;
+  if (batch.length > 0) yield batch;
 }
 
 /**
@@ -32,42 +38,40 @@ export async function writeZip(
   entries: AsyncIterable<ZipEntry>,
   output: Writable,
 ): Promise<void> {
-  const closed = new AbortController();
-  output.once("close", () => closed.abort());
+  let batch: Batch | undefined;
+  output.once("close", () => batch?.resolve());
   const zip = new ZipFile();
   zip.outputStream.pipe(output);
 
   // yazl also keeps each entry's callback. A shared one retains no finished stream.
-  const pendingSources: Readable[] = [];
   function provideSource(
     callback: (error: null, source: Readable) => void,
   ): void {
-    const source = pendingSources.shift();
-    if (source) callback(null, source);
+    const entry = batch?.pendingEntries.shift();
+    if (!batch || !entry) return;
+    const source = Readable.from(entry.readChunks(), { objectMode: false });
+    source.once("error", batch.reject);
+    if (batch.pendingEntries.length === 0) source.once("end", batch.resolve);
+    callback(null, source);
   }
 
-  for await (const batch of groupIntoBatches(entries)) {
-    if (output.destroyed) return;
-    const sources = batch.map(({ chunks }) =>
-      Readable.from(chunks, { objectMode: false }),
-    );
-    pendingSources.push(...sources);
-    for (const { path, modifiedAt } of batch) {
-      // PDFs and images, nearly all of the bytes, are compressed already.
-      zip.addReadStreamLazy(
-        path,
-        { mtime: modifiedAt, compress: false },
-        provideSource,
-      );
-    }
-    try {
-      for (const source of sources) {
-        await finished(source, { signal: closed.signal });
+  function writeBatch(batchEntries: ZipEntry[]): Promise<void> {
+    return new Promise((resolve, reject) => {
+      batch = { pendingEntries: [...batchEntries], resolve, reject };
+      for (const { path, modifiedAt } of batchEntries) {
+        // PDFs and images, nearly all of the bytes, are compressed already.
+        zip.addReadStreamLazy(
+          path,
+          { mtime: modifiedAt, compress: false },
+          provideSource,
+        );
       }
-    } catch (error) {
-      if (closed.signal.aborted) return;
-      throw error;
-    }
+    });
+  }
+
+  for await (const batchEntries of groupIntoBatches(entries)) {
+    if (output.destroyed) return;
+    await writeBatch(batchEntries);
   }
   zip.end();
 }
