@@ -4,7 +4,7 @@ import {
   PostgresDialect,
   type PostgresPoolClient,
 } from "kysely";
-import type { Pool, PoolClient } from "pg";
+import type { Pool, PoolClient, QueryResult } from "pg";
 
 import type { DB } from "./generated/schema.js";
 import { isConnectionUnusable, throwDatabaseError } from "./pool.js";
@@ -27,6 +27,14 @@ function getStatementName(text: string): string | undefined {
 }
 
 /**
+ * Under load V8 allocates the driver's `rows` arrays in old space, where each
+ * keeps its rows alive until a full collection. Emptying it frees them early.
+ */
+function detachRows(result: QueryResult): QueryResult {
+  return { ...result, rows: result.rows.splice(0) };
+}
+
+/**
  * Kysely sends unnamed statements, which PostgreSQL plans on every call, and
  * planning costs more than running most of our queries. A name keeps the plan.
  */
@@ -39,6 +47,7 @@ function createPreparingClient(client: PoolClient): PostgresPoolClient {
         values,
         name: values.length > 0 ? getStatementName(text) : undefined,
       })
+      .then(detachRows)
       .catch((error: unknown) => {
         isUnusable ||= isConnectionUnusable(error);
         throwDatabaseError(error);

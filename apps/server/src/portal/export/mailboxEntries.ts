@@ -36,8 +36,6 @@ function getDirectoryName(
   return `${dates.formatIsoDate(message.receivedAt)} ${title}`;
 }
 
-// Entries wait in batches. Made out here, they retain no database row: once rows
-// outlive a collection, V8 allocates all of them, file content too, as long-lived.
 function createTextEntry(
   path: string,
   modifiedAt: Date,
