@@ -27,6 +27,7 @@ export function createEmptyDraft(id: string, mailboxId: string): Draft {
     savedEditCount: 0,
     revision: null,
     unconfirmedSave: null,
+    hasUnconfirmedSend: false,
   };
 }
 

@@ -58,6 +58,8 @@ export interface Draft {
   revision: number | null;
   /** A save whose response has not arrived, so `revision` may be stale. */
   unconfirmedSave: Submission | null;
+  /** A send may have arrived, so `messageId` must stay until the server says. */
+  hasUnconfirmedSend: boolean;
 }
 
 export function isClosed({ status }: Draft): boolean {
@@ -103,5 +105,6 @@ export function detachFromServer(draft: Draft, messageId: string): Draft {
     editCount: draft.editCount + 1,
     revision: null,
     unconfirmedSave: null,
+    hasUnconfirmedSend: false,
   };
 }

@@ -41,6 +41,19 @@ test("a draft is sending, then sent, and leaves nothing on the device", async ()
   expect(drafts.controls.files.listPaths()).toEqual([]);
 });
 
+test("a send without a response is unconfirmed", async () => {
+  drafts.writeDraft();
+  await sendWithoutResponse();
+  expect(drafts.getDraft().hasUnconfirmedSend).toBe(true);
+});
+
+test("a send that the server refuses is not unconfirmed", async () => {
+  drafts.api.refuseNext(SUBMIT_ROUTE, "internal_error");
+  drafts.writeDraft();
+  await sendMessage();
+  expect(drafts.getDraft().hasUnconfirmedSend).toBe(false);
+});
+
 test("a double tap makes one request", async () => {
   drafts.writeDraft();
   await Promise.all([sendMessage(), sendMessage()]);

@@ -19,11 +19,17 @@ async function postSubmission(
 ): Promise<Message> {
   function recordResponse(changes: Partial<Draft>): void {
     if (store.getDraft(id).messageId !== submission.id) return;
-    store.updateDraft(id, { ...changes, unconfirmedSave: null });
+    store.updateDraft(id, {
+      ...changes,
+      unconfirmedSave: null,
+      hasUnconfirmedSend: false,
+    });
   }
 
   if (submission.submitMode === "draft") {
     store.updateDraft(id, { unconfirmedSave: submission });
+  } else {
+    store.updateDraft(id, { hasUnconfirmedSend: true });
   }
   try {
     const message = await api.post("/messages", { body: submission });

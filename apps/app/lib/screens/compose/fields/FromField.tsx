@@ -23,6 +23,8 @@ export function FromField({
   const manager = useDraftManager();
   const mailboxes = useWritableMailboxes() ?? [];
   const mailboxId = useDraft(draftId, (draft) => draft.mailboxId);
+  // Another mailbox means another message id, which could send it twice.
+  const mayBeSent = useDraft(draftId, (draft) => draft.hasUnconfirmedSend);
   const picker = usePicker();
   const mailbox = mailboxes.find(({ id }) => id === mailboxId);
   if (!mailbox || mailboxes.length < 2) return null;
@@ -32,7 +34,7 @@ export function FromField({
       <FieldRow
         label={t("fields.from")}
         value={mailbox.ownerName}
-        onPress={isReadOnly ? undefined : picker.open}
+        onPress={isReadOnly || mayBeSent ? undefined : picker.open}
       />
       <Divider inset="text" />
       <ChoiceSheet
