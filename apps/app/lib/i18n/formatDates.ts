@@ -25,7 +25,7 @@ function getPreviousDay(context: FormatContext, now: DateInput): number {
   return timestamp;
 }
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -64,7 +64,7 @@ export function formatDateGroup(
   const month = formatWithStyle(context, date, "monthYear");
   return month === formatWithStyle(context, now, "monthYear")
     ? t("date.earlierThisMonth")
-    : capitalize(month);
+    : capitalizeText(month);
 }
 
 /** "10 Jan 2027, 08:12" in the time zone of `context`. */
