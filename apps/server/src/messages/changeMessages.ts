@@ -92,8 +92,9 @@ export async function changeMessage(
   change: MessageChange,
 ): Promise<MessageHeader> {
   const { opened, flagged, folderId } = change;
-  if (folderId)
-    {await changeMessages(context, viewer, [messageId], { folderId });}
+  if (folderId) {
+    await changeMessages(context, viewer, [messageId], { folderId });
+  }
   if (opened) await openMessage(context, viewer, messageId);
 
   // Flagging one row needs no mailbox lock.

@@ -20,8 +20,9 @@ export function useSaveDraft(draftId: string): () => void {
     }
     void syncDraft(manager, draftId);
     const { hasWriteFailed } = manager.store.state.getState();
-    if (hasWriteFailed[draftId])
-      {return showError(new AppError("storage_failed"));}
+    if (hasWriteFailed[draftId]) {
+      return showError(new AppError("storage_failed"));
+    }
 
     const isOffline = manager.connectivity.isOffline();
     showToast({
