@@ -6,7 +6,12 @@ import type { DraftOriginal } from "../../drafts/draft";
 import { useDraft, useDraftManager } from "../../drafts/DraftsProvider";
 import { moveDraft, removeOriginal } from "../../drafts/editDraft";
 import { useWritableMailboxes } from "../../drafts/useWritableMailboxes";
-import { AppError, ErrorBanner, hasErrorCode } from "../../errors";
+import {
+  AppError,
+  describeError,
+  ErrorBanner,
+  hasErrorCode,
+} from "../../errors";
 import { useAnnouncement } from "../../hooks";
 import { useFormatter } from "../../i18n";
 import { OfflineBanner, useIsOffline } from "../../query";
@@ -66,7 +71,7 @@ export function ComposeNotices({
         <OriginalNotice
           draftId={draftId}
           original={original}
-          isRefused={isOriginalRefused}
+          refusal={isOriginalRefused ? error : null}
         />
       )}
     </>
@@ -105,6 +110,7 @@ function AccessEndedNotice({ draftId }: { draftId: string }): ReactElement {
       icon="lock-closed-outline"
       title={t("accessEnded.title")}
       message={t("accessEnded.message")}
+      supportCode={describeError(new AppError("read_only_access")).supportCode}
       action={{ label: t("accessEnded.action"), onPress: moveToOwnMailbox }}
     />
   );

@@ -5,7 +5,7 @@ import { Banner } from "../../components";
 import type { DraftOriginal } from "../../drafts/draft";
 import { useDraftManager } from "../../drafts/DraftsProvider";
 import { removeOriginal } from "../../drafts/editDraft";
-import { hasErrorCode } from "../../errors";
+import { type AppError, describeError, hasErrorCode } from "../../errors";
 import { useAnnouncement } from "../../hooks";
 import { useMessage, useMessageHeader } from "../../messages/queries";
 import { DeadlineBanner } from "../messageDetail/DeadlineBanner";
@@ -13,21 +13,21 @@ import { DeadlineBanner } from "../messageDetail/DeadlineBanner";
 interface OriginalNoticeProps {
   draftId: string;
   original: DraftOriginal;
-  /** The server refused a send because of the original. */
-  isRefused: boolean;
+  /** Set if the server refused a send because of the original. */
+  refusal: AppError | null;
 }
 
 /** Says that the original is gone, or else shows its reply deadline. */
 export function OriginalNotice({
   draftId,
   original,
-  isRefused,
+  refusal,
 }: OriginalNoticeProps): ReactElement | null {
   const { t } = useTranslation("compose");
   const manager = useDraftManager();
   const { error } = useMessage(original.messageId);
   const header = useMessageHeader(original.messageId);
-  const isGone = isRefused || hasErrorCode(error, "message_not_found");
+  const isGone = !!refusal || hasErrorCode(error, "message_not_found");
   useAnnouncement(isGone ? t("originalGone.title") : undefined);
 
   if (isGone) {
@@ -37,6 +37,7 @@ export function OriginalNotice({
         icon="alert-circle-outline"
         title={t("originalGone.title")}
         message={t("originalGone.message")}
+        supportCode={describeError(refusal ?? error).supportCode}
         action={{
           label: t("originalGone.action"),
           onPress: () => removeOriginal(manager, draftId),
