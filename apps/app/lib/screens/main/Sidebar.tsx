@@ -81,7 +81,7 @@ export function Sidebar(): ReactElement {
       {canWrite && (
         <SidebarItem
           label={t("editFolders")}
-          icon="add-circle-outline"
+          icon="pencil-outline"
           isActive={pathname === "/folders"}
           onPress={() => openFolderPath("/folders")}
         />

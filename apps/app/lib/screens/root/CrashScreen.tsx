@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Button, Screen, StatusView } from "../../components";
 import { describeError } from "../../errors";
 import { useServices } from "../../platform/ServicesProvider";
+import { layout } from "../../theme";
 
 /** Replaces the root layout, so it can use none of that layout's providers. */
 export function CrashScreen({
@@ -38,4 +39,6 @@ export function CrashScreen({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: layout.screenMargin },
+});
