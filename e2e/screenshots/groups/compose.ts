@@ -125,3 +125,42 @@ test("forward", async ({ app, capture, person, text }) => {
   await app.findRow("Your deed").click();
   await capture("received", app.findText(text.messageDetail.forward.original));
 });
+
+test("draft-notices", async ({ app, capture, page, person, text }) => {
+  const { fields, send, originalGone, accessEnded, alreadySent } = text.compose;
+  await deliverMemo(person, "dayCareOffer.xml");
+  await app.signIn(person);
+  await app.findRow(text.messageList.row.unopened).click();
+  await app.press(text.messageDetail.action.reply);
+  await app.fill(fields.body, "Thank you. We accept the place from 1 March.");
+
+  const refusals = [
+    ["original-gone", 404, "message_not_found", originalGone],
+    ["access-ended", 403, "read_only_access", accessEnded],
+  ] as const;
+  for (const [state, status, code, notice] of refusals) {
+    const restoreSending = await failRequests(page, SEND_URL, status, { code });
+    await app.press(send);
+    await capture(state, app.findText(notice.title));
+    await restoreSending();
+  }
+
+  const restoreSending = await failRequests(page, SEND_URL, 409, {
+    code: "message_already_sent",
+    sentAt: new Date().toISOString(),
+  });
+  await app.press(send);
+  await app.findText(alreadySent.message).waitFor();
+  await restoreSending();
+  await capture("already-sent", app.findText(alreadySent.message));
+
+  await page.context().setOffline(true);
+  await app.fill(fields.body, "We would rather start on 1 April.");
+  await app.press(text.common.close);
+  await app.press(text.compose.close.keep);
+  await app.goBack();
+  await app.waitUntilHidden(text.compose.toast.savedOnDevice);
+  await app.openTab("settings");
+  await app.press(text.settings.signOut.action);
+  await capture("sign-out", app.findText(text.settings.signOut.drafts_one));
+});

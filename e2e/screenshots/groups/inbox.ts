@@ -3,6 +3,7 @@ import { deliverLetter } from "../../support/authority";
 import { swipeHorizontally } from "../../support/gestures";
 import { grantReadingAccess, runCli } from "../../support/operator";
 import { createPerson } from "../../support/people";
+import { enterPin } from "../../support/signIn";
 import { failRequests, suspendRequests } from "../support/network";
 import { test } from "../support/test";
 
@@ -89,4 +90,23 @@ test("revoked", async ({ app, capture, person, text }) => {
   await runCli("grant", "revoke", /[0-9a-f-]{36}/.exec(grants)![0]);
   await app.press(text.messageList.refresh);
   await capture("dialog", app.findText(text.mailboxes.revoked.title));
+});
+
+test("other-mailbox", async ({ app, capture, page, person, text }) => {
+  const owner = await createPerson({ name: "Erik Lund" });
+  await grantReadingAccess(owner, person);
+  await deliverLetter(owner);
+  await app.signIn(person);
+  await app.press(text.mailboxes.switchLabel);
+  await app.press(owner.name);
+  await app.findRow(text.messageList.row.unopened).click();
+  await page.waitForURL("**/message/*");
+  const letterUrl = page.url();
+  await app.goBack();
+  await app.press(text.mailboxes.switchLabel);
+  await app.press(person.name);
+  await app.findText(text.messageList.empty.inbox.title).waitFor();
+  await page.goto(letterUrl);
+  await enterPin(page);
+  await capture("letter", app.findText(text.messageDetail.otherMailbox.title));
 });

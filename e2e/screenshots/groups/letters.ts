@@ -1,5 +1,8 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+
 import { CITIZEN } from "../../../dev/seed/testLogins";
-import { deliverLetter } from "../../support/authority";
+import { deliverLetter, toPdfFile } from "../../support/authority";
 import { failRequests, suspendRequests } from "../support/network";
 import { test } from "../support/test";
 
@@ -109,4 +112,20 @@ test("viewer", async ({ app, capture, page, text }) => {
   await app.openLetter("Valg af valgfag for Oscar");
   await app.findRow(".docx").click();
   await capture("no-preview", app.findText(noPreview.title));
+});
+
+test("pdf-password", async ({ app, capture, page, person, text }) => {
+  const { password } = text.attachments;
+  // One blank page, with the password "kuvert".
+  const pdf = await readFile(
+    path.join(__dirname, "../../fixtures/passwordProtected.pdf"),
+  );
+  await deliverLetter(person, { files: [toPdfFile("Permit.pdf", pdf)] });
+  await app.signIn(person);
+  await app.findRow(text.messageList.row.unopened).click();
+  await app.findRow("Permit.pdf").click();
+  await capture("prompt", app.findText(password.title));
+  await page.getByLabel(password.label, { exact: true }).fill("wrong");
+  await app.press(password.submit);
+  await capture("wrong", app.findText(password.wrong), SCROLLED);
 });

@@ -1,7 +1,10 @@
 import { CITIZEN, DELEGATOR } from "../../../dev/seed/testLogins";
+import { deliverLetter } from "../../support/authority";
 import { getServiceUrl } from "../../support/settings";
 import { selectLogin } from "../../support/signIn";
 import { test } from "../support/test";
+
+const HOURLY_EXPORT_LIMIT = 10;
 
 test("portal", async ({ app, capture, page, portalText }) => {
   const { welcome, devices, access, activity, errors } = portalText;
@@ -42,4 +45,27 @@ test("portal", async ({ app, capture, page, portalText }) => {
   await capture("access", app.findText(access.introduction));
   await app.press(activity.navigation, "link");
   await capture("activity", app.findText(activity.introduction));
+});
+
+test("portal-errors", async ({ app, capture, page, person, portalText }) => {
+  const { welcome, errors } = portalText;
+  const { navigation, submit } = portalText.export;
+  const portalUrl = `${getServiceUrl("server")}/portal`;
+  await deliverLetter(person);
+  await page.goto(portalUrl);
+  await app.press(welcome.signIn.current, "link");
+  await selectLogin(page, person.login);
+  await app.press(navigation, "link");
+  await page
+    .locator("main [name=csrfToken]")
+    .evaluate((input) => input.remove());
+  await app.press(submit);
+  await capture("out-of-date", app.findText(errors.invalidRequest.title));
+
+  await page.goto(`${portalUrl}/export`);
+  for (let count = 0; count < HOURLY_EXPORT_LIMIT; count += 1) {
+    await Promise.all([page.waitForEvent("download"), app.press(submit)]);
+  }
+  await app.press(submit);
+  await capture("rate-limited", app.findText(errors.rateLimited.title));
 });

@@ -1,4 +1,5 @@
 import { MINOR } from "../../../dev/seed/testLogins";
+import { deliverLetter } from "../../support/authority";
 import { runCli } from "../../support/operator";
 import { enterPin, selectLogin } from "../../support/signIn";
 import { test } from "../support/test";
@@ -84,4 +85,34 @@ test("minor", async ({ app, capture, text }) => {
   await capture("notice", app.findDialog());
   await app.press(text.session.minor.confirm);
   await capture("banner", app.findRow("school dentist"));
+});
+
+test("app-switcher", async ({ app, capture, page, person, text }) => {
+  await app.signIn(person);
+  await app.findText(text.messageList.empty.inbox.title).waitFor();
+  await page.evaluate(() => window.kuvertDev.appState.setStatus("inactive"));
+  await capture("privacy-cover", page.getByTestId("privacy-cover"));
+});
+
+test("crash", async ({ app, capture, page, person, text }) => {
+  await deliverLetter(person);
+  await app.signIn(person);
+  // A letter without its attachment list throws during rendering.
+  await page.route("**/api/messages/*", async (route) => {
+    const letter = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...letter, attachments: null } });
+  });
+  await app.findRow(text.messageList.row.unopened).click();
+  await capture("screen", app.findText(text.errors.unexpected.title));
+});
+
+test("full-storage", async ({ app, capture, page, text }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.setItem = (key) => {
+      // The fake operating system stores its own state under this prefix.
+      if (!key.startsWith("system:")) throw new Error(`No space for ${key}.`);
+    };
+  });
+  await page.goto("/");
+  await capture("launch", app.findText(text.errors.storage_failed.title));
 });

@@ -19,13 +19,15 @@ export async function suspendRequests(
   };
 }
 
-/** Answers requests that match `urlGlob` with 500 until the result is called. */
+/** Answers requests that match `urlGlob` with an error until the result is called. */
 export async function failRequests(
   page: Page,
   urlGlob: string,
+  status = 500,
+  problem: object = { code: "internal_error" },
 ): Promise<Restore> {
   await page.route(urlGlob, (route) =>
-    route.fulfill({ status: 500, json: { code: "internal_error" } }),
+    route.fulfill({ status, json: problem }),
   );
   return () => page.unroute(urlGlob);
 }
