@@ -3,8 +3,9 @@ import { View } from "react-native";
 
 import type { Appointment } from "../api/generated/schema";
 import { Card, Text } from "../components";
-import { useFormatter } from "../i18n";
+import { selectDateStyle, useFormatter } from "../i18n";
 import { createStyles, layout, radii, spacing } from "../theme";
+import { useCurrentTime } from "../time/useCurrentTime";
 import { AddToCalendarButton } from "./AddToCalendarButton";
 
 interface AppointmentCardProps {
@@ -22,11 +23,20 @@ export function AppointmentCard({
   const styles = useStyles();
   const { formatDanishDate, formatDanishDateTime } = useFormatter();
   const { title, start, end, location } = appointment;
+  const now = useCurrentTime();
   const rangeEnd = end === start ? null : end;
-  const time = formatDanishDateTime(start, "weekday", rangeEnd);
+  const time = formatDanishDateTime(
+    start,
+    selectDateStyle("weekday", start, now),
+    rangeEnd,
+  );
   const label = [
     title,
-    formatDanishDateTime(start, "longWeekdayDate", rangeEnd),
+    formatDanishDateTime(
+      start,
+      selectDateStyle("longWeekdayDate", start, now),
+      rangeEnd,
+    ),
     location,
   ]
     .filter(Boolean)

@@ -13,9 +13,21 @@ const DATE_STYLES = {
   monthYear: { month: "long", year: "numeric" },
   shortWeekdayDate: { weekday: "short", day: "numeric", month: "short" },
   longWeekdayDate: { weekday: "long", day: "numeric", month: "long" },
+  fullDate: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
+
+/** `style` for a date in the year of `now`; any other date gets its year. */
+export function selectDateStyle(
+  style: DateStyle,
+  date: DateInput,
+  now: DateInput,
+): DateStyle {
+  const isSameYear =
+    new Date(date).getFullYear() === new Date(now).getFullYear();
+  return isSameYear ? style : "fullDate";
+}
 
 export interface FormatContext {
   language: Language;

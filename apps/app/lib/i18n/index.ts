@@ -1,3 +1,4 @@
+export { selectDateStyle } from "./dateStyles";
 export { createFormatter, type Formatter } from "./formatter";
 export { i18n } from "./i18n";
 export {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { MessageHeader } from "../../api/generated/schema";
 import { Banner } from "../../components";
-import { useFormatter } from "../../i18n";
+import { selectDateStyle, useFormatter } from "../../i18n";
 import { useCanWrite } from "../../mailboxes/useActiveMailbox";
 import { getDeadlineStatus } from "../../messages/deadlineStatus";
 import { useCurrentTime } from "../../time/useCurrentTime";
@@ -32,9 +32,13 @@ export function DeadlineBanner({
   const { t } = useTranslation("messageDetail");
   const { formatDanishDateTime } = useFormatter();
   const canReply = useCanWrite() && header.replyAllowed;
-  const status = getDeadlineStatus(header, useCurrentTime());
+  const now = useCurrentTime();
+  const status = getDeadlineStatus(header, now);
   if (!status || !header.replyDeadline) return null;
-  const date = formatDanishDateTime(header.replyDeadline, "longWeekdayDate");
+  const date = formatDanishDateTime(
+    header.replyDeadline,
+    selectDateStyle("longWeekdayDate", header.replyDeadline, now),
+  );
 
   const messageKey =
     status === "passed" && canReply ? "wasDueCanReply" : MESSAGE_KEYS[status];
