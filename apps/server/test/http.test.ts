@@ -79,9 +79,9 @@ describe("the log", () => {
     await expect
       .poll(() => server.logLines.at(-1))
       .toContain('"route":"/mailboxes/:id/messages"');
-    expect(server.logLines.join()).not.toMatch(
-      new RegExp(`behandling|${user.mailboxId}|${user.accessToken}`),
-    );
+    for (const secret of ["behandling", user.mailboxId, user.accessToken]) {
+      expect(server.logLines.join()).not.toContain(secret);
+    }
   });
 
   test("omits an error's message", () => {
