@@ -43,6 +43,8 @@ export async function completeOnboarding(
   page: Page,
   login: string,
 ): Promise<void> {
+  // It is the last part of the screen to load.
+  await page.getByRole("button", { name: "Use the older eID" }).waitFor();
   await signInWithEid(page, login);
   await choosePin(page);
   await page.getByRole("button", { name: "Turn on notifications" }).click();

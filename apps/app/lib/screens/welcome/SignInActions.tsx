@@ -6,13 +6,14 @@ import { Button } from "../../components";
 import { ErrorBanner } from "../../errors";
 import { useSignIn } from "../../session/useSignIn";
 import { useServiceInfo } from "../../support/useServiceInfo";
-import { spacing } from "../../theme";
+import { layout, spacing } from "../../theme";
 
 /** The eID buttons, with the error of the last attempt above them. */
 export function SignInActions({ label }: { label: string }): ReactElement {
   const { t } = useTranslation("session");
   const { pendingMethod, error, startSignIn, retrySignIn } = useSignIn();
-  const hasLegacyEid = useServiceInfo()?.eidMethods.includes("legacy");
+  const serviceInfo = useServiceInfo();
+  const hasLegacyEid = serviceInfo?.eidMethods.includes("legacy");
 
   return (
     <View style={styles.container}>
@@ -24,6 +25,8 @@ export function SignInActions({ label }: { label: string }): ReactElement {
           disabled={pendingMethod === "legacy"}
           onPress={() => startSignIn("current")}
         />
+        {/* Keeps the main button from moving under a finger when the other appears. */}
+        {!serviceInfo && <View style={styles.placeholder} />}
         {hasLegacyEid && (
           <Button
             variant="text"
@@ -38,4 +41,7 @@ export function SignInActions({ label }: { label: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  placeholder: { height: layout.buttonHeight },
+});
