@@ -52,13 +52,13 @@ try {
     }
   } finally {
     assert.equal(
-      await server.stop(),
+      await server.stopProcess(),
       0,
       "The server did not exit cleanly on SIGTERM.",
     );
   }
   console.log(`The standalone server served ${SERVED_PATHS.join(", ")}.`);
 } finally {
-  await database.drop();
+  await database.dropDatabase();
   await rm(directory, { recursive: true });
 }

@@ -34,5 +34,5 @@ try {
     },
   });
 } finally {
-  await database.drop();
+  await database.dropDatabase();
 }

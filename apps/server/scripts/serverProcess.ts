@@ -7,7 +7,7 @@ export interface ServerProcess {
   url: string;
   pid: number | undefined;
   /** Resolves with the exit code, which is null if the signal ended the process. */
-  stop(signal?: NodeJS.Signals): Promise<number | null>;
+  stopProcess(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /**
@@ -33,7 +33,7 @@ export async function startServerProcess(
     return {
       url: `http://127.0.0.1:${port}`,
       pid: child.pid,
-      stop(signal = "SIGTERM") {
+      stopProcess(signal = "SIGTERM") {
         child.kill(signal);
         return exitCode;
       },

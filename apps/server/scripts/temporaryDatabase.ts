@@ -9,7 +9,7 @@ const SERVER_URL =
 interface TemporaryDatabase {
   name: string;
   url: string;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 export function getDatabaseUrl(name: string): string {
@@ -40,6 +40,6 @@ export async function createTemporaryDatabase(
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => runAdminStatement(`drop database ${name} with (force)`),
+    dropDatabase: () => runAdminStatement(`drop database ${name} with (force)`),
   };
 }

@@ -9,7 +9,7 @@ let context: Context | undefined;
 try {
   await createProgram({
     getContext: () => (context ??= createContext(loadConfig(process.env))),
-    print: console.log,
+    printLine: console.log,
   }).parseAsync();
 } catch (error) {
   const isRefusal =

@@ -43,7 +43,7 @@ async function main(): Promise<void> {
 
   await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   context.logger.info("Shutting down");
-  await Promise.all([...servers.map(closeServer), jobRunner.stop()]);
+  await Promise.all([...servers.map(closeServer), jobRunner.stopRunner()]);
   await context.pool.end();
 }
 

@@ -147,9 +147,9 @@ describe("an access token", () => {
 
   test("expires after 15 minutes", async () => {
     const user = await createShortLivedClient();
-    server.clock.advance(15 * MINUTE_MS - 1000);
+    server.clock.advanceTime(15 * MINUTE_MS - 1000);
     await user.get("/mailboxes").expect(200);
-    server.clock.advance(1000);
+    server.clock.advanceTime(1000);
     expect((await user.get("/mailboxes")).body.code).toBe("token_expired");
   });
 
@@ -160,7 +160,7 @@ describe("an access token", () => {
       .set({ blockedAt: START_TIME })
       .where("id", "=", user.deviceId)
       .execute();
-    server.clock.advance(DAY_MS);
+    server.clock.advanceTime(DAY_MS);
     expect((await user.get("/mailboxes")).body).toMatchObject({
       status: 403,
       code: "device_blocked",

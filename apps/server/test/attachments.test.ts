@@ -158,7 +158,7 @@ test.each([
 
 describe("the upload cleanup", () => {
   async function runCleanupAfter(elapsedMs) {
-    server.clock.advance(elapsedMs);
+    server.clock.advanceTime(elapsedMs);
     await deleteAbandonedUploads(server.context);
   }
 

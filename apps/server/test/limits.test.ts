@@ -38,13 +38,13 @@ test("refuses a change to 501 messages", async () => {
   expect(getFieldErrors(response)).toEqual({ ids: "too_many" });
 });
 
-const submit = (submitMode) =>
+const postSubmission = (submitMode) =>
   user.post("/messages", createSubmission(user, { recipient, submitMode }));
 
 test.each([
   ["uploads", 300, () => postUpload(user)],
-  ["sends", 300, () => submit("send")],
-  ["draft saves", 5000, () => submit("draft")],
+  ["sends", 300, () => postSubmission("send")],
+  ["draft saves", 5000, () => postSubmission("draft")],
 ])("limits a user's %s to %i an hour", async (name, maxCount, sendRequest) => {
   await sendRequest().expect(201);
   await server.db

@@ -77,7 +77,7 @@ test("ends access on the grant's end date", async () => {
     expiresAt: new Date(START_TIME.getTime() + DAY_MS),
   });
   await delegate.get(`/messages/${messageId}`).expect(200);
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
   await delegate.get(`/messages/${messageId}`).expect(404);
 });
 
@@ -100,13 +100,13 @@ test("ends only the revoked one of two grants", async () => {
 describe("read access", () => {
   beforeEach(() => grantAccess(server, owner, delegate));
 
-  const submit = (fields) =>
+  const postSubmission = (fields) =>
     delegate.post("/messages", createSubmission(owner, fields));
 
   test.each([
-    ["compose", () => submit({ submitMode: "draft" })],
-    ["reply", () => submit({ replyToId: messageId })],
-    ["forward", () => submit({ forwardOfId: messageId })],
+    ["compose", () => postSubmission({ submitMode: "draft" })],
+    ["reply", () => postSubmission({ replyToId: messageId })],
+    ["forward", () => postSubmission({ forwardOfId: messageId })],
     ["upload", () => postUpload(delegate, { mailboxId: owner.mailboxId })],
     [
       "move",
@@ -187,7 +187,7 @@ describe("read access", () => {
     });
 
     test("keeps the delegate's openedAt when the owner opens it later", async () => {
-      server.clock.advance(DAY_MS);
+      server.clock.advanceTime(DAY_MS);
       await owner.patch(`/messages/${messageId}`, { opened: true });
       expect((await getMessage(delegate, messageId)).openedAt).toBe(
         START_TIME.toISOString(),

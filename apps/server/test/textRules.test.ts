@@ -29,10 +29,11 @@ describe("foldText on generated input", () => {
     fc.string({ unit: "grapheme" }),
     fc.string({ unit: fc.constantFrom(..."aåÅæÆøØǻǿéü\u030a\u0301Σς \n") }),
   );
-  const check = (property) => fc.assert(property, { seed: 1, numRuns: 500 });
+  const assertProperty = (property) =>
+    fc.assert(property, { seed: 1, numRuns: 500 });
 
   test("changes nothing the second time", () => {
-    check(
+    assertProperty(
       fc.property(
         text,
         (input) => foldText(foldText(input)) === foldText(input),
@@ -41,7 +42,7 @@ describe("foldText on generated input", () => {
   });
 
   test("ignores the normalization form", () => {
-    check(
+    assertProperty(
       fc.property(
         text,
         (input) => foldText(input.normalize("NFD")) === foldText(input),
@@ -50,7 +51,7 @@ describe("foldText on generated input", () => {
   });
 
   test("keeps the number of lines", () => {
-    check(
+    assertProperty(
       fc.property(
         text,
         (input) =>
@@ -60,7 +61,7 @@ describe("foldText on generated input", () => {
   });
 
   test("finds a word inside a compound", () => {
-    check(
+    assertProperty(
       fc.property(text, (word) =>
         foldText(`års${word}`).includes(foldText(word)),
       ),

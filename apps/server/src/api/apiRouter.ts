@@ -42,7 +42,7 @@ function parseOptionalInput<Value>(
 
 interface ApiRouter {
   router: Router;
-  handle<Caller, Params, Query, Body, Result>(
+  handleRoute<Caller, Params, Query, Body, Result>(
     route: Route<Caller, Params, Query, Body, Result>,
     handler: (
       input: RouteInput<Caller, Params, Query, Body>,
@@ -52,10 +52,10 @@ interface ApiRouter {
 
 export function createApiRouter(context: Context): ApiRouter {
   const router = express.Router();
-  const handle: ApiRouter["handle"] = (route, handler) => {
+  const handleRoute: ApiRouter["handleRoute"] = (route, handler) => {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ":$1");
     router[route.method](expressPath, async (request, response) => {
-      const caller = await route.guard.authenticate(context, request);
+      const caller = await route.guard.authenticateRequest(context, request);
       const json = route.body && (await readJsonBody(request, response));
       const result = await handler({
         caller,
@@ -69,5 +69,5 @@ export function createApiRouter(context: Context): ApiRouter {
       else if (route.status === 204) response.status(204).end();
     });
   };
-  return { router, handle };
+  return { router, handleRoute };
 }

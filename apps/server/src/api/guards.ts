@@ -26,7 +26,7 @@ type SecurityScheme = "accessToken" | "deviceSecret" | "authorityKey";
 /** Decides who is calling, before the request's body is read. */
 export interface Guard<Principal> {
   securityScheme: SecurityScheme | null;
-  authenticate(context: Context, request: Request): Promise<Principal>;
+  authenticateRequest(context: Context, request: Request): Promise<Principal>;
 }
 
 export function getBearerToken(request: Request): string {
@@ -44,12 +44,12 @@ function getPathId(request: Request): string | null {
 
 export const allowAnyone: Guard<null> = {
   securityScheme: null,
-  authenticate: () => Promise.resolve(null),
+  authenticateRequest: () => Promise.resolve(null),
 };
 
 export const requireSession: Guard<Caller> = {
   securityScheme: "accessToken",
-  authenticate: async (context, request) =>
+  authenticateRequest: async (context, request) =>
     checkSession(context, readClaims(context, request)),
 };
 
@@ -60,7 +60,7 @@ export function requireAccess(
 ): Guard<Viewer> {
   return {
     securityScheme: "accessToken",
-    authenticate: async (context, request) =>
+    authenticateRequest: async (context, request) =>
       checkAccess(context, readClaims(context, request), {
         resource,
         id: getPathId(request),
@@ -72,7 +72,7 @@ export function requireAccess(
 /** Passes for a blocked device too, which must be able to learn of its block. */
 export const requireDeviceSecret: Guard<AuthenticatedDevice> = {
   securityScheme: "deviceSecret",
-  async authenticate({ db }, request) {
+  async authenticateRequest({ db }, request) {
     const deviceId = getPathId(request);
     const secretHash = hashSecret(request.get("X-Device-Secret") ?? "");
     const device =

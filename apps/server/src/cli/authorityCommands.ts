@@ -50,7 +50,7 @@ export const registerAuthorityCommands: RegisterCommands = (
   program,
   environment,
 ) => {
-  const { getContext, print } = environment;
+  const { getContext, printLine } = environment;
   const command = program
     .command("authority")
     .description("manage the directory of authorities");
@@ -83,7 +83,7 @@ export const registerAuthorityCommands: RegisterCommands = (
           ),
         };
         const addedCount = await saveAuthorities(getContext(), [authority]);
-        print(
+        printLine(
           `${addedCount ? "Added" : "Updated"} ${authority.name} (${authority.id}).`,
         );
       },
@@ -105,7 +105,7 @@ export const registerAuthorityCommands: RegisterCommands = (
       });
       const authorities = readAuthorityTable(bytes, encoding);
       const addedCount = await saveAuthorities(getContext(), authorities);
-      print(
+      printLine(
         `Added ${addedCount} and updated ${authorities.length - addedCount} authorities.`,
       );
     });
@@ -131,7 +131,7 @@ export const registerAuthorityCommands: RegisterCommands = (
       const context = getContext();
       const { id, name } = await getAuthority(context, businessNumber);
       await setDisabledAt(context.db, id, context.getCurrentTime());
-      print(`Disabled ${name} (${id}).`);
+      printLine(`Disabled ${name} (${id}).`);
     });
 
   command
@@ -141,6 +141,6 @@ export const registerAuthorityCommands: RegisterCommands = (
       const context = getContext();
       const { id, name } = await getAuthority(context, businessNumber);
       await setDisabledAt(context.db, id, null);
-      print(`Enabled ${name} (${id}).`);
+      printLine(`Enabled ${name} (${id}).`);
     });
 };

@@ -7,7 +7,7 @@ import type { Context } from "../context.js";
 export interface CliEnvironment {
   /** Reads the configuration on first use, so that `--help` needs none. */
   getContext(): Context;
-  print(line: string): void;
+  printLine(line: string): void;
 }
 
 export type RegisterCommands = (
@@ -31,9 +31,9 @@ export function parseArgument<Value>(
 
 /** Prints tab-separated rows, which `column -t` aligns and a spreadsheet reads. */
 export function printRows(
-  { print }: CliEnvironment,
+  { printLine }: CliEnvironment,
   header: string[],
   rows: string[][],
 ): void {
-  for (const row of [header, ...rows]) print(row.join("\t"));
+  for (const row of [header, ...rows]) printLine(row.join("\t"));
 }

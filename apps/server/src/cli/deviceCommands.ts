@@ -37,7 +37,7 @@ export const registerDeviceCommands: RegisterCommands = (
   program,
   environment,
 ) => {
-  const { getContext, print } = environment;
+  const { getContext, printLine } = environment;
   const command = program
     .command("device")
     .description("list and block a person's devices");
@@ -84,7 +84,7 @@ export const registerDeviceCommands: RegisterCommands = (
       const context = getContext();
       const deviceId = idSchema.safeParse(input.trim()).data;
       if (deviceId) {
-        print(
+        printLine(
           `Blocked ${getPrintableName(await blockDevice(context, deviceId, null))} (${deviceId}).`,
         );
         return;
@@ -92,8 +92,8 @@ export const registerDeviceCommands: RegisterCommands = (
       const user = await getUserByNationalId(context, input);
       const devices = await blockAllDevices(context, user.id, null);
       for (const device of devices) {
-        print(`Blocked ${getPrintableName(device)} (${device.id}).`);
+        printLine(`Blocked ${getPrintableName(device)} (${device.id}).`);
       }
-      print(`${user.name} has no unblocked devices.`);
+      printLine(`${user.name} has no unblocked devices.`);
     });
 };

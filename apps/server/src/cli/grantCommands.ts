@@ -75,7 +75,7 @@ export const registerGrantCommands: RegisterCommands = (
   program,
   environment,
 ) => {
-  const { getContext, print } = environment;
+  const { getContext, printLine } = environment;
   const command = program
     .command("grant")
     .description(
@@ -117,7 +117,7 @@ export const registerGrantCommands: RegisterCommands = (
           expiresAt,
           actorUserId: null,
         });
-        print(
+        printLine(
           `Grant ${grantId}: ${grantee.name} has read access to ${owner.name}.`,
         );
       },
@@ -144,6 +144,6 @@ export const registerGrantCommands: RegisterCommands = (
         mailboxId &&
         (await revokeGrant(context, grantId, { mailboxId, actorUserId: null }));
       if (!grant) throw new CliError(`No active grant has the id ${grantId}.`);
-      print(`Revoked grant ${grantId} to ${grant.granteeName}.`);
+      printLine(`Revoked grant ${grantId} to ${grant.granteeName}.`);
     });
 };

@@ -13,7 +13,7 @@ import {
 } from "./command.js";
 
 export const registerKeyCommands: RegisterCommands = (program, environment) => {
-  const { getContext, print } = environment;
+  const { getContext, printLine } = environment;
   const command = program
     .command("key")
     .description("manage authorities' API keys");
@@ -24,8 +24,8 @@ export const registerKeyCommands: RegisterCommands = (program, environment) => {
     .action(async (businessNumber: string) => {
       const { id, name } = await getAuthority(getContext(), businessNumber);
       const { keyId, apiKey } = await issueApiKey(getContext(), id);
-      print(`Issued key ${keyId} to ${name}. It cannot be shown again:`);
-      print(apiKey);
+      printLine(`Issued key ${keyId} to ${name}. It cannot be shown again:`);
+      printLine(apiKey);
     });
 
   command
@@ -54,6 +54,6 @@ export const registerKeyCommands: RegisterCommands = (program, environment) => {
       if (!(await revokeAuthorityKey(db, keyId, getCurrentTime()))) {
         throw new CliError(`No key has the id ${keyId}.`);
       }
-      print(`Revoked key ${keyId}.`);
+      printLine(`Revoked key ${keyId}.`);
     });
 };

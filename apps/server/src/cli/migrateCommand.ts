@@ -3,14 +3,14 @@ import type { RegisterCommands } from "./command.js";
 
 export const registerMigrateCommand: RegisterCommands = (
   program,
-  { getContext, print },
+  { getContext, printLine },
 ) => {
   program
     .command("migrate")
     .description("apply the database migrations")
     .action(async () => {
       const names = await migrateDatabase(getContext().pool);
-      for (const name of names) print(`Applied ${name}`);
-      print("The database is up to date.");
+      for (const name of names) printLine(`Applied ${name}`);
+      printLine("The database is up to date.");
     });
 };

@@ -43,7 +43,7 @@ export const registerOrganisationCommands: RegisterCommands = (
   program,
   environment,
 ) => {
-  const { getContext, print } = environment;
+  const { getContext, printLine } = environment;
   const command = program
     .command("organisation")
     .description(
@@ -70,7 +70,7 @@ export const registerOrganisationCommands: RegisterCommands = (
           });
           await renameMailbox(transaction, id, ownerName);
         });
-      print(`Saved ${ownerName} (${ownerKey}).`);
+      printLine(`Saved ${ownerName} (${ownerKey}).`);
     });
 
   command
@@ -110,7 +110,7 @@ export const registerOrganisationCommands: RegisterCommands = (
           expiresAt,
           actorUserId: null,
         });
-        print(
+        printLine(
           `Grant ${grantId}: ${representative.name} has ${options.access} access to ${organisation.ownerName}.`,
         );
       },

@@ -94,12 +94,14 @@ async function runUntilAborted(
   }
 }
 
-/** Processes jobs until `stop`, which waits for those in progress. */
+/** Processes jobs until `stopRunner`, which waits for those in progress. */
 export async function startJobRunner(
   serverContext: Context,
-): Promise<{ stop(): Promise<void> }> {
+): Promise<{ stopRunner(): Promise<void> }> {
   const { config, logger } = serverContext;
-  if (config.jobConcurrency === 0) return { stop: () => Promise.resolve() };
+  if (config.jobConcurrency === 0) {
+    return { stopRunner: () => Promise.resolve() };
+  }
 
   // Its own connections, so that jobs and requests never wait for each other's.
   const pool = createPool(
@@ -111,7 +113,7 @@ export async function startJobRunner(
   const controller = new AbortController();
   const stopped = runUntilAborted(context, controller.signal);
   return {
-    async stop() {
+    async stopRunner() {
       controller.abort();
       await stopped;
       await pool.end();

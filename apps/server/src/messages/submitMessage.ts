@@ -126,8 +126,9 @@ function storeSubmission(
         ),
         submittedAt: context.getCurrentTime(),
       };
-      const store = submission.submitMode === "send" ? sendMessage : saveDraft;
-      await store(transaction, context.config, message);
+      const storeMessage =
+        submission.submitMode === "send" ? sendMessage : saveDraft;
+      await storeMessage(transaction, context.config, message);
     },
   );
 }

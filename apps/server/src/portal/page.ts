@@ -30,12 +30,12 @@ export interface Page {
   language: Language;
   text: PortalText;
   dates: DateFormats;
-  render(
+  renderView(
     template: string,
     data: { title: string } & Record<string, unknown>,
   ): void;
   /** `path` is relative to /portal. */
-  redirect(path: string, notice?: NoticeName): void;
+  redirectToPath(path: string, notice?: NoticeName): void;
 }
 
 function selectLanguage(request: Request, cookies: Cookies): Language {
@@ -62,7 +62,7 @@ export function createPage(
     language,
     text,
     dates: createDateFormats(language, context.getCurrentTime()),
-    render(template, data) {
+    renderView(template, data) {
       const shared = {
         language,
         text,
@@ -75,7 +75,7 @@ export function createPage(
         .type("html")
         .send(templates.render(template, { ...shared, ...data }));
     },
-    redirect: (path, notice) =>
+    redirectToPath: (path, notice) =>
       response.redirect(
         303,
         `/portal${path}${notice ? `?notice=${notice}` : ""}`,

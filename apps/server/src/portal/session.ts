@@ -21,12 +21,14 @@ export function requirePortalSession(
   return async (request, response) => {
     const cookies = createCookies(context.config, request, response);
     const token = cookies.get("session");
-    if (!token) return createPage(context, request, response).redirect("");
+    if (!token) {
+      return createPage(context, request, response).redirectToPath("");
+    }
 
     const user = await findPortalUser(context, token);
     if (!user) {
       cookies.clear("session");
-      return createPage(context, request, response).redirect(
+      return createPage(context, request, response).redirectToPath(
         "",
         "sessionExpired",
       );

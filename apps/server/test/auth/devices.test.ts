@@ -5,7 +5,7 @@ import { MINUTE_MS } from "../../src/time.js";
 import { createUser } from "../support/accounts.js";
 import {
   addAccount,
-  refresh,
+  postRefresh,
   signIn,
   startServerWithProvider,
 } from "../support/signIn.js";
@@ -103,15 +103,15 @@ describe("devices", () => {
     ["a wipe confirmation", confirmWipe],
   ])(
     "%s ends the session and removes the push token",
-    async (_name, disconnect) => {
+    async (_name, disconnectDevice) => {
       const session = await signIn(server);
       await savePushToken(session, session.deviceId);
 
-      await disconnect(session);
+      await disconnectDevice(session);
 
       expect((await getDevice(session)).pushToken).toBeNull();
       expect((await session.get("/me")).ok).toBe(false);
-      expect((await refresh(server, session)).ok).toBe(false);
+      expect((await postRefresh(server, session)).ok).toBe(false);
     },
   );
 
@@ -119,7 +119,7 @@ describe("devices", () => {
     const user = await createUser(server);
     const firstTime = server.clock.getTime();
     await confirmWipe(user);
-    server.clock.advance(MINUTE_MS);
+    server.clock.advanceTime(MINUTE_MS);
 
     await confirmWipe(user);
 

@@ -6,8 +6,8 @@ import { DAY_MS, MINUTE_MS } from "../../src/time.js";
 import { createClient } from "../support/client.js";
 import {
   addAccount,
-  authorize,
-  refresh,
+  authorizeAccount,
+  postRefresh,
   signIn,
   startAuthorization,
   startServerWithProvider,
@@ -15,8 +15,8 @@ import {
 
 const server = await startServerWithProvider();
 
-async function renew(session) {
-  const { body } = await refresh(server, session).expect(200);
+async function renewSession(session) {
+  const { body } = await postRefresh(server, session).expect(200);
   return { ...session, ...body, ...createClient(server.url, body.accessToken) };
 }
 
@@ -49,9 +49,9 @@ function savePushToken(session, pushToken) {
 describe("refresh tokens", () => {
   test("renews an expired access token", async () => {
     const session = await signIn(server);
-    server.clock.advance(15 * MINUTE_MS);
+    server.clock.advanceTime(15 * MINUTE_MS);
 
-    const renewed = await renew(session);
+    const renewed = await renewSession(session);
 
     expect((await session.get("/me")).body.code).toBe("token_expired");
     expect((await renewed.get("/me")).status).toBe(200);
@@ -61,20 +61,25 @@ describe("refresh tokens", () => {
     "accepts successor %i after a lost refresh response",
     async (index) => {
       const session = await signIn(server);
-      const successors = [await renew(session), await renew(session)];
+      const successors = [
+        await renewSession(session),
+        await renewSession(session),
+      ];
 
-      expect((await refresh(server, successors[index])).status).toBe(200);
+      expect((await postRefresh(server, successors[index])).status).toBe(200);
     },
   );
 
   test("revokes the session when a superseded token is reused", async () => {
     const first = await signIn(server);
-    const latest = await renew(await renew(first));
+    const latest = await renewSession(await renewSession(first));
 
-    const { body } = await refresh(server, first).expect(401);
+    const { body } = await postRefresh(server, first).expect(401);
 
     expect(body.code).toBe("session_revoked");
-    expect((await refresh(server, latest)).body.code).toBe("session_revoked");
+    expect((await postRefresh(server, latest)).body.code).toBe(
+      "session_revoked",
+    );
     expect((await latest.get("/me")).body.code).toBe("session_revoked");
   });
 
@@ -82,18 +87,21 @@ describe("refresh tokens", () => {
     const session = await signIn(server);
 
     const successors = await Promise.all(
-      Array.from({ length: 10 }, () => renew(session)),
+      Array.from({ length: 10 }, () => renewSession(session)),
     );
 
-    expect((await refresh(server, successors[4])).status).toBe(200);
+    expect((await postRefresh(server, successors[4])).status).toBe(200);
   });
 
   test("accepts only one of two successors, also concurrently", async () => {
     const session = await signIn(server);
-    const successors = [await renew(session), await renew(session)];
+    const successors = [
+      await renewSession(session),
+      await renewSession(session),
+    ];
 
     const responses = await Promise.all(
-      successors.map((successor) => refresh(server, successor)),
+      successors.map((successor) => postRefresh(server, successor)),
     );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
@@ -102,9 +110,9 @@ describe("refresh tokens", () => {
   test("keeps the session when the device secret is wrong", async () => {
     const session = await signIn(server);
 
-    await refresh(server, session, { deviceSecret: "wrong" }).expect(401);
+    await postRefresh(server, session, { deviceSecret: "wrong" }).expect(401);
 
-    expect((await refresh(server, session)).status).toBe(200);
+    expect((await postRefresh(server, session)).status).toBe(200);
   });
 
   test("refuses a token from another device", async () => {
@@ -115,7 +123,7 @@ describe("refresh tokens", () => {
     ];
 
     expect(
-      (await refresh(server, tablet, { refreshToken: phone.refreshToken }))
+      (await postRefresh(server, tablet, { refreshToken: phone.refreshToken }))
         .status,
     ).toBe(401);
   });
@@ -125,20 +133,24 @@ describe("refresh tokens", () => {
     const previous = await signIn(server, account);
     const current = await signInAgain(account, previous);
 
-    await refresh(server, previous).expect(401);
+    await postRefresh(server, previous).expect(401);
 
-    expect((await refresh(server, current)).status).toBe(200);
+    expect((await postRefresh(server, current)).status).toBe(200);
   });
 
   test("reports a block rather than the revoked session", async () => {
     const session = await signIn(server);
     await blockDevice(server.context, session.deviceId, null);
 
-    expect((await refresh(server, session)).body.code).toBe("device_blocked");
+    expect((await postRefresh(server, session)).body.code).toBe(
+      "device_blocked",
+    );
   });
 
   test("stores only the last used token and its successor", async () => {
-    const session = await renew(await renew(await renew(await signIn(server))));
+    const session = await renewSession(
+      await renewSession(await renewSession(await signIn(server))),
+    );
 
     expect(await countRefreshTokens(session)).toBe(2);
   });
@@ -146,19 +158,19 @@ describe("refresh tokens", () => {
   test("stores at most 50 successors of one token", async () => {
     const session = await signIn(server);
 
-    await Promise.all(Array.from({ length: 52 }, () => renew(session)));
+    await Promise.all(Array.from({ length: 52 }, () => renewSession(session)));
 
     expect(await countRefreshTokens(session)).toBe(1 + 50);
   });
 
   test("expires after 180 days without use", async () => {
     const [used, idle] = [await signIn(server), await signIn(server)];
-    server.clock.advance(179 * DAY_MS);
-    const renewed = await renew(used);
-    server.clock.advance(DAY_MS);
+    server.clock.advanceTime(179 * DAY_MS);
+    const renewed = await renewSession(used);
+    server.clock.advanceTime(DAY_MS);
 
-    expect((await refresh(server, idle)).status).toBe(401);
-    expect((await refresh(server, renewed)).status).toBe(200);
+    expect((await postRefresh(server, idle)).status).toBe(401);
+    expect((await postRefresh(server, renewed)).status).toBe(200);
   });
 });
 
@@ -197,15 +209,15 @@ describe("cleanup", () => {
 
     await deleteExpiredSignIns(server.context);
 
-    expect((await refresh(server, session)).status).toBe(200);
+    expect((await postRefresh(server, session)).status).toBe(200);
   });
 
   test("deletes expired rows but not the idle device's push token", async () => {
     const session = await signIn(server);
     await savePushToken(session, "idle-token");
     await startAuthorization(server);
-    await authorize(server, addAccount(server));
-    server.clock.advance(1000 * DAY_MS);
+    await authorizeAccount(server, addAccount(server));
+    server.clock.advanceTime(1000 * DAY_MS);
 
     await deleteExpiredSignIns(server.context);
 

@@ -9,7 +9,7 @@ import { createAuthority, createUser } from "../support/accounts.js";
 import { receiveMessage } from "../support/messages.js";
 import {
   addAccount,
-  authorize,
+  authorizeAccount,
   followRedirect,
   PHONE,
   signIn,
@@ -21,7 +21,7 @@ import { START_TIME } from "../support/testServer.js";
 const server = await startServerWithProvider();
 const INTERRUPTED_PATH = "/portal/sign-in/interrupted";
 
-function redeem({ code, codeVerifier }) {
+function redeemCode({ code, codeVerifier }) {
   return server.anonymous.post("/auth/session", {
     code,
     codeVerifier,
@@ -48,15 +48,15 @@ test("signs in with claims from both the ID token and UserInfo", async () => {
 });
 
 test("signs in with the older eID", async () => {
-  const { body } = await redeem(
-    await authorize(server, addAccount(server), { method: "legacy" }),
+  const { body } = await redeemCode(
+    await authorizeAccount(server, addAccount(server), { method: "legacy" }),
   );
 
   expect(body.user.eidMethod).toBe("legacy");
 });
 
 test("returns the app's state unchanged", async () => {
-  const { appUrl } = await authorize(server, addAccount(server), {
+  const { appUrl } = await authorizeAccount(server, addAccount(server), {
     state: "a&b=c d",
   });
 
@@ -83,7 +83,7 @@ test.each([
   ],
   ["an invalid birth date", { birthDate: "17.05.1980" }, "sign_in_failed"],
 ])("refuses %s", async (_name, fields, error) => {
-  const { appUrl } = await authorize(server, addAccount(server, fields));
+  const { appUrl } = await authorizeAccount(server, addAccount(server, fields));
 
   expect(Object.fromEntries(appUrl.searchParams)).toEqual({
     error,
@@ -94,7 +94,7 @@ test.each([
 test("accepts an authentication that precedes a slow consent step", async () => {
   const { nextUrl } = await startAuthorization(server);
   const { login } = addAccount(server, { authenticationAgeSeconds: 300 });
-  server.clock.advance(6 * MINUTE_MS);
+  server.clock.advanceTime(6 * MINUTE_MS);
 
   const appUrl = await followRedirect(
     server.url,
@@ -138,7 +138,7 @@ test.each(["", "?state=unknown&code=x"])(
 );
 
 test("accepts a state once", async () => {
-  const { callbackUrl } = await authorize(server, addAccount(server));
+  const { callbackUrl } = await authorizeAccount(server, addAccount(server));
 
   expect((await followRedirect(server.url, callbackUrl)).pathname).toBe(
     INTERRUPTED_PATH,
@@ -148,7 +148,7 @@ test("accepts a state once", async () => {
 test("refuses a state after 30 minutes", async () => {
   const { nextUrl } = await startAuthorization(server);
   const callbackUrl = await submitLogin(nextUrl.href, addAccount(server).login);
-  server.clock.advance(30 * MINUTE_MS);
+  server.clock.advanceTime(30 * MINUTE_MS);
 
   expect((await followRedirect(server.url, callbackUrl)).pathname).toBe(
     INTERRUPTED_PATH,
@@ -156,29 +156,29 @@ test("refuses a state after 30 minutes", async () => {
 });
 
 test("redeems a code once, also concurrently", async () => {
-  const authorization = await authorize(server, addAccount(server));
+  const authorization = await authorizeAccount(server, addAccount(server));
 
   const responses = await Promise.all([
-    redeem(authorization),
-    redeem(authorization),
+    redeemCode(authorization),
+    redeemCode(authorization),
   ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 400]);
 });
 
 test("refuses a code with another PKCE verifier", async () => {
-  const { code } = await authorize(server, addAccount(server));
+  const { code } = await authorizeAccount(server, addAccount(server));
 
-  const { body } = await redeem({ code, codeVerifier: "another-verifier" });
+  const { body } = await redeemCode({ code, codeVerifier: "another-verifier" });
 
   expect(body.code).toBe("sign_in_expired");
 });
 
 test("refuses a code after 2 minutes", async () => {
-  const authorization = await authorize(server, addAccount(server));
-  server.clock.advance(2 * MINUTE_MS);
+  const authorization = await authorizeAccount(server, addAccount(server));
+  server.clock.advanceTime(2 * MINUTE_MS);
 
-  expect((await redeem(authorization)).body.code).toBe("sign_in_expired");
+  expect((await redeemCode(authorization)).body.code).toBe("sign_in_expired");
 });
 
 test("gives the user and their mailbox the provider's name", async () => {
@@ -230,8 +230,8 @@ test("50 users sign in at once: each gets only their own identity and messages",
 
 test("logs no national ID, code or token", async () => {
   const account = addAccount(server);
-  const authorization = await authorize(server, account);
-  const { body } = await redeem(authorization);
+  const authorization = await authorizeAccount(server, account);
+  const { body } = await redeemCode(authorization);
 
   const log = server.logLines.join("");
 

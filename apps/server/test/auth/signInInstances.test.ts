@@ -29,7 +29,7 @@ async function startSecondApp(environment = {}) {
   return { url: `http://127.0.0.1:${httpServer.address().port}` };
 }
 
-function redeem({ code, codeVerifier }) {
+function redeemCode({ code, codeVerifier }) {
   return server.anonymous.post("/auth/session", {
     code,
     codeVerifier,
@@ -47,7 +47,7 @@ test("finishes a sign-in that another server instance began", async () => {
   );
 
   expect(
-    (await redeem({ code: appUrl.searchParams.get("code"), codeVerifier }))
+    (await redeemCode({ code: appUrl.searchParams.get("code"), codeVerifier }))
       .status,
   ).toBe(201);
 });

@@ -6,7 +6,11 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { DELIVERY_LIMITS } from "../../src/delivery/limits.js";
 import { createAuthority, createUser } from "../support/accounts.js";
 import { createClient } from "../support/client.js";
-import { createDelivery, createFile, deliver } from "../support/deliveries.js";
+import {
+  createDelivery,
+  createFile,
+  deliverMessage,
+} from "../support/deliveries.js";
 import { getMessage, listMessages } from "../support/mailbox.js";
 import { postMemo } from "../support/memos.js";
 import { startTestServer } from "../support/testServer.js";
@@ -28,7 +32,7 @@ describe("refusals", () => {
   });
 
   test("refuses a key that is over its rate limit", async () => {
-    await deliver(authority, user);
+    await deliverMessage(authority, user);
     await server.db.updateTable("rateLimits").set({ points: 60_000 }).execute();
     await authority.post(PATH, createDelivery(user)).expect(429);
   });
@@ -96,17 +100,17 @@ describe("large requests", () => {
 
   test("delivers a small message while a large one is incomplete", async () => {
     const request = startRequest(DELIVERY_LIMITS.largeRequestMinBytes);
-    await deliver(authority, user);
+    await deliverMessage(authority, user);
     request.destroy();
     expect(await listMessages(user)).toHaveLength(1);
   });
 
   test("delivers a large message after another was aborted", async () => {
     const request = startRequest(DELIVERY_LIMITS.largeRequestMinBytes);
-    await deliver(authority, user);
+    await deliverMessage(authority, user);
     request.destroy();
     const bytes = Buffer.alloc(DELIVERY_LIMITS.largeRequestMinBytes);
-    const id = await deliver(authority, user, {
+    const id = await deliverMessage(authority, user, {
       files: [createFile(bytes, { mimeType: "image/png" })],
     });
     expect((await getMessage(user, id)).attachments).toMatchObject([

@@ -8,7 +8,7 @@ import {
   createUser,
   grantAccess,
 } from "../support/accounts.js";
-import { deliver } from "../support/deliveries.js";
+import { deliverMessage } from "../support/deliveries.js";
 import {
   addressTo,
   getMessage,
@@ -56,7 +56,7 @@ async function sendWithAttachment() {
 
 const listEntries = async (client = authority) =>
   (await client.get("/integration/inbox").expect(200)).body.items;
-const acknowledge = (entry, client = authority) =>
+const acknowledgeEntry = (entry, client = authority) =>
   client.post(`/integration/inbox/${entry.id}/acknowledgement`);
 
 describe("MeMo delivery", () => {
@@ -135,10 +135,10 @@ describe("the authority's inbox", () => {
   });
 
   test("reports the time of service of a legal notice", async () => {
-    const messageId = await deliver(authority, user, {
+    const messageId = await deliverMessage(authority, user, {
       legalNotification: true,
     });
-    server.clock.advance(MINUTE_MS);
+    server.clock.advanceTime(MINUTE_MS);
     await user.patch(`/messages/${messageId}`, { opened: true }).expect(200);
     expect(await listEntries()).toMatchObject([
       {
@@ -161,7 +161,7 @@ describe("the authority's inbox", () => {
     const other = await createAuthority(server);
     expect(await listEntries(other)).toEqual([]);
     await other.get(attachmentPath).expect(404);
-    await acknowledge(entry, other).expect(404);
+    await acknowledgeEntry(entry, other).expect(404);
   });
 
   test("pages oldest first", async () => {
@@ -184,30 +184,30 @@ describe("the authority's inbox", () => {
 
   test("drops an entry once it is acknowledged", async () => {
     await sendMessage();
-    await acknowledge((await listEntries())[0]).expect(200);
+    await acknowledgeEntry((await listEntries())[0]).expect(200);
     expect(await listEntries()).toEqual([]);
   });
 
   test("shows the user the time of the first acknowledgement", async () => {
     const { id } = await sendMessage();
     const [entry] = await listEntries();
-    const first = await acknowledge(entry);
-    server.clock.advance(MINUTE_MS);
-    await acknowledge(entry).expect(200, first.body);
+    const first = await acknowledgeEntry(entry);
+    server.clock.advanceTime(MINUTE_MS);
+    await acknowledgeEntry(entry).expect(200, first.body);
     expect(await getMessage(user, id)).toMatchObject(first.body);
   });
 
   test("deletes an entry 30 days after its acknowledgement", async () => {
     const { entry, attachmentPath } = await sendWithAttachment();
-    await acknowledge(entry);
-    server.clock.advance(30 * DAY_MS + MINUTE_MS);
+    await acknowledgeEntry(entry);
+    server.clock.advanceTime(30 * DAY_MS + MINUTE_MS);
     await runDueJobs(server.context);
     await authority.get(attachmentPath).expect(404);
   });
 
   test("never deletes an entry that is not acknowledged", async () => {
     await sendMessage();
-    server.clock.advance(400 * DAY_MS);
+    server.clock.advanceTime(400 * DAY_MS);
     await runDueJobs(server.context);
     expect(await listEntries()).toHaveLength(1);
   });
@@ -216,7 +216,7 @@ describe("the authority's inbox", () => {
 describe("an authority's answer", () => {
   test("joins the thread through inReplyTo", async () => {
     const { id, threadId } = await sendMessage();
-    await deliver(authority, user, { inReplyTo: id });
+    await deliverMessage(authority, user, { inReplyTo: id });
     expect(await listMessages(user)).toMatchObject([{ threadId }]);
   });
 
@@ -233,7 +233,7 @@ describe("an authority's answer", () => {
     const other = await createUser(server);
     const answer = await getMessage(
       other,
-      await deliver(authority, other, { inReplyTo: id }),
+      await deliverMessage(authority, other, { inReplyTo: id }),
     );
     expect(answer.threadId).not.toBe(threadId);
   });
@@ -242,7 +242,9 @@ describe("an authority's answer", () => {
     const { id, threadId } = await sendMessage();
     const answer = await getMessage(
       user,
-      await deliver(await createAuthority(server), user, { inReplyTo: id }),
+      await deliverMessage(await createAuthority(server), user, {
+        inReplyTo: id,
+      }),
     );
     expect(answer.threadId).not.toBe(threadId);
   });

@@ -12,7 +12,11 @@ import {
   generateNationalId,
   grantAccess,
 } from "../support/accounts.js";
-import { createDelivery, createFile, deliver } from "../support/deliveries.js";
+import {
+  createDelivery,
+  createFile,
+  deliverMessage,
+} from "../support/deliveries.js";
 import { downloadFile, getMessage, listMessages } from "../support/mailbox.js";
 import { startTestServer } from "../support/testServer.js";
 
@@ -27,7 +31,7 @@ beforeEach(async () => {
 
 describe("delivery", () => {
   test("puts the message in the Inbox under the directory's sender name", async () => {
-    const id = await deliver(authority, user);
+    const id = await deliverMessage(authority, user);
     expect(await listMessages(user)).toMatchObject([
       { id, senderName: authority.name, openedAt: null, replyAllowed: false },
     ]);
@@ -35,7 +39,7 @@ describe("delivery", () => {
 
   test("keeps a first message until its recipient signs in", async () => {
     const nationalId = generateNationalId();
-    const id = await deliver(authority, {
+    const id = await deliverMessage(authority, {
       nationalId: `${nationalId.slice(0, 6)}-${nationalId.slice(6)}`,
     });
     expect(
@@ -46,7 +50,7 @@ describe("delivery", () => {
   test("delivers to an organisation by its business number", async () => {
     const organisation = await createOrganisation(server);
     await grantAccess(server, organisation, user);
-    const id = await deliver(authority, organisation);
+    const id = await deliverMessage(authority, organisation);
     expect(await getMessage(user, id)).toMatchObject({
       mailboxId: organisation.mailboxId,
     });
@@ -57,7 +61,7 @@ describe("delivery", () => {
     "2027-03-01T12:00:00+0100",
     "2027-03-01 12:00:00",
   ])("reads the time %s", async (replyDeadline) => {
-    await deliver(authority, user, { replyDeadline });
+    await deliverMessage(authority, user, { replyDeadline });
     expect(await listMessages(user)).toMatchObject([
       { replyDeadline: "2027-03-01T11:00:00.000Z" },
     ]);
@@ -68,7 +72,7 @@ describe("delivery", () => {
     const fileName = "Afgørelse på klage (1).pdf";
     const { attachments } = await getMessage(
       user,
-      await deliver(authority, user, {
+      await deliverMessage(authority, user, {
         files: [createFile(bytes, { fileName })],
       }),
     );
@@ -88,7 +92,7 @@ describe("delivery", () => {
       { mimeType: "application/octet-stream" },
     ],
   ])("stores the file properties %j as %j", async (declared, expected) => {
-    const id = await deliver(authority, user, {
+    const id = await deliverMessage(authority, user, {
       files: [createFile("x", declared)],
     });
     expect((await getMessage(user, id)).attachments).toMatchObject([expected]);
@@ -110,7 +114,7 @@ describe("idempotency", () => {
   test("treats a later repeat with another key order and letter case as the same", async () => {
     const delivery = createDelivery(user, { contactPoint: { a: 1, b: 2 } });
     const first = await authority.post(PATH, delivery);
-    server.clock.advance(MINUTE_MS);
+    server.clock.advanceTime(MINUTE_MS);
     const messageUUID = delivery.messageUUID.toUpperCase();
     await authority
       .post(PATH, { ...delivery, messageUUID, contactPoint: { b: 2, a: 1 } })
@@ -132,8 +136,8 @@ describe("idempotency", () => {
 
   test("keeps the UUIDs of two authorities apart", async () => {
     const messageUUID = randomUUID();
-    await deliver(authority, user, { messageUUID });
-    await deliver(await createAuthority(server), user, { messageUUID });
+    await deliverMessage(authority, user, { messageUUID });
+    await deliverMessage(await createAuthority(server), user, { messageUUID });
     expect(await listMessages(user)).toHaveLength(2);
   });
 });
@@ -142,14 +146,14 @@ describe("scheduled delivery", () => {
   const doNotDeliverUntilDate = "2027-01-12";
 
   test("shows nothing before Danish midnight", async () => {
-    await deliver(authority, user, { doNotDeliverUntilDate });
+    await deliverMessage(authority, user, { doNotDeliverUntilDate });
     server.clock.setTime("2027-01-11T22:59:00Z");
     await runDueJobs(server.context);
     expect(await listMessages(user)).toEqual([]);
   });
 
   test("delivers once when the job runs twice", async () => {
-    const id = await deliver(authority, user, { doNotDeliverUntilDate });
+    const id = await deliverMessage(authority, user, { doNotDeliverUntilDate });
     await Promise.all([
       deliverScheduledMessage(server.context, id),
       deliverScheduledMessage(server.context, id),
@@ -163,7 +167,7 @@ describe("scheduled delivery", () => {
       start: "2027-02-01T09:00:00.000Z",
       end: "2027-02-01T10:00:00.000Z",
     };
-    const id = await deliver(authority, user, {
+    const id = await deliverMessage(authority, user, {
       doNotDeliverUntilDate,
       replyDeadline: appointment.end,
       appointments: [appointment],

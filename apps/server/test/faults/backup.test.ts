@@ -12,7 +12,7 @@ import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const restored = await createTemporaryDatabase();
-afterAll(restored.drop);
+afterAll(restored.dropDatabase);
 const restoredServer = await startTestServer(async () => ({
   DATABASE_URL: restored.url,
 }));

@@ -77,7 +77,7 @@ beforeAll(async () => {
     for (const index of indexes) {
       if (KILL_AT_INDEXES.includes(index)) {
         runningProcess = runningProcess
-          .then((current) => current.stop("SIGKILL"))
+          .then((current) => current.stopProcess("SIGKILL"))
           .then(startProcess);
       }
       await sendRequest(index);
@@ -86,7 +86,7 @@ beforeAll(async () => {
   await Promise.all(Array.from({ length: CLIENT_COUNT }, runClient));
 }, 180_000);
 
-afterAll(async () => (await runningProcess).stop());
+afterAll(async () => (await runningProcess).stopProcess());
 
 async function selectIds(query) {
   const { rows } = await query.execute(server.db);

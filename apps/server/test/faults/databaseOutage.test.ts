@@ -17,19 +17,19 @@ const serverProcess = await spawnServer(server, { DATABASE_URL: proxy.url });
 const userClient = createClient(serverProcess.url, user.accessToken);
 const authorityClient = createClient(serverProcess.url, authority.apiKey);
 
-afterEach(() => proxy.reconnect());
+afterEach(() => proxy.acceptConnections());
 afterAll(async () => {
-  await serverProcess.stop();
+  await serverProcess.stopProcess();
   proxy.close();
 });
 
-const deliverPdfLetter = () =>
+const deliverPdfMessage = () =>
   authorityClient.post(
     "/integration/messages",
     createDelivery(user, { body: "", files: [createFile(PDF_BYTES)] }),
   );
 const SENDERS = [
-  deliverPdfLetter,
+  deliverPdfMessage,
   () => userClient.get("/mailboxes"),
   () =>
     userClient.post(
@@ -44,7 +44,7 @@ test("answers with a coded 503 when the connections are cut mid-traffic", async 
       for (let requestCount = 1; ; requestCount++) {
         const response = await sendRequest();
         if (!response.ok) return response.body;
-        if (requestCount === 10) proxy.disconnect();
+        if (requestCount === 10) proxy.cutConnections();
       }
     }),
   );
@@ -56,17 +56,17 @@ test("answers with a coded 503 when the connections are cut mid-traffic", async 
 });
 
 test("is healthy but not ready during an outage", async () => {
-  proxy.disconnect();
+  proxy.cutConnections();
   await userClient.get("/health").expect(200);
   await userClient.get("/ready").expect(503);
 });
 
 test("serves requests and runs jobs again without a restart", async () => {
-  proxy.disconnect();
-  await deliverPdfLetter().expect(503);
-  proxy.reconnect();
+  proxy.cutConnections();
+  await deliverPdfMessage().expect(503);
+  proxy.acceptConnections();
 
-  const { body } = await deliverPdfLetter().expect(201);
+  const { body } = await deliverPdfMessage().expect(201);
   await expect
     .poll(
       async () => (await getMessage(userClient, body.messageId)).bodyPending,

@@ -19,19 +19,19 @@ const sender = await createAuthority(server);
 
 // The model holds what each message's folder, opened state and Trash day must be.
 const ACTIONS = {
-  async deliver({ user, model }) {
+  async deliverMessage({ user, model }) {
     model.messages.push({
       id: await receiveMessage(server, user, { sender }),
       folder: "inbox",
       isOpened: false,
     });
   },
-  async open({ user, message }) {
+  async openMessage({ user, message }) {
     if (!message) return;
     await user.patch(`/messages/${message.id}`, { opened: true }).expect(200);
     message.isOpened = true;
   },
-  async move({ user, model, message, folder }) {
+  async moveMessage({ user, model, message, folder }) {
     if (!message) return;
     await moveMessage(user, message.id, model.folderIds[folder]);
     if (message.folder !== folder) {
@@ -46,7 +46,7 @@ const ACTIONS = {
     }
   },
   async purgeAfterTwentyDays({ model }) {
-    server.clock.advance(20 * DAY_MS);
+    server.clock.advanceTime(20 * DAY_MS);
     model.day += 20;
     await purgeExpiredTrash(server.context);
     model.messages = model.messages.filter(
@@ -57,7 +57,12 @@ const ACTIONS = {
 };
 
 const stepArbitrary = fc.record({
-  action: fc.constantFrom(...Object.keys(ACTIONS), "deliver", "move", "move"),
+  action: fc.constantFrom(
+    ...Object.keys(ACTIONS),
+    "deliverMessage",
+    "moveMessage",
+    "moveMessage",
+  ),
   messageIndex: fc.nat(),
   folder: fc.constantFrom("inbox", "archive", "trash", "trash", "custom"),
 });

@@ -22,13 +22,13 @@ beforeEach(async () => {
   user = await createUser(server);
 });
 
-/** Rejects if `second` has to wait for a lock that the uncommitted `first` holds. */
-function runOverlapping(first, second) {
+/** Rejects if `runSecond` has to wait for a lock that the uncommitted `runFirst` holds. */
+function runOverlapping(runFirst, runSecond) {
   return server.db.transaction().execute(async (firstTransaction) => {
-    await first(firstTransaction);
+    await runFirst(firstTransaction);
     await server.db.transaction().execute(async (secondTransaction) => {
       await sql`set local lock_timeout = '1s'`.execute(secondTransaction);
-      await second(secondTransaction);
+      await runSecond(secondTransaction);
     });
   });
 }

@@ -32,7 +32,7 @@ const [first, second] = await Promise.all([
   spawnServer(server),
 ]);
 
-afterAll(() => Promise.all([first.stop(), second.stop()]));
+afterAll(() => Promise.all([first.stopProcess(), second.stopProcess()]));
 
 async function getStatuses(user, path) {
   const responses = await Promise.all(
@@ -90,18 +90,18 @@ test("a rate limit counts the attempts on both", async () => {
     forwardOfId: await receiveMessage(server, user),
     recipient: { type: "person", identifier: generateNationalId() },
   };
-  const forward = ({ url }) =>
+  const postForward = ({ url }) =>
     createClient(url, user.accessToken).post(
       "/messages",
       createSubmission(user, fields),
     );
   for (let attempt = 0; attempt < 5; attempt++) {
     await Promise.all([
-      forward(first).expect(422),
-      forward(second).expect(422),
+      postForward(first).expect(422),
+      postForward(second).expect(422),
     ]);
   }
-  expect((await forward(first)).status).toBe(429);
+  expect((await postForward(first)).status).toBe(429);
 });
 
 test("concurrent migrations apply each migration once", async () => {
@@ -110,7 +110,7 @@ test("concurrent migrations apply each migration once", async () => {
     createPool(database.url, 2, server.context.logger),
   );
   onTestFinished(() =>
-    Promise.all(pools.map((pool) => pool.end())).then(database.drop),
+    Promise.all(pools.map((pool) => pool.end())).then(database.dropDatabase),
   );
   const appliedNames = await Promise.all(pools.map(migrateDatabase));
   expect(appliedNames.filter((names) => names.length > 0)).toHaveLength(1);
@@ -132,7 +132,7 @@ test("SIGTERM lets a request in progress finish", async () => {
   );
   await once(request, "continue");
 
-  const exitCode = serverProcess.stop("SIGTERM");
+  const exitCode = serverProcess.stopProcess("SIGTERM");
   await expect
     .poll(() =>
       fetch(`${serverProcess.url}/health`).then(

@@ -5,7 +5,11 @@ import { createPdfExtractor } from "../../src/jobs/pdf/pdfExtractor.js";
 import { reflowPages } from "../../src/jobs/pdf/reflow.js";
 import { runDueJobs } from "../../src/jobs/runner.js";
 import { createAuthority, createUser } from "../support/accounts.js";
-import { createFile, createPdf, deliver } from "../support/deliveries.js";
+import {
+  createFile,
+  createPdf,
+  deliverMessage,
+} from "../support/deliveries.js";
 import {
   addressTo,
   getMessage,
@@ -26,13 +30,13 @@ describe("the job", () => {
   });
 
   async function deliverAndExtract(fields) {
-    const id = await deliver(authority, user, { body: "", ...fields });
+    const id = await deliverMessage(authority, user, { body: "", ...fields });
     await runDueJobs(server.context);
     return getMessage(user, id);
   }
 
   test("leaves the body pending until it has run", async () => {
-    const id = await deliver(authority, user, {
+    const id = await deliverMessage(authority, user, {
       body: "",
       files: [createFile(await createPdf("Tekst"))],
     });

@@ -14,7 +14,7 @@ const WAIT_OPTIONS = { timeout: 30_000 };
 
 beforeEach(() => {
   server.logLines.length = 0;
-  proxy.reconnect();
+  proxy.acceptConnections();
 });
 afterAll(() => proxy.close());
 
@@ -23,7 +23,7 @@ async function startRunner() {
     ...server.context,
     config: { ...server.context.config, databaseUrl: proxy.url },
   });
-  onTestFinished(() => runner.stop());
+  onTestFinished(() => runner.stopRunner());
 }
 
 const enqueueNotification = (messageId = randomUUID()) =>
@@ -50,7 +50,7 @@ async function reconnectAfterFailure() {
     () => expect(server.logLines.join()).toContain("Job runner failed"),
     WAIT_OPTIONS,
   );
-  proxy.reconnect();
+  proxy.acceptConnections();
 }
 
 const waitUntilQueueEmpty = () => expect.poll(countJobs, WAIT_OPTIONS).toBe(0);
@@ -69,13 +69,13 @@ test("does not connect with a concurrency of 0", async () => {
     databaseUrl: proxy.url,
     jobConcurrency: 0,
   };
-  proxy.disconnect();
-  await (await startJobRunner({ ...server.context, config })).stop();
+  proxy.cutConnections();
+  await (await startJobRunner({ ...server.context, config })).stopRunner();
   expect(server.logLines).toEqual([]);
 });
 
 test("starts once the database is reachable", async () => {
-  proxy.disconnect();
+  proxy.cutConnections();
   await startRunner();
   await enqueueNotification();
   await reconnectAfterFailure();
@@ -91,7 +91,7 @@ test.each([
     await sql`lock table ${sql.table(tableName)}`.execute(transaction);
     await startRunner();
     await expect.poll(countBlockedQueries, WAIT_OPTIONS).toBeGreaterThan(0);
-    proxy.disconnect();
+    proxy.cutConnections();
   });
   await reconnectAfterFailure();
   await waitUntilQueueEmpty();

@@ -44,7 +44,7 @@ test("saves a draft with nothing filled in", async () => {
 
 test("lists drafts above newer sent messages", async () => {
   await saveDraft();
-  server.clock.advance(MINUTE_MS);
+  server.clock.advanceTime(MINUTE_MS);
   await submitMessage(user, {
     subject: "Sent",
     recipient: addressTo(authority),

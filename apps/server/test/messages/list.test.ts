@@ -40,7 +40,7 @@ async function getPage(query) {
 
 test("lists the Inbox newest first, also within one millisecond", async () => {
   await receiveSubjects(["1", "2"]);
-  server.clock.advance(MINUTE_MS);
+  server.clock.advanceTime(MINUTE_MS);
   await receiveSubjects(["3"]);
   expect(await listSubjects(user)).toEqual(["3", "2", "1"]);
 });

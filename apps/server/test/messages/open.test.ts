@@ -42,7 +42,7 @@ test("two concurrent opens lower the unread count by exactly 1", async () => {
 test("openedAt never changes again", async () => {
   const id = await receiveMessage(server, user);
   await openMessage(user, id);
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
   expect((await openMessage(user, id)).body.openedAt).toBe(
     START_TIME.toISOString(),
   );

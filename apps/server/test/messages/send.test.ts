@@ -54,7 +54,7 @@ describe("the same id", () => {
 
   test("returns the first send time on a resend", async () => {
     await postSubmission();
-    server.clock.advance(DAY_MS);
+    server.clock.advanceTime(DAY_MS);
     expect((await postSubmission()).body.receivedAt).toBe(
       START_TIME.toISOString(),
     );

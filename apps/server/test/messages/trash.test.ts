@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 async function getStatusAfterPurge(elapsedMs) {
-  server.clock.advance(elapsedMs);
+  server.clock.advanceTime(elapsedMs);
   await purgeExpiredTrash(server.context);
   return (await user.get(`/messages/${id}`)).status;
 }
@@ -49,7 +49,7 @@ test("forgets a restore folder that is deleted", async () => {
 });
 
 test("purges 30 days after trashing, not after receiving", async () => {
-  server.clock.advance(100 * DAY_MS);
+  server.clock.advanceTime(100 * DAY_MS);
   await trashMessage(user, id);
   expect(await getStatusAfterPurge(30 * DAY_MS - 1)).toBe(200);
   expect(await getStatusAfterPurge(1)).toBe(404);
@@ -57,7 +57,7 @@ test("purges 30 days after trashing, not after receiving", async () => {
 
 test("restarts the 30 days after a restore", async () => {
   const { restoreFolderId } = await trashMessage(user, id);
-  server.clock.advance(29 * DAY_MS);
+  server.clock.advanceTime(29 * DAY_MS);
   await moveMessage(user, id, restoreFolderId);
   await trashMessage(user, id);
   expect(await getStatusAfterPurge(29 * DAY_MS)).toBe(200);

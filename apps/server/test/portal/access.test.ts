@@ -7,7 +7,7 @@ import {
   generateNationalId,
   grantAccess,
 } from "../support/accounts.js";
-import { deliver } from "../support/deliveries.js";
+import { deliverMessage } from "../support/deliveries.js";
 import { createPortalUser, getPageText } from "../support/portal.js";
 import {
   addAccount,
@@ -65,7 +65,7 @@ describe("granting", () => {
   test("reaches a person who has a mailbox but has never signed in", async () => {
     const owner = await createPortalUser(server);
     const account = addAccount(server);
-    await deliver(await createAuthority(server), account, {
+    await deliverMessage(await createAuthority(server), account, {
       recipient: {
         type: "person",
         identifier: account.nationalId,
@@ -139,7 +139,7 @@ describe("granting", () => {
 
       server.clock.setTime("2027-07-01T21:59:59Z");
       expect(await getAccessLevel(delegate, owner)).toBe("read");
-      server.clock.advance(1000);
+      server.clock.advanceTime(1000);
       expect(await getAccessLevel(delegate, owner)).toBeUndefined();
     },
   );

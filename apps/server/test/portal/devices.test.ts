@@ -83,7 +83,7 @@ describe("devices", () => {
     const user = await createPortalUser(server);
     await user.submitForm(`/devices/${user.deviceId}/block`);
     const textBeforeWipe = await user.readPage("/devices");
-    server.clock.advance(5 * MINUTE_MS);
+    server.clock.advanceTime(5 * MINUTE_MS);
 
     await confirmWipe(server.context, user.deviceId);
 

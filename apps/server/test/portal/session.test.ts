@@ -33,21 +33,24 @@ describe("signing in", () => {
   test.each([
     ["has begun no sign-in", async () => {}],
     ["has begun its own", (browser) => browser.get("/portal/sign-in")],
-  ])("does not sign in another browser that %s", async (_name, prepare) => {
-    const completionPath = await authorizeInPortal(
-      server,
-      createBrowser(server),
-      addAccount(server),
-    );
-    const otherBrowser = createBrowser(server);
-    await prepare(otherBrowser);
+  ])(
+    "does not sign in another browser that %s",
+    async (_name, prepareBrowser) => {
+      const completionPath = await authorizeInPortal(
+        server,
+        createBrowser(server),
+        addAccount(server),
+      );
+      const otherBrowser = createBrowser(server);
+      await prepareBrowser(otherBrowser);
 
-    await otherBrowser.get(completionPath);
+      await otherBrowser.get(completionPath);
 
-    expect((await otherBrowser.get("/portal/devices")).headers.location).toBe(
-      "/portal",
-    );
-  });
+      expect((await otherBrowser.get("/portal/devices")).headers.location).toBe(
+        "/portal",
+      );
+    },
+  );
 
   test("explains a cancelled sign-in", async () => {
     const browser = createBrowser(server);
@@ -87,7 +90,7 @@ describe("signing in", () => {
 describe("the session", () => {
   test("expires after 15 idle minutes", async () => {
     const { browser } = await createPortalUser(server);
-    server.clock.advance(15 * MINUTE_MS);
+    server.clock.advanceTime(15 * MINUTE_MS);
 
     expect(await followToPage(browser.get("/portal/devices"))).toContain(
       "you were signed out after a while",
@@ -98,7 +101,7 @@ describe("the session", () => {
     const { browser } = await createPortalUser(server);
     const statuses = [];
     for (let index = 0; index < 5; index++) {
-      server.clock.advance(12 * MINUTE_MS);
+      server.clock.advanceTime(12 * MINUTE_MS);
       statuses.push((await browser.get("/portal/devices")).status);
     }
 

@@ -5,7 +5,7 @@ export async function runCli(server, commandArguments) {
   const lines = [];
   await createProgram({
     getContext: () => server.context,
-    print: (line) => lines.push(line),
+    printLine: (line) => lines.push(line),
   }).parseAsync(commandArguments, { from: "user" });
   return lines;
 }

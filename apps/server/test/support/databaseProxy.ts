@@ -27,11 +27,11 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${proxy.address().port}`;
   return {
     url: url.href,
-    disconnect() {
+    cutConnections() {
       isConnected = false;
       for (const socket of sockets) socket.destroy();
     },
-    reconnect() {
+    acceptConnections() {
       isConnected = true;
     },
     close: () => proxy.close(),

@@ -29,7 +29,7 @@ export function createFile(content, fields = {}) {
 }
 
 /** Delivers as JSON, and returns the message's id. */
-export async function deliver(authority, recipient, fields = {}) {
+export async function deliverMessage(authority, recipient, fields = {}) {
   const { body } = await authority
     .post("/integration/messages", createDelivery(recipient, fields))
     .expect(201);

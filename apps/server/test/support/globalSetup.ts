@@ -9,5 +9,5 @@ export default async function createTemplateDatabase(project) {
   const pool = createPool(template.url, 2, createLogger("silent"));
   await migrateDatabase(pool).finally(() => pool.end());
   project.provide("templateDatabaseName", template.name);
-  return template.drop;
+  return template.dropDatabase;
 }

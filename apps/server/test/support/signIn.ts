@@ -68,7 +68,7 @@ export async function startAuthorization(server, parameters = {}) {
 }
 
 /** Runs the browser's part of a sign-in, up to the redirect to the app. */
-export async function authorize(server, account, parameters = {}) {
+export async function authorizeAccount(server, account, parameters = {}) {
   const { nextUrl, codeVerifier } = await startAuthorization(
     server,
     parameters,
@@ -89,14 +89,14 @@ export async function signIn(
   account = addAccount(server),
   fields = {},
 ) {
-  const { code, codeVerifier } = await authorize(server, account);
+  const { code, codeVerifier } = await authorizeAccount(server, account);
   const { body } = await server.anonymous
     .post("/auth/session", { code, codeVerifier, device: PHONE, ...fields })
     .expect(201);
   return { ...body, ...createClient(server.url, body.accessToken) };
 }
 
-export function refresh(
+export function postRefresh(
   server,
   { refreshToken, deviceId, deviceSecret },
   fields = {},

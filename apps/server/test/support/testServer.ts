@@ -20,7 +20,7 @@ function createClock() {
     setTime(newTime) {
       time = new Date(newTime);
     },
-    advance(durationMs) {
+    advanceTime(durationMs) {
       time = addDuration(time, durationMs);
     },
   };
@@ -57,7 +57,7 @@ export async function startTestServer(getEnvironment = async (_url) => ({})) {
   afterAll(async () => {
     httpServer.close().closeAllConnections();
     await context.pool.end();
-    await database.drop();
+    await database.dropDatabase();
   });
   return { url, context, db: context.db, clock, environment, logLines };
 }

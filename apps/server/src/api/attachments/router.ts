@@ -17,15 +17,18 @@ const UPLOAD_LIMIT: RateLimit = {
 };
 
 export function createAttachmentsRouter(context: Context): Router {
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
 
-  handle(routes.uploadAttachment, async ({ caller, request, response }) => {
-    await consumeRateLimit(context, UPLOAD_LIMIT, caller.userId);
-    const { fileName, bytes } = await readUploadForm(request, response);
-    return storeUpload(context, caller, fileName, bytes);
-  });
+  handleRoute(
+    routes.uploadAttachment,
+    async ({ caller, request, response }) => {
+      await consumeRateLimit(context, UPLOAD_LIMIT, caller.userId);
+      const { fileName, bytes } = await readUploadForm(request, response);
+      return storeUpload(context, caller, fileName, bytes);
+    },
+  );
 
-  handle(routes.downloadAttachment, async ({ params, response }) => {
+  handleRoute(routes.downloadAttachment, async ({ params, response }) => {
     const attachment = await findAttachment(context.db, params.id);
     if (!attachment) throw createNotFoundError("attachment");
     await sendFile(context.db, response, attachment);

@@ -27,16 +27,16 @@ function createCallbackErrorHandler({
 
 export function createAuthRouter(context: Context): Router {
   const { config, db } = context;
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
   const provider = createEidProvider(config);
 
-  handle(routes.getServiceInfo, () => ({
+  handleRoute(routes.getServiceInfo, () => ({
     eidMethods: getEidMethods(config),
     supportPhone: config.supportPhone,
     portalUrl: `${config.publicUrl}/portal`,
   }));
 
-  handle(routes.startSignIn, async ({ query, request, response }) => {
+  handleRoute(routes.startSignIn, async ({ query, request, response }) => {
     if (!config.appRedirectUris.includes(query.redirect_uri)) {
       throw createFieldError(
         "redirect_uri",
@@ -57,19 +57,23 @@ export function createAuthRouter(context: Context): Router {
     );
   });
 
-  handle(routes.finishSignIn, async ({ request, response }) => {
+  handleRoute(routes.finishSignIn, async ({ request, response }) => {
     const { searchParams } = new URL(request.originalUrl, config.publicUrl);
     response.redirect(await finishSignIn(context, provider, searchParams));
   });
   router.use(routes.finishSignIn.path, createCallbackErrorHandler(context));
 
-  handle(routes.createSession, ({ body }) => createSession(context, body));
+  handleRoute(routes.createSession, ({ body }) => createSession(context, body));
 
-  handle(routes.deleteSession, ({ caller }) => endSession(context, caller));
+  handleRoute(routes.deleteSession, ({ caller }) =>
+    endSession(context, caller),
+  );
 
-  handle(routes.refreshSession, ({ body }) => refreshSession(context, body));
+  handleRoute(routes.refreshSession, ({ body }) =>
+    refreshSession(context, body),
+  );
 
-  handle(routes.getCurrentUser, async ({ caller }) =>
+  handleRoute(routes.getCurrentUser, async ({ caller }) =>
     describeUser(await getUser(db, caller.userId), context.getCurrentTime()),
   );
 

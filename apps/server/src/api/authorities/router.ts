@@ -6,9 +6,9 @@ import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createAuthoritiesRouter(context: Context): Router {
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
 
-  handle(routes.listAuthorities, async ({ caller, query }) => ({
+  handleRoute(routes.listAuthorities, async ({ caller, query }) => ({
     items: await searchDirectory(context, caller.userId, query.q ?? ""),
     nextCursor: null,
   }));

@@ -8,13 +8,13 @@ import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createDevicesRouter(context: Context): Router {
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
 
-  handle(routes.registerDevice, ({ caller, body }) =>
+  handleRoute(routes.registerDevice, ({ caller, body }) =>
     saveDeviceSettings(context, caller, body),
   );
 
-  handle(routes.listDevices, async ({ caller }) => {
+  handleRoute(routes.listDevices, async ({ caller }) => {
     const devices = await selectDevices(context.db, caller.userId);
     const items = devices.map((device) => ({
       id: device.id,
@@ -28,11 +28,13 @@ export function createDevicesRouter(context: Context): Router {
     return { items, nextCursor: null };
   });
 
-  handle(routes.getDeviceStatus, ({ caller }) => ({
+  handleRoute(routes.getDeviceStatus, ({ caller }) => ({
     blocked: caller.blockedAt !== null,
   }));
 
-  handle(routes.confirmWipe, ({ caller }) => confirmWipe(context, caller.id));
+  handleRoute(routes.confirmWipe, ({ caller }) =>
+    confirmWipe(context, caller.id),
+  );
 
   return router;
 }

@@ -11,23 +11,23 @@ import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createFoldersRouter(context: Context): Router {
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
   const { db } = context;
 
-  handle(routes.listFolders, async ({ caller }) => ({
+  handleRoute(routes.listFolders, async ({ caller }) => ({
     items: await listFolders(db, caller),
     nextCursor: null,
   }));
 
-  handle(routes.createFolder, ({ caller, body }) =>
+  handleRoute(routes.createFolder, ({ caller, body }) =>
     createFolder(db, caller, body.name),
   );
 
-  handle(routes.renameFolder, ({ caller, params, body }) =>
+  handleRoute(routes.renameFolder, ({ caller, params, body }) =>
     renameFolder(db, caller, params.id, body.name),
   );
 
-  handle(routes.deleteFolder, async ({ caller, params }) => ({
+  handleRoute(routes.deleteFolder, async ({ caller, params }) => ({
     movedCount: await deleteFolder(db, caller, params.id),
   }));
 

@@ -16,7 +16,7 @@ const KEY_RATE_LIMIT: RateLimit = {
 
 export const requireAuthority: Guard<AuthenticatedAuthority> = {
   securityScheme: "authorityKey",
-  async authenticate(context, request) {
+  async authenticateRequest(context, request) {
     const authority = await findAuthorityByKeyHash(
       context.db,
       hashSecret(getBearerToken(request)),

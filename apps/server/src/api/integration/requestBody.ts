@@ -58,11 +58,11 @@ async function* readChunks(request: Request): AsyncGenerator<Buffer> {
   }
 }
 
-/** Streams the body to `consume`. A large body holds the lock until `consume` ends. */
+/** Streams the body to `consumeChunks`. A large body holds the lock until `consumeChunks` ends. */
 export async function consumeRequestBody<Result>(
   request: Request,
   mediaTypes: string[],
-  consume: (chunks: AsyncIterable<Buffer>) => Promise<Result>,
+  consumeChunks: (chunks: AsyncIterable<Buffer>) => Promise<Result>,
 ): Promise<Result> {
   let releaseLock: MutexInterface.Releaser | undefined;
 
@@ -91,7 +91,7 @@ export async function consumeRequestBody<Result>(
   assertMediaType(request, mediaTypes);
   try {
     await admitBytes(Number(request.get("Content-Length") ?? 0));
-    return await consume(readAdmittedChunks());
+    return await consumeChunks(readAdmittedChunks());
   } finally {
     releaseLock?.();
   }

@@ -21,16 +21,16 @@ const JSON_MEDIA_TYPES = ["application/json"];
 const XML_MEDIA_TYPES = ["application/xml", "text/xml"];
 
 export function createIntegrationRouter(context: Context): Router {
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
 
-  handle(routes.deliverJson, ({ caller, request }) =>
+  handleRoute(routes.deliverJson, ({ caller, request }) =>
     consumeRequestBody(request, JSON_MEDIA_TYPES, async (chunks) => {
       const delivery = parseInput(deliverySchema, await readJson(chunks));
       return deliverMessage(context, caller, delivery);
     }),
   );
 
-  handle(routes.deliverMemo, ({ caller, request }) =>
+  handleRoute(routes.deliverMemo, ({ caller, request }) =>
     consumeRequestBody(request, XML_MEDIA_TYPES, async (chunks) => {
       const { charset } = parseMediaType(request.get("Content-Type") ?? "");
       const delivery = await readMemo(chunks, caller.id, charset);
@@ -38,11 +38,11 @@ export function createIntegrationRouter(context: Context): Router {
     }),
   );
 
-  handle(routes.listInboxEntries, ({ caller, query }) =>
+  handleRoute(routes.listInboxEntries, ({ caller, query }) =>
     listInboxEntries(context, caller.id, query),
   );
 
-  handle(
+  handleRoute(
     routes.downloadInboxAttachment,
     async ({ caller, params, response }) => {
       const file = await getInboxAttachment(context, caller.id, params.id);
@@ -50,7 +50,7 @@ export function createIntegrationRouter(context: Context): Router {
     },
   );
 
-  handle(routes.acknowledgeInboxEntry, async ({ caller, params }) => ({
+  handleRoute(routes.acknowledgeInboxEntry, async ({ caller, params }) => ({
     acknowledgedAt: await acknowledgeInboxEntry(context, caller.id, params.id),
   }));
 

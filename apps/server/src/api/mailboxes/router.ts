@@ -6,9 +6,9 @@ import { createApiRouter } from "../apiRouter.js";
 import * as routes from "./routes.js";
 
 export function createMailboxesRouter(context: Context): Router {
-  const { router, handle } = createApiRouter(context);
+  const { router, handleRoute } = createApiRouter(context);
 
-  handle(routes.listMailboxes, async ({ caller }) => ({
+  handleRoute(routes.listMailboxes, async ({ caller }) => ({
     items: await selectAccessibleMailboxes(
       context.db,
       caller.userId,

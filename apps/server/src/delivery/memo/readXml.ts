@@ -33,7 +33,7 @@ class TreeBuilder {
 
   constructor() {
     // A seventh handler puts the parser in V8's dictionary mode, which is several
-    // times slower. So errors are caught in `parse` and have no handler.
+    // times slower. So errors are caught in `parseText` and have no handler.
     this.parser.on("doctype", () =>
       refuseDocument("A DOCTYPE declaration is not allowed."),
     );
@@ -48,7 +48,7 @@ class TreeBuilder {
     // The decoder substitutes U+FFFD for invalid bytes, which would garble æ, ø and å.
     const invalidIndex = text.indexOf("\ufffd");
     if (invalidIndex >= 0) {
-      this.parse(text.slice(0, invalidIndex));
+      this.parseText(text.slice(0, invalidIndex));
       refuseDocument(
         `Line ${this.parser.line} has bytes that are invalid in the declared encoding (UTF-8 by default).`,
       );
@@ -56,25 +56,25 @@ class TreeBuilder {
 
     const lastMarkupIndex = text.lastIndexOf("<");
     if (lastMarkupIndex >= 0) {
-      this.parse(text.slice(0, lastMarkupIndex));
+      this.parseText(text.slice(0, lastMarkupIndex));
       this.isInFileContent = false;
     }
-    this.parse(text.slice(Math.max(lastMarkupIndex, 0)));
+    this.parseText(text.slice(Math.max(lastMarkupIndex, 0)));
 
     // saxes holds text back until markup follows. An empty comment releases it,
     // so that a 100 MB file never exists as one string.
     if (this.isInFileContent && PLAIN_TEXT_END.test(text.slice(-16))) {
-      this.parse("<!---->");
+      this.parseText("<!---->");
     }
   }
 
   end(): XmlElement {
-    this.parse(null);
+    this.parseText(null);
     return this.root ?? refuseDocument("The document has no root element.");
   }
 
   /** `null` ends the document. */
-  private parse(text: string | null): void {
+  private parseText(text: string | null): void {
     try {
       this.parser.write(text);
     } catch (error) {

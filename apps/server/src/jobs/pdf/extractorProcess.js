@@ -27,7 +27,7 @@ new Worker(WATCHDOG_SOURCE, {
 }).unref();
 
 /** @param {ExtractorResponse["pages"]} pages */
-function respond(pages) {
+function sendResponse(pages) {
   // Otherwise the next file would be blamed for the memory that this one took.
   const needsRestart = process.memoryUsage.rss() > maxMemoryBytes / 2;
   process.send?.({ pages, needsRestart });
@@ -37,7 +37,7 @@ function respond(pages) {
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
 process.on("disconnect", () => process.exit());
 process.on("message", (/** @type {Uint8Array} */ bytes) => {
-  readPdfPages(bytes, maxCharacters).then(respond, () => respond([]));
+  readPdfPages(bytes, maxCharacters).then(sendResponse, () => sendResponse([]));
 });
 // The first response says that pdf.js is loaded.
-respond([]);
+sendResponse([]);

@@ -31,16 +31,19 @@ function waitForResponse(
 ): Promise<ExtractorResponse | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => child.kill("SIGKILL"), timeoutMs);
-    const handleExit = (): void => finish(null);
-    function finish(response: ExtractorResponse | null): void {
+    const handleExit = (): void => finishWaiting(null);
+    function finishWaiting(response: ExtractorResponse | null): void {
       clearTimeout(timer);
       child
-        .off("message", finish)
+        .off("message", finishWaiting)
         .off("exit", handleExit)
         .off("error", handleExit);
       resolve(response);
     }
-    child.on("message", finish).on("exit", handleExit).on("error", handleExit);
+    child
+      .on("message", finishWaiting)
+      .on("exit", handleExit)
+      .on("error", handleExit);
   });
 }
 

@@ -40,7 +40,7 @@ async function renderAccessPage(
 ): Promise<void> {
   const now = context.getCurrentTime();
   const grants = await selectActiveGrants(context.db, user.mailboxId, now);
-  page.render("access", {
+  page.renderView("access", {
     title: page.text.access.title,
     rows: grants.map((grant): Row => ({
       ...describeGrant(page, grant),
@@ -71,7 +71,7 @@ export function createAccessPages(context: Context): Router {
       requirePortalSession(context, async (page, user) => {
         const values = grantFormSchema.parse(page.request.body);
         const errors = await submitGrantForm(context, user, values);
-        if (!errors) return page.redirect("/access", "accessGranted");
+        if (!errors) return page.redirectToPath("/access", "accessGranted");
         page.response.status(errors.form === "tooManyAttempts" ? 429 : 422);
         await renderAccessPage(context, page, user, { values, errors });
       }),
@@ -89,8 +89,8 @@ export function createAccessPages(context: Context): Router {
           context.getCurrentTime(),
         );
         const grant = grants.find(({ id }) => id === page.request.params.id);
-        if (!grant) return page.redirect("/access");
-        page.render("confirm", {
+        if (!grant) return page.redirectToPath("/access");
+        page.renderView("confirm", {
           title: text.confirmTitle,
           consequence: text.confirm,
           rows: [describeGrant(page, grant)],
@@ -106,7 +106,7 @@ export function createAccessPages(context: Context): Router {
           String(page.request.params.id),
           { mailboxId: user.mailboxId, actorUserId: user.id },
         );
-        page.redirect("/access", revoked && "accessRevoked");
+        page.redirectToPath("/access", revoked && "accessRevoked");
       }),
     );
 

@@ -76,7 +76,7 @@ export function createActivityPage(context: Context): Router {
         limit: PAGE_SIZE + 1,
       });
       const shownEvents = events.slice(0, PAGE_SIZE);
-      page.render("activity", {
+      page.renderView("activity", {
         title: page.text.activity.title,
         rows: shownEvents.map((event) => describeEvent(page, event)),
         isFirstPage: before === undefined,

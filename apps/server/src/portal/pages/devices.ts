@@ -64,7 +64,7 @@ export function createDevicePages(context: Context): Router {
     requirePortalSession(context, async (page, user) => {
       const text = page.text.devices;
       const devices = await selectDevices(context.db, user.id);
-      page.render("devices", {
+      page.renderView("devices", {
         title: text.title,
         activeRows: devices
           .filter(({ blockedAt }) => !blockedAt)
@@ -88,8 +88,8 @@ export function createDevicePages(context: Context): Router {
       requirePortalSession(context, async (page, user) => {
         const text = page.text.devices;
         const device = await getRequestedDevice(context, page, user);
-        if (device.blockedAt) return page.redirect("/devices");
-        page.render("confirm", {
+        if (device.blockedAt) return page.redirectToPath("/devices");
+        page.renderView("confirm", {
           title: text.confirmTitle,
           consequence: text.confirm,
           rows: [describeDevice(page, device)],
@@ -102,7 +102,7 @@ export function createDevicePages(context: Context): Router {
       requirePortalSession(context, async (page, user) => {
         const device = await getRequestedDevice(context, page, user);
         await blockDevice(context, device.id, user.id);
-        page.redirect("/devices", "deviceBlocked");
+        page.redirectToPath("/devices", "deviceBlocked");
       }),
     );
 
@@ -114,8 +114,8 @@ export function createDevicePages(context: Context): Router {
         const devices = (await selectDevices(context.db, user.id)).filter(
           ({ blockedAt }) => !blockedAt,
         );
-        if (devices.length === 0) return page.redirect("/devices");
-        page.render("confirm", {
+        if (devices.length === 0) return page.redirectToPath("/devices");
+        page.renderView("confirm", {
           title: text.confirmAllTitle,
           consequence: text.confirmAll,
           rows: devices.map((device) => describeDevice(page, device)),
@@ -127,7 +127,7 @@ export function createDevicePages(context: Context): Router {
     .post(
       requirePortalSession(context, async (page, user) => {
         await blockAllDevices(context, user.id, user.id);
-        page.redirect("/devices", "allDevicesBlocked");
+        page.redirectToPath("/devices", "allDevicesBlocked");
       }),
     );
 

@@ -28,7 +28,7 @@ export function createErrorPage(context: Context): ErrorRequestHandler {
     response.locals.errorCode = apiError.code;
     response.status(apiError.status);
     const page = createPage(context, request, response);
-    page.render("error", {
+    page.renderView("error", {
       ...describeError(page.text, apiError),
       code: apiError.code,
       notice: undefined,

@@ -23,7 +23,7 @@ export function createExportPage(context: Context): Router {
     .get(
       requirePortalSession(context, async (page, user) => {
         const folders = await selectExportFolders(db, user);
-        page.render("export", {
+        page.renderView("export", {
           title: page.text.export.title,
           messageCount: folders.reduce(
             (sum, { messageIds }) => sum + messageIds.length,

@@ -31,9 +31,9 @@ export function createSignInPages(context: Context): Router {
     const page = createPage(context, request, response);
     const token = page.cookies.get("session");
     if (token && (await findPortalUser(context, token))) {
-      return page.redirect("/devices");
+      return page.redirectToPath("/devices");
     }
-    page.render("welcome", {
+    page.renderView("welcome", {
       title: page.text.welcome.title,
       eidMethods: getEidMethods(context.config),
     });
@@ -64,14 +64,17 @@ export function createSignInPages(context: Context): Router {
     const codeVerifier = page.cookies.get("sign-in");
     page.cookies.clear("sign-in");
     if (typeof code !== "string" || !codeVerifier) {
-      return page.redirect("", ERROR_NOTICES.get(error) ?? "signInFailed");
+      return page.redirectToPath(
+        "",
+        ERROR_NOTICES.get(error) ?? "signInFailed",
+      );
     }
 
     page.cookies.set(
       "session",
       await createPortalSession(context, code, codeVerifier),
     );
-    page.redirect("/devices");
+    page.redirectToPath("/devices");
   });
 
   // /auth/callback sends the browser here when it has no client to return to.
@@ -87,7 +90,7 @@ export function createSignInPages(context: Context): Router {
     requirePortalSession(context, async (page) => {
       await endPortalSession(context, page.cookies.get("session") ?? "");
       page.cookies.clear("session");
-      page.redirect("", "signedOut");
+      page.redirectToPath("", "signedOut");
     }),
   );
 
