@@ -10,6 +10,7 @@ jest.mock("@react-native-firebase/crashlytics", () => ({
 
 const FRAME = "    at openMessage (address at index.android.bundle:1:2048)";
 const defaultHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
 let mockGlobalHandler: (error: unknown, isFatal: boolean) => void;
 
 function createHermesError(message: string) {
@@ -28,6 +29,7 @@ beforeEach(() => {
   mockGlobalHandler = defaultHandler;
   Object.assign(globalThis, {
     __DEV__: false,
+    HermesInternal: { enablePromiseRejectionTracker },
     ErrorUtils: {
       getGlobalHandler: () => mockGlobalHandler,
       setGlobalHandler: (handler: typeof mockGlobalHandler) =>
@@ -74,4 +76,21 @@ test("passes the redacted error on to the native crash", () => {
     new Error("uncaught_error"),
     true,
   );
+});
+
+test("redacts an unhandled rejection", () => {
+  createNativeCrashReporter();
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+
+  onUnhandled(1, createHermesError("2211771212"));
+
+  expect(getReportedError().stack).toBe(`Error: unhandled_rejection\n${FRAME}`);
+});
+
+test("leaves rejections to React Native's tracker in a debug build", () => {
+  Object.assign(globalThis, { __DEV__: true });
+
+  createNativeCrashReporter();
+
+  expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
 });
