@@ -65,6 +65,7 @@ test.each([
     "Could not Authenticate the user: User canceled the authentication.",
     "cancelled",
   ],
+  ["Could not Authenticate the user: Unknown error (code: 5).", "cancelled"],
   ["Could not Authenticate the user: Lockout.", "failed"],
 ])("maps the error %j to %s", async (message, expected) => {
   secureStore.getItemAsync.mockRejectedValue(new Error(message));

@@ -18,9 +18,12 @@ const MARKER_OPTIONS: SecureStore.SecureStoreOptions = {
   requireAuthentication: true,
 };
 
+/** Code 5 is Android's ERROR_CANCELED: the screen locked, or a call came in. */
+const CANCELLED_PROMPT = /User canceled|\(code: 5\)/;
+
 /** expo-secure-store has one error code for every failed prompt. */
 function mapPromptError(error: unknown): BiometricOutcome {
-  return String(error).includes("User canceled") ? "cancelled" : "failed";
+  return CANCELLED_PROMPT.test(String(error)) ? "cancelled" : "failed";
 }
 
 async function getAvailableKind(): Promise<BiometricKind | null> {
