@@ -5,6 +5,6 @@ export interface DeviceInfo {
   formFactor: "phone" | "tablet";
   /** The ISO 639 code of the first system language, such as "da". */
   getPreferredLanguage(): string;
-  /** The IANA name, such as "Europe/Copenhagen". */
+  /** An IANA name that `Intl` accepts, such as "Europe/Copenhagen". */
   getTimeZone(): string;
 }

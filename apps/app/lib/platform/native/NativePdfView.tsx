@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import Pdf from "react-native-pdf";
 
 import { MAX_PDF_SCALE, type PdfViewProps } from "../pdfView";
@@ -18,19 +18,31 @@ export function NativePdfView({
   onPasswordRequired,
   onError,
 }: PdfViewProps): ReactElement {
+  const [pageNumber, setPageNumber] = useState(1);
+  // Any change of a native prop reloads the file, and iOS then shows `page`.
+  // So `page` follows the visible page only together with a change of `scale`.
+  const [target, setTarget] = useState({ scale, pageNumber });
+  if (target.scale !== scale) setTarget({ scale, pageNumber });
+
+  function handlePageChange(nextPageNumber: number): void {
+    setPageNumber(nextPageNumber);
+    onPageChange(nextPageNumber);
+  }
+
   return (
     <Pdf
       // iOS reads the password only when it loads the file.
       key={password}
       source={{ uri }}
       password={password}
-      scale={scale}
+      page={target.pageNumber}
+      scale={target.scale}
       maxScale={MAX_PDF_SCALE}
       fitPolicy={FIT_WIDTH}
       style={style}
       renderActivityIndicator={() => <></>}
       onLoadComplete={(pageCount) => onLoad(pageCount)}
-      onPageChanged={(pageNumber) => onPageChange(pageNumber)}
+      onPageChanged={handlePageChange}
       onScaleChanged={onScaleChange}
       onError={(error) =>
         String(error).includes(PASSWORD_ERROR_TEXT)
