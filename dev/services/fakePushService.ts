@@ -13,7 +13,6 @@ import type { Fake } from "./fake";
 
 interface PushState {
   permissionStatus: PushPermissionStatus;
-  permissionAnswer: "granted" | "denied";
   token: string;
   badgeCount: number;
   presentedNotifications: PushNotification[];
@@ -22,8 +21,6 @@ interface PushState {
 export interface PushControls {
   /** As the system settings would. The default is "undetermined". */
   setPermissionStatus(status: PushPermissionStatus): void;
-  /** What the user answers to the prompt. The default is "granted". */
-  setPermissionAnswer(answer: "granted" | "denied"): void;
   getToken(): string;
   changeToken(token: string): void;
   /** Presents a notification, and tells the app if it is in the foreground. */
@@ -40,7 +37,6 @@ export function createFakePushService(
 ): Fake<PushService, PushControls> {
   const state = createSystemState<PushState>(storage, "push", {
     permissionStatus: "undetermined",
-    permissionAnswer: "granted",
     token: `fake-push-token-${crypto.randomUUID()}`,
     badgeCount: 0,
     presentedNotifications: [],
@@ -55,10 +51,10 @@ export function createFakePushService(
     service: {
       getPermissionStatus: async () => state.get().permissionStatus,
       async requestPermission() {
-        const { permissionStatus, permissionAnswer } = state.get();
+        const { permissionStatus } = state.get();
         if (permissionStatus !== "undetermined") return permissionStatus;
-        state.update({ permissionStatus: permissionAnswer });
-        return permissionAnswer;
+        state.update({ permissionStatus: "granted" });
+        return "granted";
       },
       register: async () => state.get().token,
       onTokenChange: tokenChanges.subscribe,
@@ -70,8 +66,6 @@ export function createFakePushService(
     controls: {
       setPermissionStatus: (permissionStatus) =>
         state.update({ permissionStatus }),
-      setPermissionAnswer: (permissionAnswer) =>
-        state.update({ permissionAnswer }),
       getToken: () => state.get().token,
       changeToken(token) {
         state.update({ token });
