@@ -8,6 +8,7 @@ import {
   USED_PERMISSIONS,
 } from "./config/androidPermissions";
 import { readBuildSettings } from "./config/buildSettings";
+import { ios as permissionTexts } from "./config/locales/en.json";
 import { createPlugins } from "./config/plugins";
 import { lightColors } from "./lib/theme/colors";
 import { version } from "./package.json";
@@ -32,6 +33,9 @@ const config: ExpoConfig = {
     googleServicesFile: firebaseFiles?.ios,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // Without it, "Save Image" in the share sheet terminates the app.
+      NSPhotoLibraryAddUsageDescription:
+        permissionTexts.NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: !isProduction,

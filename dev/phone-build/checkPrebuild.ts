@@ -24,6 +24,7 @@ const PROJECT_ENTRIES = [
   "lib/theme/colors.ts",
   "package.json",
 ];
+const LOCALES = { da: danish, en: english };
 const MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml";
 const LIBRARY_MANIFEST_PATH = "android/src/main/AndroidManifest.xml";
 /** expo-dev-client adds this key, and a build phase that strips it in Release. */
@@ -38,6 +39,16 @@ function assertContains(filePath: string, pattern: RegExp): void {
     pattern.test(readFileSync(filePath, "utf8")),
     `${filePath} does not match ${pattern}.`,
   );
+}
+
+function assertContainsTexts(
+  filePath: string,
+  textsByKey: Record<string, string>,
+): void {
+  const content = readFileSync(filePath, "utf8");
+  for (const [key, text] of Object.entries(textsByKey)) {
+    assert.ok(content.includes(text), `${filePath} lacks the text of ${key}.`);
+  }
 }
 
 /** Gradle merges the libraries' manifests into the app's. */
@@ -73,6 +84,14 @@ function checkAndroid(projectDirectory: string): void {
   assertContains(manifestPath, /android:usesCleartextTraffic="false"/);
   assertContains(manifestPath, /android:screenOrientation="unspecified"/);
   assertContains(manifestPath, /android:scheme="kuvert"/);
+  assertContains(manifestPath, /@drawable\/notification_icon/);
+  assertContains(
+    path.join(
+      projectDirectory,
+      "android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml",
+    ),
+    /<monochrome /,
+  );
   assertContains(
     path.join(
       projectDirectory,
@@ -93,17 +112,25 @@ function checkIos(projectDirectory: string): void {
   assert.deepEqual(releaseKeys.sort(), Object.keys(english.ios));
   assert.deepEqual(Object.keys(danish.ios), Object.keys(english.ios));
 
-  assertContains(
-    path.join(targetDirectory, "Supporting/da.lproj/InfoPlist.strings"),
-    /NSCameraUsageDescription/,
-  );
+  assertContainsTexts(infoPath, english.ios);
+  for (const [language, { ios }] of Object.entries(LOCALES)) {
+    assertContainsTexts(
+      path.join(
+        targetDirectory,
+        `Supporting/${language}.lproj/InfoPlist.strings`,
+      ),
+      ios,
+    );
+  }
   assertContains(infoPath, /NSAllowsArbitraryLoads<\/key>\s*<false/);
   assertContains(infoPath, /NSAllowsLocalNetworking<\/key>\s*<false/);
   assertContains(infoPath, /UIRequiresFullScreen<\/key>\s*<false/);
-  assertContains(
-    path.join(targetDirectory, "AppDelegate.swift"),
-    /isExcludedFromBackup = true/,
-  );
+  assertContains(infoPath, /<key>UIApplicationSceneManifest<\/key>/);
+
+  const appDelegatePath = path.join(targetDirectory, "AppDelegate.swift");
+  assertContains(appDelegatePath, /isExcludedFromBackup = true/);
+  // Firebase's plugin only warns if scene support has removed its anchor.
+  assertContains(appDelegatePath, /FirebaseApp\.configure\(\)/);
   assertContains(
     `${targetDirectory}.xcodeproj/project.pbxproj`,
     /TARGETED_DEVICE_FAMILY = "1,2"/,

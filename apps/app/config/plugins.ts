@@ -62,7 +62,11 @@ export function createPlugins({
       {
         // Below Android 10 the camera would need the storage permission.
         android: { minSdkVersion: 29, usesCleartextTraffic: !isProduction },
-        ios: firebaseFiles ? { useFrameworks: "dynamic" } : {},
+        ios: {
+          // An app built with Xcode 27 is terminated at launch without scenes.
+          enableSceneSupport: true,
+          ...(firebaseFiles && { useFrameworks: "dynamic" }),
+        },
       },
     ],
     "./config/withIosBackupExclusion.ts",
