@@ -52,7 +52,7 @@ test.each([
 ])("maps a sign-in redirect with %s", async (answer, expected) => {
   const { services } = createFakeServices({ apiUrl });
 
-  const result = await services.signInBrowser.authorize({
+  const result = await services.signInBrowser.requestAuthorization({
     authorizeUrl: `${apiUrl}/authorize`,
     extraParameters: { answer },
   });
@@ -65,7 +65,7 @@ test("uploads a file with its fields", async () => {
   const request = createTransferRequest("/upload");
   storage.fileContents.set(request.path, CONTENT);
 
-  const response = await services.fileTransfer.upload({
+  const response = await services.fileTransfer.uploadFile({
     ...request,
     mimeType: "application/pdf",
     fileFieldName: "file",
@@ -82,7 +82,7 @@ test("stores the bytes of a download", async () => {
   const { services, controls } = createFakeServices({ apiUrl });
   const request = createTransferRequest("/file");
 
-  await services.fileTransfer.download(request);
+  await services.fileTransfer.downloadFile(request);
 
   expect(controls.files.readFile(request.path)).toEqual(CONTENT);
 });
@@ -90,7 +90,7 @@ test("stores the bytes of a download", async () => {
 test("returns the body of a refused download and stores nothing", async () => {
   const { services, controls } = createFakeServices({ apiUrl });
 
-  const response = await services.fileTransfer.download(
+  const response = await services.fileTransfer.downloadFile(
     createTransferRequest("/expired"),
   );
 

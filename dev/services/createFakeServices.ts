@@ -135,7 +135,7 @@ export function createFakeServices({
       fileTransfer: createFakeFileTransfer(storage.fileContents),
       screenReader: { moveFocus() {} },
       crashReporter: { recordError() {} },
-      splashScreen: { hold() {}, hide() {} },
+      splashScreen: { preventAutoHide() {}, hideScreen() {} },
       PdfView,
       appState: appState.service,
       biometrics: biometrics.service,

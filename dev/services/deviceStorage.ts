@@ -56,8 +56,8 @@ export function readEntries(
 }
 
 interface SystemState<State> {
-  get(): State;
-  update(changes: Partial<State>): void;
+  getState(): State;
+  updateState(changes: Partial<State>): void;
 }
 
 /** JSON state of the operating system, such as a permission. */
@@ -68,13 +68,13 @@ export function createSystemState<State extends object>(
 ): SystemState<State> {
   const store = createNamespace(storage.keyValues, "system");
 
-  function get(): State {
+  function getState(): State {
     return { ...initialState, ...JSON.parse(store.getItem(name) ?? "{}") };
   }
 
   return {
-    get,
-    update: (changes) =>
-      store.setItem(name, JSON.stringify({ ...get(), ...changes })),
+    getState,
+    updateState: (changes) =>
+      store.setItem(name, JSON.stringify({ ...getState(), ...changes })),
   };
 }

@@ -32,24 +32,24 @@ export function createFakeBiometrics(
   });
   return {
     service: {
-      getAvailableKind: async () => state.get().kind,
-      async enable() {
-        const { kind, outcome } = state.get();
+      getAvailableKind: async () => state.getState().kind,
+      async enableUnlock() {
+        const { kind, outcome } = state.getState();
         if (!kind) return "failed";
-        if (outcome === "success") state.update({ isBound: true });
+        if (outcome === "success") state.updateState({ isBound: true });
         return outcome;
       },
-      async authenticate() {
-        const { kind, isBound, outcome } = state.get();
+      async authenticateUser() {
+        const { kind, isBound, outcome } = state.getState();
         return kind && isBound ? outcome : "changed";
       },
-      disable: async () => state.update({ isBound: false }),
+      disableUnlock: async () => state.updateState({ isBound: false }),
     },
     controls: {
-      setAvailableKind: (kind) => state.update({ kind }),
-      setOutcome: (outcome) => state.update({ outcome }),
-      changeEnrolment: () => state.update({ isBound: false }),
-      isBound: () => state.get().isBound,
+      setAvailableKind: (kind) => state.updateState({ kind }),
+      setOutcome: (outcome) => state.updateState({ outcome }),
+      changeEnrolment: () => state.updateState({ isBound: false }),
+      isBound: () => state.getState().isBound,
     },
   };
 }

@@ -31,10 +31,10 @@ export function createFakeCacheStorage(
   let openStore: ClosableStore | null = null;
 
   function deleteEncryptedStore(): void {
-    openStore?.close();
+    openStore?.closeStore();
     openStore = null;
     encryptedStore.getAllKeys().forEach(encryptedStore.deleteItem);
-    state.update({ encryptionKey: null });
+    state.updateState({ encryptionKey: null });
   }
 
   return {
@@ -44,8 +44,10 @@ export function createFakeCacheStorage(
         if (new TextEncoder().encode(encryptionKey).length > MAX_KEY_BYTES) {
           throw new Error(`encryptionKey exceeds ${MAX_KEY_BYTES} bytes.`);
         }
-        if (state.get().encryptionKey !== encryptionKey) deleteEncryptedStore();
-        state.update({ encryptionKey });
+        if (state.getState().encryptionKey !== encryptionKey) {
+          deleteEncryptedStore();
+        }
+        state.updateState({ encryptionKey });
         openStore ??= createClosableStore(encryptedStore);
         return openStore.store;
       },

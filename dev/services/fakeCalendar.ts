@@ -45,29 +45,31 @@ export function createFakeCalendar(
   });
 
   function getEventsExcept(eventId: string): StoredEvent[] {
-    return state.get().events.filter(({ id }) => id !== eventId);
+    return state.getState().events.filter(({ id }) => id !== eventId);
   }
 
   function saveEvent(eventId: string, event: CalendarEvent): void {
-    if (state.get().permission === "denied") {
+    if (state.getState().permission === "denied") {
       throw new Error("The calendar permission is denied.");
     }
-    state.update({
+    state.updateState({
       events: [...getEventsExcept(eventId), toStoredEvent(eventId, event)],
     });
   }
 
   return {
     service: {
-      requestPermission: async () => state.get().permission,
+      requestPermission: async () => state.getState().permission,
       async createEvent(event) {
-        if (!state.get().isWritable) return { status: "noWritableCalendar" };
+        if (!state.getState().isWritable) {
+          return { status: "noWritableCalendar" };
+        }
         const eventId = crypto.randomUUID();
         saveEvent(eventId, event);
         return { status: "created", eventId };
       },
       async updateEvent(eventId, event) {
-        if (!state.get().events.some(({ id }) => id === eventId)) {
+        if (!state.getState().events.some(({ id }) => id === eventId)) {
           return "notFound";
         }
         saveEvent(eventId, event);
@@ -75,11 +77,11 @@ export function createFakeCalendar(
       },
     },
     controls: {
-      setPermission: (permission) => state.update({ permission }),
-      setWritable: (isWritable) => state.update({ isWritable }),
-      getEvents: () => state.get().events,
+      setPermission: (permission) => state.updateState({ permission }),
+      setWritable: (isWritable) => state.updateState({ isWritable }),
+      getEvents: () => state.getState().events,
       deleteEvent: (eventId) =>
-        state.update({ events: getEventsExcept(eventId) }),
+        state.updateState({ events: getEventsExcept(eventId) }),
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Fake } from "./fake";
 
 export interface ClockControls {
   /** Moves both clocks forward. It fires no timer. */
-  advance(milliseconds: number): void;
+  advanceTime(milliseconds: number): void;
   /** The user sets the clock: monotonic time is not affected. */
   setWallTime(epochMilliseconds: number): void;
 }
@@ -17,16 +17,18 @@ export function createFakeClock(
   let monotonicOffset = 0;
   return {
     service: {
-      getWallTime: () => Date.now() + state.get().wallOffset,
+      getWallTime: () => Date.now() + state.getState().wallOffset,
       getMonotonicTime: () => performance.now() + monotonicOffset,
     },
     controls: {
-      advance(milliseconds) {
-        state.update({ wallOffset: state.get().wallOffset + milliseconds });
+      advanceTime(milliseconds) {
+        state.updateState({
+          wallOffset: state.getState().wallOffset + milliseconds,
+        });
         monotonicOffset += milliseconds;
       },
       setWallTime: (epochMilliseconds) =>
-        state.update({ wallOffset: epochMilliseconds - Date.now() }),
+        state.updateState({ wallOffset: epochMilliseconds - Date.now() }),
     },
   };
 }

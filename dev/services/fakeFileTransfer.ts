@@ -25,7 +25,7 @@ export function createFakeFileTransfer(
   contents: FileContentStore,
 ): FileTransfer {
   return {
-    async upload(request) {
+    async uploadFile(request) {
       const form = new FormData();
       for (const [name, value] of Object.entries(request.fields)) {
         form.append(name, value);
@@ -39,7 +39,7 @@ export function createFakeFileTransfer(
       });
       return { status, body: data };
     },
-    async download(request) {
+    async downloadFile(request) {
       const { status, data } = await axios.get<ArrayBuffer>(request.url, {
         ...createRequestConfig(request, "onDownloadProgress"),
         responseType: "arraybuffer",

@@ -15,13 +15,13 @@ export function createFakeNetworkStatus(
   const changes = createEmitter<boolean>();
   return {
     service: {
-      isOnline: () => state.get().isOnline,
+      isOnline: () => state.getState().isOnline,
       subscribe: changes.subscribe,
     },
     controls: {
       setOnline(isOnline) {
-        if (isOnline === state.get().isOnline) return;
-        state.update({ isOnline });
+        if (isOnline === state.getState().isOnline) return;
+        state.updateState({ isOnline });
         changes.emit(isOnline);
       },
     },

@@ -42,45 +42,45 @@ export function createFakePushService(
     presentedNotifications: [],
   });
   // Persists the generated token, so that a restart keeps it.
-  state.update({});
+  state.updateState({});
   const tokenChanges = createEmitter<string>();
   const arrivals = createEmitter<PushNotification>();
   const taps = createBufferedEmitter<PushNotification>();
 
   return {
     service: {
-      getPermissionStatus: async () => state.get().permissionStatus,
+      getPermissionStatus: async () => state.getState().permissionStatus,
       async requestPermission() {
-        const { permissionStatus } = state.get();
+        const { permissionStatus } = state.getState();
         if (permissionStatus !== "undetermined") return permissionStatus;
-        state.update({ permissionStatus: "granted" });
+        state.updateState({ permissionStatus: "granted" });
         return "granted";
       },
-      register: async () => state.get().token,
+      register: async () => state.getState().token,
       onTokenChange: tokenChanges.subscribe,
       onReceive: arrivals.subscribe,
       onOpen: taps.subscribe,
-      setBadgeCount: async (badgeCount) => state.update({ badgeCount }),
-      dismissAll: async () => state.update({ presentedNotifications: [] }),
+      setBadgeCount: async (badgeCount) => state.updateState({ badgeCount }),
+      dismissAll: async () => state.updateState({ presentedNotifications: [] }),
     },
     controls: {
       setPermissionStatus: (permissionStatus) =>
-        state.update({ permissionStatus }),
-      getToken: () => state.get().token,
+        state.updateState({ permissionStatus }),
+      getToken: () => state.getState().token,
       changeToken(token) {
-        state.update({ token });
+        state.updateState({ token });
         tokenChanges.emit(token);
       },
       emitNotification(notification) {
-        const { presentedNotifications } = state.get();
-        state.update({
+        const { presentedNotifications } = state.getState();
+        state.updateState({
           presentedNotifications: [...presentedNotifications, notification],
         });
         if (appState.getStatus() === "active") arrivals.emit(notification);
       },
       openNotification: taps.emit,
-      getPresentedNotifications: () => state.get().presentedNotifications,
-      getBadgeCount: () => state.get().badgeCount,
+      getPresentedNotifications: () => state.getState().presentedNotifications,
+      getBadgeCount: () => state.getState().badgeCount,
     },
   };
 }

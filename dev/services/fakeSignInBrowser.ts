@@ -10,7 +10,7 @@ import { computeSha256Bytes } from "./fakeCrypto";
 export type OpenAuthSession = (url: string) => Promise<string | null>;
 
 export interface SignInBrowserControls {
-  /** The next `authorize` call returns `result` without a request. */
+  /** The next `requestAuthorization` call returns `result` without a request. */
   queueResult(result: SignInResult): void;
 }
 
@@ -39,7 +39,7 @@ export function createFakeSignInBrowser(
   const queuedResults: SignInResult[] = [];
   return {
     service: {
-      async authorize({ authorizeUrl, extraParameters }) {
+      async requestAuthorization({ authorizeUrl, extraParameters }) {
         const queuedResult = queuedResults.shift();
         if (queuedResult) return queuedResult;
 

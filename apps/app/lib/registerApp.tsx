@@ -19,6 +19,6 @@ export function registerApp(services: Services): void {
     );
   }
 
-  services.splashScreen.hold();
+  services.splashScreen.preventAutoHide();
   registerRootComponent(App);
 }

@@ -47,7 +47,7 @@ export function setUpTestSession() {
       restart: () => launchApp(device.storage),
       leaveFor(milliseconds: number) {
         appState.setStatus("background");
-        clock.advance(milliseconds);
+        clock.advanceTime(milliseconds);
         appState.setStatus("active");
       },
     };

@@ -90,7 +90,7 @@ export function createApi({
   function sendTransfer(
     route: string,
     { path, filePath, signal: callerSignal, onProgress }: TransferOptions,
-    transfer: typeof fileTransfer.download,
+    transfer: typeof fileTransfer.downloadFile,
   ): Promise<unknown> {
     const url = settings.apiUrl + buildPath(route, path);
     return sendAuthorized(callerSignal, (headers, signal) =>
@@ -112,12 +112,12 @@ export function createApi({
     ),
     async download(route, options) {
       await sendTransfer(route, options, (request) =>
-        fileTransfer.download(request),
+        fileTransfer.downloadFile(request),
       );
     },
     async upload(route, { mimeType, fields, ...options }) {
       const body = await sendTransfer(route, options, (request) =>
-        fileTransfer.upload({
+        fileTransfer.uploadFile({
           ...request,
           mimeType,
           fields,

@@ -13,7 +13,7 @@ async function setUp() {
   const cache = { api, storage, files: services.files, clock: services.clock };
 
   function load(file, options = {}) {
-    controls.clock.advance(1000);
+    controls.clock.advanceTime(1000);
     return loadAttachment(cache, file, options);
   }
   return { cache, load, listPaths: controls.files.listPaths };

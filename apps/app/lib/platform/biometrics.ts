@@ -11,8 +11,10 @@ export interface Biometrics {
   /** Null when the device has no sensor or nothing is enrolled. */
   getAvailableKind(): Promise<BiometricKind | null>;
   /** Prompts once and, on success, binds to the biometrics enrolled now. */
-  enable(prompt: BiometricPrompt): Promise<BiometricOutcome>;
-  /** "changed" means that the enrolment is not the one bound by `enable`. */
-  authenticate(prompt: BiometricPrompt): Promise<BiometricOutcome | "changed">;
-  disable(): Promise<void>;
+  enableUnlock(prompt: BiometricPrompt): Promise<BiometricOutcome>;
+  /** "changed" means that the enrolment is not the one bound by `enableUnlock`. */
+  authenticateUser(
+    prompt: BiometricPrompt,
+  ): Promise<BiometricOutcome | "changed">;
+  disableUnlock(): Promise<void>;
 }

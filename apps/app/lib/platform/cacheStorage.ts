@@ -36,7 +36,7 @@ export function createCacheEncryptionKey(crypto: CryptoService): string {
 export interface ClosableStore {
   store: KeyValueStore;
   /** Makes `store` read as empty and ignore writes from now on. */
-  close(): void;
+  closeStore(): void;
 }
 
 /** Stops a late write from bringing back a store that was deleted. */
@@ -49,7 +49,7 @@ export function createClosableStore(source: KeyValueStore): ClosableStore {
       deleteItem: (key) => openStore?.deleteItem(key),
       getAllKeys: () => openStore?.getAllKeys() ?? [],
     },
-    close() {
+    closeStore() {
       openStore = null;
     },
   };

@@ -34,7 +34,7 @@ export interface TransferResponse {
  */
 export interface FileTransfer {
   /** Sends a multipart POST request. */
-  upload(request: UploadRequest): Promise<TransferResponse>;
+  uploadFile(request: UploadRequest): Promise<TransferResponse>;
   /** Writes `path` only after a complete response with status 200. */
-  download(request: TransferRequest): Promise<TransferResponse>;
+  downloadFile(request: TransferRequest): Promise<TransferResponse>;
 }

@@ -13,7 +13,7 @@ export type SignInResult =
 
 export interface SignInBrowser {
   /** Closing the browser and `error=access_denied` both count as cancelled. */
-  authorize(request: SignInRequest): Promise<SignInResult>;
+  requestAuthorization(request: SignInRequest): Promise<SignInResult>;
 }
 
 /** Maps the redirect's `error` parameter to a result. */

@@ -1,5 +1,5 @@
 export interface SplashScreen {
-  /** Keeps the splash screen up until `hide`. `registerApp` calls it. */
-  hold(): void;
-  hide(): void;
+  /** Keeps the splash screen up until `hideScreen`. `registerApp` calls it. */
+  preventAutoHide(): void;
+  hideScreen(): void;
 }

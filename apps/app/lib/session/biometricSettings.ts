@@ -17,7 +17,7 @@ export async function disableBiometrics(
   context: SessionContext,
 ): Promise<void> {
   setBiometricsEnabled(context, false);
-  await context.services.biometrics.disable();
+  await context.services.biometrics.disableUnlock();
 }
 
 /** Resolves with false if the user cancels the prompt. */
@@ -26,7 +26,7 @@ export async function enableBiometrics(
   prompt: BiometricPrompt,
 ): Promise<boolean> {
   const { scope } = context.store.getState();
-  const outcome = await context.services.biometrics.enable(prompt);
+  const outcome = await context.services.biometrics.enableUnlock(prompt);
   if (outcome === "failed") throw new AppError("biometrics_failed");
   if (outcome === "cancelled") return false;
   if (!scope || scope.signal.aborted) {

@@ -26,7 +26,7 @@ test("a cold start renews first, and never sends an expired token", async () => 
 
 test("renews ahead of the expiry", async () => {
   const { controls, getScope } = await harness.launchSignedIn();
-  controls.clock.advance(15 * 60_000);
+  controls.clock.advanceTime(15 * 60_000);
   harness.api.state.accessTokens.clear();
 
   await getScope().api.get("/me");
@@ -36,7 +36,7 @@ test("renews ahead of the expiry", async () => {
 
 test("a device clock that is a day ahead causes no extra renewal", async () => {
   const app = await harness.launchSignedIn();
-  app.controls.clock.advance(24 * 3_600_000);
+  app.controls.clock.advanceTime(24 * 3_600_000);
 
   await app.getScope().api.get("/me");
   await app.getScope().api.get("/me");

@@ -34,7 +34,7 @@ async function requestSession(
   const { settings, signInBrowser, secureStorage, device, network } =
     context.services;
   if (!network.isOnline()) throw new AppError("no_connection");
-  const result = await signInBrowser.authorize({
+  const result = await signInBrowser.requestAuthorization({
     authorizeUrl: `${settings.apiUrl}/auth/authorize`,
     extraParameters: { method, ui_locales: language },
   });

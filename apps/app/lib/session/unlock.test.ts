@@ -31,7 +31,7 @@ describe("locking", () => {
   test("time in the foreground does not count", async () => {
     const app = await harness.launchSignedIn();
     app.leaveFor(1000);
-    app.controls.clock.advance(FIVE_MINUTES_MS);
+    app.controls.clock.advanceTime(FIVE_MINUTES_MS);
 
     app.leaveFor(1000);
 

@@ -43,7 +43,7 @@ export async function unlockWithBiometrics(
   context: SessionContext,
   prompt: BiometricPrompt,
 ): Promise<BiometricOutcome | "changed"> {
-  const outcome = await context.services.biometrics.authenticate(prompt);
+  const outcome = await context.services.biometrics.authenticateUser(prompt);
   await context.runExclusive(async () => {
     const { status, isBiometricsEnabled } = context.store.getState();
     if (status !== "locked" || !isBiometricsEnabled) return;

@@ -78,7 +78,7 @@ export async function wipeLocalData(
     (async () => services.cacheStorage.deleteEncryptedStore())(),
     deleteSecrets(services),
     services.files.deleteAll(),
-    services.biometrics.disable(),
+    services.biometrics.disableUnlock(),
     clearNotifications(services),
   ]);
   const failure = results.find((result) => result.status === "rejected");

@@ -18,7 +18,7 @@ async function signInWithLetter() {
 
 async function lockApp() {
   await act(async () => app.controls.appState.setStatus("background"));
-  app.controls.clock.advance(5 * 60_000);
+  app.controls.clock.advanceTime(5 * 60_000);
   await act(async () => app.controls.appState.setStatus("active"));
 }
 

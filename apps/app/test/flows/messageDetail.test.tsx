@@ -52,7 +52,7 @@ describe("reading", () => {
     );
     act(() => {
       app.controls.appState.setStatus("background");
-      app.controls.clock.advance(5 * 60_000);
+      app.controls.clock.advanceTime(5 * 60_000);
       app.controls.appState.setStatus("active");
     });
 

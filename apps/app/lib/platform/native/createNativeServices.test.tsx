@@ -205,8 +205,8 @@ test("moves the screen reader's focus with a focus event", () => {
 });
 
 test.each([
-  ["hold", "preventAutoHideAsync"],
-  ["hide", "hide"],
+  ["preventAutoHide", "preventAutoHideAsync"],
+  ["hideScreen", "hide"],
 ] as const)("the splash screen's %s calls %s", (method, functionName) => {
   services.splashScreen[method]();
 

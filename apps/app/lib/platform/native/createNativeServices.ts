@@ -62,8 +62,8 @@ export function createNativeServices(): Services {
         AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
     },
     splashScreen: {
-      hold: () => void SplashScreen.preventAutoHideAsync(),
-      hide: SplashScreen.hide,
+      preventAutoHide: () => void SplashScreen.preventAutoHideAsync(),
+      hideScreen: SplashScreen.hide,
     },
     PdfView: NativePdfView,
   };

@@ -35,7 +35,7 @@ test.each([
 );
 
 test("binds a marker to the enrolled biometrics", async () => {
-  expect(await biometrics.enable(PROMPT)).toBe("success");
+  expect(await biometrics.enableUnlock(PROMPT)).toBe("success");
   expect(secureStore.setItemAsync.mock.lastCall?.[2]).toMatchObject({
     requireAuthentication: true,
     keychainService: "biometrics",
@@ -43,7 +43,7 @@ test("binds a marker to the enrolled biometrics", async () => {
 });
 
 test("adds a prompt only on iOS, where the write shows none", async () => {
-  await biometrics.enable(PROMPT);
+  await biometrics.enableUnlock(PROMPT);
 
   expect(authenticateAsync).toHaveBeenCalledTimes(
     Platform.OS === "ios" ? 1 : 0,
@@ -56,7 +56,7 @@ test.each([
 ])("maps the marker %s to %s", async (marker, expected) => {
   secureStore.getItemAsync.mockResolvedValue(marker);
 
-  expect(await biometrics.authenticate(PROMPT)).toBe(expected);
+  expect(await biometrics.authenticateUser(PROMPT)).toBe(expected);
 });
 
 test.each([
@@ -70,5 +70,5 @@ test.each([
 ])("maps the error %j to %s", async (message, expected) => {
   secureStore.getItemAsync.mockRejectedValue(new Error(message));
 
-  expect(await biometrics.authenticate(PROMPT)).toBe(expected);
+  expect(await biometrics.authenticateUser(PROMPT)).toBe(expected);
 });

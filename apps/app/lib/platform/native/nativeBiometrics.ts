@@ -35,11 +35,13 @@ async function getAvailableKind(): Promise<BiometricKind | null> {
     : "face";
 }
 
-function disable(): Promise<void> {
+function disableUnlock(): Promise<void> {
   return SecureStore.deleteItemAsync(MARKER_KEY, MARKER_OPTIONS);
 }
 
-async function enable(prompt: BiometricPrompt): Promise<BiometricOutcome> {
+async function enableUnlock(
+  prompt: BiometricPrompt,
+): Promise<BiometricOutcome> {
   // Android prompts for the write below; iOS does not.
   if (Platform.OS === "ios") {
     const result = await LocalAuthentication.authenticateAsync({
@@ -53,7 +55,7 @@ async function enable(prompt: BiometricPrompt): Promise<BiometricOutcome> {
     }
   }
   try {
-    await disable();
+    await disableUnlock();
     await SecureStore.setItemAsync(MARKER_KEY, "enabled", {
       ...MARKER_OPTIONS,
       authenticationPrompt: prompt.message,
@@ -64,7 +66,7 @@ async function enable(prompt: BiometricPrompt): Promise<BiometricOutcome> {
   }
 }
 
-async function authenticate(
+async function authenticateUser(
   prompt: BiometricPrompt,
 ): Promise<BiometricOutcome | "changed"> {
   try {
@@ -79,5 +81,5 @@ async function authenticate(
 }
 
 export function createNativeBiometrics(): Biometrics {
-  return { getAvailableKind, enable, authenticate, disable };
+  return { getAvailableKind, enableUnlock, authenticateUser, disableUnlock };
 }

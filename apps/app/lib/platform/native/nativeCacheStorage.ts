@@ -27,7 +27,7 @@ export function createNativeCacheStorage(): CacheStorage {
   let current: (ClosableStore & { encryptionKey: string }) | null = null;
 
   function deleteEncryptedStore(): void {
-    current?.close();
+    current?.closeStore();
     current = null;
     if (mmkv) mmkv.clearAll();
     else deleteMMKV(ENCRYPTED_STORE_ID);

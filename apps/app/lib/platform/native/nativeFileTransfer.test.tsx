@@ -41,7 +41,7 @@ afterEach(() => void jest.restoreAllMocks());
 test("stores a complete download and reports its progress", async () => {
   respondWith("%PDF-");
 
-  await transfer.download(REQUEST);
+  await transfer.downloadFile(REQUEST);
 
   expect(await getStoredFile(REQUEST.path).text()).toBe("%PDF-");
   expect(REQUEST.onProgress).toHaveBeenLastCalledWith({
@@ -53,7 +53,7 @@ test("stores a complete download and reports its progress", async () => {
 test("returns the status and body of a refused download", async () => {
   respondWith("block", 403);
 
-  expect(await transfer.download(REQUEST)).toEqual({
+  expect(await transfer.downloadFile(REQUEST)).toEqual({
     status: 403,
     body: "block",
   });
@@ -63,7 +63,7 @@ test("returns the status and body of a refused download", async () => {
 test("leaves no file after a truncated download", async () => {
   respondWith("%PD");
 
-  await expect(transfer.download(REQUEST)).rejects.toThrow("3 of 5 bytes");
+  await expect(transfer.downloadFile(REQUEST)).rejects.toThrow("3 of 5 bytes");
   expect(listAllFiles()).toEqual([]);
 });
 
@@ -74,7 +74,9 @@ test("leaves no file after a lost connection", async () => {
     }),
   );
 
-  await expect(transfer.download(REQUEST)).rejects.toThrow("Connection lost");
+  await expect(transfer.downloadFile(REQUEST)).rejects.toThrow(
+    "Connection lost",
+  );
   expect(listAllFiles()).toEqual([]);
 });
 
@@ -86,7 +88,7 @@ test.each(["create", "move"] as const)(
       throw new Error("No space left on device");
     });
 
-    await expect(transfer.download(REQUEST)).rejects.toMatchObject({
+    await expect(transfer.downloadFile(REQUEST)).rejects.toMatchObject({
       code: "storage_failed",
     });
   },
@@ -107,7 +109,7 @@ test.each([
       .spyOn(File.prototype, "upload")
       .mockRejectedValue(new Error("Unable to upload"));
 
-    await expect(transfer.upload(UPLOAD_REQUEST)).rejects.toThrow(message);
+    await expect(transfer.uploadFile(UPLOAD_REQUEST)).rejects.toThrow(message);
   },
 );
 
@@ -116,7 +118,7 @@ test("uploads multipart in the foreground and returns any status", async () => {
     .spyOn(File.prototype, "upload")
     .mockResolvedValue({ status: 422, body: "{}", headers: {} });
 
-  const response = await transfer.upload(UPLOAD_REQUEST);
+  const response = await transfer.uploadFile(UPLOAD_REQUEST);
 
   expect(response).toEqual({ status: 422, body: "{}" });
   expect(upload.mock.lastCall?.[1]).toMatchObject({

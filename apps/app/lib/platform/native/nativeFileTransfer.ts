@@ -28,7 +28,7 @@ async function runFileOperation<Result>(
   }
 }
 
-async function upload(request: UploadRequest): Promise<TransferResponse> {
+async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
   const file = getStoredFile(request.path);
   try {
     const { status, body } = await file.upload(request.url, {
@@ -81,7 +81,7 @@ async function writeStream(
 }
 
 /** expo-file-system's own download discards the body of a refusal. */
-async function download({
+async function downloadFile({
   url,
   headers,
   path,
@@ -115,5 +115,5 @@ async function download({
 }
 
 export function createNativeFileTransfer(): FileTransfer {
-  return { upload, download };
+  return { uploadFile, downloadFile };
 }

@@ -21,8 +21,8 @@ function redirectWith(parameters: Record<string, string>) {
   });
 }
 
-function authorize() {
-  return createNativeSignInBrowser("kuvert://sign-in").authorize({
+function requestAuthorization() {
+  return createNativeSignInBrowser("kuvert://sign-in").requestAuthorization({
     authorizeUrl: "https://api.kuvert.example/auth/authorize",
     extraParameters: { method: "legacy" },
   });
@@ -31,7 +31,7 @@ function authorize() {
 test("sends the redirect URI, the PKCE challenge and the extra parameters", async () => {
   redirectWith({ code: "abc" });
 
-  await authorize();
+  await requestAuthorization();
 
   const { searchParams } = new URL(openBrowser.mock.lastCall[0]);
   expect(Object.fromEntries(searchParams)).toMatchObject({
@@ -61,11 +61,11 @@ test.each([
 ])("maps a redirect with %j", async (parameters, expected) => {
   redirectWith(parameters);
 
-  expect(await authorize()).toEqual(expected);
+  expect(await requestAuthorization()).toEqual(expected);
 });
 
 test.each(["cancel", "dismiss"])("treats %s as cancelled", async (type) => {
   openBrowser.mockResolvedValue({ type });
 
-  expect(await authorize()).toEqual({ status: "cancelled" });
+  expect(await requestAuthorization()).toEqual({ status: "cancelled" });
 });

@@ -4,7 +4,7 @@ import { mapSignInError, type SignInBrowser } from "../signInBrowser";
 
 export function createNativeSignInBrowser(redirectUri: string): SignInBrowser {
   return {
-    async authorize({ authorizeUrl, extraParameters }) {
+    async requestAuthorization({ authorizeUrl, extraParameters }) {
       const request = new AuthRequest({
         // Required by the library. The server has one client and ignores it.
         clientId: "kuvert",

@@ -19,7 +19,7 @@ export function CrashScreen({
 
   useEffect(() => {
     crashReporter.recordError(supportCode, error);
-    splashScreen.hide();
+    splashScreen.hideScreen();
   }, [crashReporter, splashScreen, supportCode, error]);
 
   return (

@@ -19,7 +19,7 @@ export function SessionGate(): ReactElement | null {
   const isReady = (areFontsLoaded || !!fontError) && status !== "loading";
 
   useEffect(() => {
-    if (isReady) splashScreen.hide();
+    if (isReady) splashScreen.hideScreen();
   }, [isReady, splashScreen]);
 
   if (!isReady) return null;
