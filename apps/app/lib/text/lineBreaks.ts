@@ -1,0 +1,38 @@
+import { hyphenateSync } from "hyphen/da";
+
+/** Letters times font size on a line, at 320 points and 200% text size. */
+const LINE_CAPACITY = 240;
+const PUNCTUATED_WORD = /^[("“„']?[\p{L}-]+[)"”'.,:;!?]*$/u;
+const NAME_SEPARATOR = /[._@/]\p{L}/gu;
+const ZERO_WIDTH_SPACE = "\u200b";
+
+function mapLongTokens(
+  text: string,
+  fontSize: number,
+  mapToken: (token: string) => string,
+): string {
+  return text.replace(/\S+/g, (token) =>
+    token.length * fontSize >= LINE_CAPACITY ? mapToken(token) : token,
+  );
+}
+
+/**
+ * Adds soft hyphens to long words, by Danish rules because the post is Danish
+ * in either app language. Addresses and numbers stay unchanged for copying.
+ */
+export function hyphenateLongWords(text: string, fontSize: number): string {
+  return mapLongTokens(text, fontSize, (token) =>
+    PUNCTUATED_WORD.test(token) ? hyphenateSync(token) : token,
+  );
+}
+
+/** Also breaks file names and addresses, so not for text that can be copied. */
+export function addBreakOpportunities(text: string, fontSize: number): string {
+  return mapLongTokens(text, fontSize, (token) =>
+    token
+      .replace(NAME_SEPARATOR, `${ZERO_WIDTH_SPACE}$&`)
+      .split(ZERO_WIDTH_SPACE)
+      .map((part) => hyphenateLongWords(part, fontSize))
+      .join(ZERO_WIDTH_SPACE),
+  );
+}
