@@ -50,10 +50,13 @@ export function startPreview(
   });
 }
 
-export async function waitUntilServerReady({
+export function waitUntilServerReady({
   ports,
 }: BackendSettings): Promise<void> {
-  const readyUrl = `${getLocalUrl(ports.server)}/ready`;
+  return waitUntilReady(`${getLocalUrl(ports.server)}/ready`);
+}
+
+export async function waitUntilReady(readyUrl: string): Promise<void> {
   const deadline = Date.now() + READY_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const response = await fetch(readyUrl).catch(() => undefined);

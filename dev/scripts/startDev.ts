@@ -6,6 +6,7 @@ import {
   prepareDatabase,
   startPreview,
   startStandIns,
+  waitUntilReady,
   waitUntilServerReady,
 } from "../backend/backend";
 import { SERVER_ENTRY } from "../backend/processes";
@@ -69,7 +70,11 @@ runScript(async () => {
     () => process.exit(1),
   );
 
-  await waitUntilServerReady(DEV_SETTINGS).then(
+  await Promise.all([
+    waitUntilServerReady(DEV_SETTINGS),
+    options.preview &&
+      waitUntilReady(`${getLocalUrl(PREVIEW_METRO_PORT)}/status`),
+  ]).then(
     () => console.log(formatInstructions(options)),
     // Keep running: `tsx watch` starts the server when its source is fixed.
     (error: Error) => console.error(error.message),
