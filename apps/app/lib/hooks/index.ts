@@ -2,5 +2,8 @@ export { IsBehindLockContext } from "./behindLockContext";
 export { useAnnouncement } from "./useAnnouncement";
 export { useBackHandler } from "./useBackHandler";
 export { useDebouncedValue } from "./useDebouncedValue";
-export { useIsNarrow } from "./useIsNarrow";
-export { useLayoutSize } from "./useLayoutSize";
+export {
+  useIsNarrow,
+  useIsPhoneLandscape,
+  useLayoutSize,
+} from "./useWindowClass";

@@ -1,0 +1,27 @@
+import { getLayoutSize, isNarrow } from "./windowClasses";
+
+test.each([
+  [767, 1024, "phone"],
+  [768, 1024, "twoPane"],
+  [1023, 768, "twoPane"],
+  [1024, 768, "threePane"],
+  [932, 430, "phone"],
+])(
+  "a window of %i by %i points has the %s layout",
+  (width, height, expected) => {
+    expect(getLayoutSize({ width, height, fontScale: 1 })).toBe(expected);
+  },
+);
+
+test.each([
+  [320, 1, true],
+  [390, 1, false],
+  [390, 1.3, true],
+  [1180, 1, false],
+  [1180, 2, true],
+])(
+  "at %i points and a text scale of %f, isNarrow is %s",
+  (width, fontScale, expected) => {
+    expect(isNarrow({ width, height: 820, fontScale })).toBe(expected);
+  },
+);
