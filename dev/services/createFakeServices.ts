@@ -35,6 +35,10 @@ import {
 } from "./fakePickers";
 import { createFakePushService, type PushControls } from "./fakePushService";
 import {
+  createFakeScreenReader,
+  type ScreenReaderControls,
+} from "./fakeScreenReader";
+import {
   createFakeSecureStorage,
   type SecureStorageControls,
 } from "./fakeSecureStorage";
@@ -62,6 +66,7 @@ export interface FakeControls {
   network: NetworkControls;
   pickers: PickerControls;
   push: PushControls;
+  screenReader: ScreenReaderControls;
   secureStorage: SecureStorageControls;
   sharing: SharingControls;
   signInBrowser: SignInBrowserControls;
@@ -119,6 +124,7 @@ export function createFakeServices({
   const network = createFakeNetworkStatus(storage);
   const pickers = createFakePickers(storage.fileContents, pickerHost);
   const push = createFakePushService(storage, appState.service);
+  const screenReader = createFakeScreenReader();
   const secureStorage = createFakeSecureStorage(storage);
   const sharing = createFakeSharing(storage.fileContents, receiveSharedFile);
   const signInBrowser = createFakeSignInBrowser(
@@ -133,7 +139,6 @@ export function createFakeServices({
       device: { ...DEFAULT_DEVICE, ...device },
       crypto: createFakeCrypto(),
       fileTransfer: createFakeFileTransfer(storage.fileContents),
-      screenReader: { moveFocus() {} },
       crashReporter: { recordError() {} },
       splashScreen: { preventAutoHide() {}, hideScreen() {} },
       PdfView,
@@ -148,6 +153,7 @@ export function createFakeServices({
       network: network.service,
       pickers: pickers.service,
       push: push.service,
+      screenReader: screenReader.service,
       secureStorage: secureStorage.service,
       sharing: sharing.service,
       signInBrowser: signInBrowser.service,
@@ -164,6 +170,7 @@ export function createFakeServices({
       network: network.controls,
       pickers: pickers.controls,
       push: push.controls,
+      screenReader: screenReader.controls,
       secureStorage: secureStorage.controls,
       sharing: sharing.controls,
       signInBrowser: signInBrowser.controls,

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrow } from "../hooks";
 import { radii, spacing, type Tone, tones, useTheme } from "../theme";
 import { FirstLineIcon } from "./FirstLineIcon";
 import { Icon, type IconName } from "./Icon";
@@ -11,6 +12,7 @@ import { Touchable } from "./Touchable";
 
 interface BannerProps {
   tone: Tone;
+  /** A narrow banner omits it. */
   icon: IconName;
   /** Emphasised, on the same line as `message`. */
   title?: string;
@@ -34,17 +36,20 @@ export function Banner({
   const { foreground, tint } = tones[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[tint] }];
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   const content = (
     <View style={styles.content}>
-      <View style={styles.icon}>
-        <FirstLineIcon
-          textVariant="small"
-          name={icon}
-          size={18}
-          color={foreground}
-        />
-      </View>
+      {!isNarrow && (
+        <View style={styles.icon}>
+          <FirstLineIcon
+            textVariant="small"
+            name={icon}
+            size={18}
+            color={foreground}
+          />
+        </View>
+      )}
       <View style={styles.body}>
         <View style={[styles.text, action && styles.textAboveAction]}>
           <Text variant="small" color={foreground}>

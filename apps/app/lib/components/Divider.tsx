@@ -11,9 +11,11 @@ interface DividerProps {
 
 export function Divider({ inset = "none" }: DividerProps): ReactElement {
   const styles = useStyles();
-  // A narrow row has no tile.
-  const isTileOmitted = useIsNarrow() && inset === "tile";
-  return <View style={[styles.line, styles[isTileOmitted ? "text" : inset]]} />;
+  // A narrow row starts with its text.
+  const isLeadingOmitted = useIsNarrow() && inset !== "none";
+  return (
+    <View style={[styles.line, styles[isLeadingOmitted ? "text" : inset]]} />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -16,6 +16,7 @@ interface HeaderBarProps {
   trailing?: ReactNode;
 }
 
+/** In a narrow window the titles have no room between the buttons, and go below. */
 export function HeaderBar({
   onBack,
   onClose,
@@ -25,35 +26,47 @@ export function HeaderBar({
 }: HeaderBarProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const align = isNarrow ? undefined : "center";
+
+  const titles = !!title && (
+    <>
+      <Text
+        role="heading"
+        variant={isNarrow ? "small" : "body"}
+        weight="semibold"
+        align={align}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="caption" color="textSecondary" align={align}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+
   return (
-    <Column style={styles.bar}>
-      <View style={styles.side}>
-        {onBack && (
-          <IconButton icon="chevron-back" label={t("back")} onPress={onBack} />
-        )}
-        {onClose && (
-          <IconButton icon="close" label={t("close")} onPress={onClose} />
-        )}
+    <Column>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              label={t("back")}
+              onPress={onBack}
+            />
+          )}
+          {onClose && (
+            <IconButton icon="close" label={t("close")} onPress={onClose} />
+          )}
+        </View>
+        <View style={styles.center}>{!isNarrow && titles}</View>
+        <View style={[styles.side, styles.trailing]}>{trailing}</View>
       </View>
-      <View style={styles.titles}>
-        {!!title && (
-          <Text
-            role="heading"
-            variant={isNarrow ? "caption" : "body"}
-            weight="semibold"
-            align="center"
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
-        )}
-        {!!subtitle && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      {isNarrow && titles && <View style={styles.titleRow}>{titles}</View>}
     </Column>
   );
 }
@@ -66,6 +79,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   side: { flexDirection: "row", gap: spacing.sm, minWidth: layout.touchTarget },
-  titles: { flex: 1 },
+  center: { flex: 1 },
   trailing: { justifyContent: "flex-end" },
+  title: { flexShrink: 1 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

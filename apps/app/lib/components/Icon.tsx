@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 
-import { type ColorName, useTheme } from "../theme";
+import { type ColorName, layout, useTheme } from "../theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,5 +18,14 @@ export function Icon({
   color = "textSecondary",
 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      allowFontScaling
+      maxFontSizeMultiplier={layout.maxIconScale}
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
 }

@@ -4,12 +4,18 @@ import { type ColorName, createStyles, radii } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
+const ICON_COLORS = {
+  surface: "text",
+  primary: "onPrimary",
+  plain: "textSecondary",
+} satisfies Record<string, ColorName>;
+
 interface IconButtonProps extends Omit<TouchableProps, "children" | "onPress"> {
   icon: IconName;
   label: string;
   onPress: () => void;
-  /** "surface" is a raised circle on the canvas; "plain" sits inside a card. */
-  variant?: "surface" | "plain";
+  /** "surface" and "primary" are circles on the canvas; "plain" sits in a card. */
+  variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
 }
 
@@ -22,22 +28,21 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const isRaised = variant === "surface";
   return (
     <Touchable
       aria-label={label}
       {...touchableProps}
       style={[
         styles.button,
-        isRaised && styles.raised,
+        styles[variant],
         touchableProps.disabled && styles.disabled,
         style,
       ]}
     >
       <Icon
         name={icon}
-        size={isRaised ? 22 : 20}
-        color={color ?? (isRaised ? "text" : "textSecondary")}
+        size={variant === "plain" ? 20 : 22}
+        color={color ?? ICON_COLORS[variant]}
       />
     </Touchable>
   );
@@ -49,6 +54,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     justifyContent: "center",
     borderRadius: radii.pill,
   },
-  raised: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  surface: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  primary: { backgroundColor: colors.primary, boxShadow: shadows.card },
+  plain: {},
   disabled: { opacity: 0.45 },
 }));

@@ -14,8 +14,9 @@ interface ListRowProps extends Omit<TouchableProps, "children" | "onPress"> {
   valueColor?: ColorName;
   /** Marks a row that is an action, such as "New folder" or "Sign out". */
   tone?: "primary" | "danger";
+  /** A narrow row omits it, and `leading`. */
   icon?: IconName;
-  /** A decorative tile or avatar, instead of `icon`. A narrow row omits it. */
+  /** A decorative tile or avatar, instead of `icon`. */
   leading?: ReactNode;
   /** Content that is part of the row, such as a badge. */
   trailing?: ReactNode;
@@ -56,7 +57,7 @@ export function ListRow({
 
   const content = (
     <>
-      {icon && (
+      {icon && !isNarrow && (
         <Icon name={icon} size={layout.rowIconSize} color={tone ?? "primary"} />
       )}
       {!isNarrow && leading}

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import {
   type ScrollViewProps,
   type StyleProp,
-  StyleSheet,
+  View,
   type ViewStyle,
 } from "react-native";
 import {
@@ -11,7 +11,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing } from "../theme";
+import { createStyles, spacing } from "../theme";
 import { Column } from "./Column";
 import { Screen } from "./Screen";
 
@@ -35,17 +35,26 @@ export function ScrollScreen({
   scrollRef,
   children,
 }: ScrollScreenProps): ReactElement {
+  const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
   return (
     <Screen>
-      {header}
+      {header && (
+        <View style={[styles.header, isScrolled && styles.headerOverContent]}>
+          {header}
+        </View>
+      )}
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > 0)
+        }
         contentContainerStyle={styles.scrollContent}
       >
         <Column style={[styles.column, { paddingBottom }, contentStyle]}>
@@ -57,7 +66,9 @@ export function ScrollScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  header: { borderBottomWidth: 1, borderBottomColor: "transparent" },
+  headerOverContent: { borderBottomColor: colors.border },
   scrollContent: { flexGrow: 1 },
   column: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
-});
+}));

@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
 
+import { useIsNarrow } from "../hooks";
+import { addBreakOpportunities, hyphenateLongWords } from "../text/lineBreaks";
 import {
   type ColorName,
   fontFamilies,
@@ -20,6 +22,21 @@ interface TextProps extends NativeTextProps {
   align?: "center" | "right";
 }
 
+/** Without these, a word that is wider than the line breaks at any letter. */
+function getLineBreakProps(
+  { children, selectable }: NativeTextProps,
+  fontSize: number,
+): NativeTextProps {
+  const addBreaks = selectable ? hyphenateLongWords : addBreakOpportunities;
+  const renderChild = (child: ReactNode): ReactNode =>
+    typeof child === "string" ? addBreaks(child, fontSize) : child;
+  return {
+    children: Children.map(children, renderChild),
+    // Android ignores soft hyphens by default.
+    android_hyphenationFrequency: "normal",
+  };
+}
+
 export function Text({
   variant = "body",
   weight,
@@ -29,9 +46,12 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   return (
     <NativeText
       {...textProps}
+      {...(isNarrow &&
+        getLineBreakProps(textProps, typography[variant].fontSize))}
       style={[
         typography[variant],
         weight && { fontFamily: fontFamilies[weight] },

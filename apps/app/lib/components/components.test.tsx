@@ -10,7 +10,7 @@ import {
 } from "@testing-library/react-native";
 import { loadAsync } from "expo-font";
 import { type ReactElement, useState } from "react";
-import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+import { BackHandler, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createFakeServices } from "../../../../dev/services/createFakeServices";
@@ -108,11 +108,11 @@ describe("controls", () => {
   });
 
   test("a field announces its error", async () => {
-    await renderWithProviders(<TextField label="Name" error="Enter a name" />);
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      "Enter a name",
+    const { controls } = await renderWithProviders(
+      <TextField label="Name" error="Enter a name" />,
     );
+
+    expect(controls.screenReader.getAnnouncements()).toEqual(["Enter a name"]);
   });
 });
 

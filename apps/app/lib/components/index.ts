@@ -7,6 +7,7 @@ export { Chip } from "./Chip";
 export { Column } from "./Column";
 export { CountBadge } from "./CountBadge";
 export { Divider } from "./Divider";
+export { DoubleTapGuard } from "./DoubleTapGuard";
 export { FieldError } from "./FieldError";
 export {
   FLOATING_BUTTON_CLEARANCE,
@@ -22,6 +23,7 @@ export { ListRow } from "./ListRow";
 export { ConfirmDialog } from "./overlay/ConfirmDialog";
 export { Dialog } from "./overlay/Dialog";
 export { OverlayProvider } from "./overlay/OverlayProvider";
+export { useHasOverlay } from "./overlay/Portal";
 export { Sheet } from "./overlay/Sheet";
 export { SheetRow } from "./overlay/SheetRow";
 export type { ToastOptions } from "./overlay/Toast";

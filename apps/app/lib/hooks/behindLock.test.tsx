@@ -1,7 +1,9 @@
 import { renderHook } from "@testing-library/react-native";
 import type { ReactNode } from "react";
-import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
+import { createFakeServices } from "../../../../dev/services/createFakeServices";
+import { ServicesProvider } from "../platform/ServicesProvider";
 import { IsBehindLockContext } from "./behindLockContext";
 import { useAnnouncement } from "./useAnnouncement";
 import { useBackHandler } from "./useBackHandler";
@@ -9,13 +11,21 @@ import { useBackHandler } from "./useBackHandler";
 const BACK_PRESS = { type: "hardwareBackPress", timeStamp: 0 };
 
 function renderBehindLock(useHook: () => void) {
+  const { services, controls } = createFakeServices({
+    apiUrl: "http://127.0.0.1",
+  });
   let isBehindLock = true;
   const { rerender } = renderHook(useHook, {
     wrapper: ({ children }: { children: ReactNode }) => (
-      <IsBehindLockContext value={isBehindLock}>{children}</IsBehindLockContext>
+      <ServicesProvider services={services}>
+        <IsBehindLockContext value={isBehindLock}>
+          {children}
+        </IsBehindLockContext>
+      </ServicesProvider>
     ),
   });
   return {
+    controls,
     unlock() {
       isBehindLock = false;
       rerender(undefined);
@@ -24,13 +34,14 @@ function renderBehindLock(useHook: () => void) {
 }
 
 test("an announcement waits for the unlock", () => {
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
-  const { unlock } = renderBehindLock(() => useAnnouncement("Appeal.pdf"));
-  expect(announce).not.toHaveBeenCalled();
+  const { controls, unlock } = renderBehindLock(() =>
+    useAnnouncement("Appeal.pdf"),
+  );
+  expect(controls.screenReader.getAnnouncements()).toEqual([]);
 
   unlock();
 
-  expect(announce).toHaveBeenCalledWith("Appeal.pdf");
+  expect(controls.screenReader.getAnnouncements()).toEqual(["Appeal.pdf"]);
 });
 
 test("a Back handler is skipped until the unlock, and registers once", () => {

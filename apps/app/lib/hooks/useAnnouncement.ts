@@ -1,6 +1,6 @@
 import { use, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
 
+import { useServices } from "../platform/ServicesProvider";
 import { IsBehindLockContext } from "./behindLockContext";
 
 /**
@@ -8,10 +8,11 @@ import { IsBehindLockContext } from "./behindLockContext";
  * lock it waits for the unlock, because `message` can quote post.
  */
 export function useAnnouncement(message: string | null | undefined): void {
+  const { screenReader } = useServices();
   const isBehindLock = use(IsBehindLockContext);
 
   useEffect(() => {
     if (!message || isBehindLock) return;
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message, isBehindLock]);
+    screenReader.announceMessage(message);
+  }, [message, isBehindLock, screenReader]);
 }

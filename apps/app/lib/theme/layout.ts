@@ -5,6 +5,8 @@ export const layout = {
   tileSize: 44,
   rowPadding: 14,
   rowIconSize: 22,
+  /** Icons follow the text size up to this factor, which fits their tiles. */
+  maxIconScale: 1.4,
   maxColumnWidth: 680,
   maxSheetWidth: 560,
   maxDialogWidth: 420,

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsNarrow } from "../../hooks";
-import { createStyles, layout, radii, spacing, type Tone } from "../../theme";
+import { useIsNarrow, useIsPhoneLandscape } from "../../hooks";
+import { createStyles, layout, radii, type Tone } from "../../theme";
 import type { IconName } from "../Icon";
 import { IconCircle } from "../illustrations/IconCircle";
 import { Text } from "../Text";
+import { DialogContent } from "./DialogContent";
 import { ModalLayer } from "./ModalLayer";
 import { ModalTitle } from "./ModalTitle";
 
@@ -19,7 +20,7 @@ export interface DialogProps {
   icon?: IconName;
   tone?: Tone;
   /** Buttons, stacked with the main action first. */
-  actions?: ReactNode;
+  actions: ReactNode;
   children?: ReactNode;
 }
 
@@ -36,6 +37,8 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const hasRoomForIcon = !isNarrow && !isPhoneLandscape;
   if (!visible) return null;
 
   return (
@@ -46,23 +49,20 @@ export function Dialog({
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
-        <View role="dialog" aria-label={title} style={styles.dialog}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              isNarrow && styles.narrowContent,
-            ]}
-          >
-            {icon && !isNarrow && (
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.dialog, isPhoneLandscape && styles.landscapeDialog]}
+        >
+          {/* A field or a number to check comes before the buttons, so they scroll with it. */}
+          <DialogContent actions={actions} pinsActions={!children}>
+            {icon && hasRoomForIcon && (
               <IconCircle icon={icon} tone={tone} size={56} />
             )}
             <ModalTitle>{title}</ModalTitle>
             {!!message && <Text color="textSecondary">{message}</Text>}
             {children}
-            {actions && <View style={styles.actions}>{actions}</View>}
-          </ScrollView>
+          </DialogContent>
         </View>
       </View>
     </ModalLayer>
@@ -86,7 +86,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
-  narrowContent: { padding: spacing.lg },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  landscapeDialog: { maxWidth: layout.maxSheetWidth },
 }));

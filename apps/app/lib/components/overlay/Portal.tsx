@@ -11,12 +11,20 @@ import {
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
+import { DoubleTapGuard } from "../DoubleTapGuard";
+
 const FADE_DURATION_MS = 160;
 
 /** Sets the content of a layer, or removes the layer if `content` is null. */
 type SetLayer = (layerId: string, content: ReactElement | null) => void;
 
 const PortalContext = createContext<SetLayer | null>(null);
+const HasOverlayContext = createContext(false);
+
+/** True while a dialog or sheet is open. */
+export function useHasOverlay(): boolean {
+  return use(HasOverlayContext);
+}
 
 /**
  * Stacks portal content over `children` in the same native window. React
@@ -28,8 +36,10 @@ export function PortalHost({
   children: ReactNode;
 }): ReactElement {
   const [layers, setLayers] = useState(new Map<string, ReactElement>());
+  const [closeCount, setCloseCount] = useState(0);
 
   const setLayer = useCallback<SetLayer>((layerId, content) => {
+    if (!content) setCloseCount((count) => count + 1);
     setLayers((previousLayers) => {
       const nextLayers = new Map(previousLayers);
       if (content) nextLayers.set(layerId, content);
@@ -45,7 +55,9 @@ export function PortalHost({
         collapsable={false}
         style={styles.content}
       >
-        {children}
+        <HasOverlayContext value={layers.size > 0}>
+          {children}
+        </HasOverlayContext>
       </View>
       {Array.from(layers, ([layerId, content], index) => (
         <Animated.View
@@ -58,6 +70,7 @@ export function PortalHost({
           {content}
         </Animated.View>
       ))}
+      {closeCount > 0 && <DoubleTapGuard key={closeCount} />}
     </PortalContext>
   );
 }

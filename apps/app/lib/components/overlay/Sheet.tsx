@@ -4,6 +4,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { ReduceMotion, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, layout, radii, spacing, springs } from "../../theme";
@@ -11,6 +12,7 @@ import { ModalLayer } from "./ModalLayer";
 import { ModalTitle } from "./ModalTitle";
 
 const FULL_HEIGHT = ["100%"];
+const NO_ANIMATION = { duration: 1 };
 
 interface SheetProps {
   visible: boolean;
@@ -31,6 +33,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   if (!visible) return null;
 
   return (
@@ -47,7 +50,10 @@ export function Sheet({
           accessibilityLabel={null}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          animationConfigs={springs.gentle}
+          // With its own reduced motion the library ignores a later resize, which
+          // can leave the sheet off screen.
+          overrideReduceMotion={ReduceMotion.Never}
+          animationConfigs={isMotionReduced ? NO_ANIMATION : springs.gentle}
           enableDynamicSizing={!fullHeight}
           snapPoints={fullHeight ? FULL_HEIGHT : undefined}
           enablePanDownToClose

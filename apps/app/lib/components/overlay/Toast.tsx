@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrow } from "../../hooks";
 import { createStyles, layout, radii, spacing } from "../../theme";
 import { Icon, type IconName } from "../Icon";
 import type { LabelledAction } from "../labelledAction";
@@ -30,7 +32,9 @@ export function Toast({
   action,
   onDismiss,
 }: ToastProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const bottomOffset = Math.max(useBottomBarHeight(), insets.bottom);
   const defaultIcon = supportCode
@@ -48,7 +52,9 @@ export function Toast({
       style={[styles.frame, { bottom: bottomOffset + spacing.lg }]}
     >
       <Animated.View entering={FadeInDown.duration(200)} style={styles.toast}>
-        <Icon name={icon ?? defaultIcon} size={20} color="inverseText" />
+        {!isNarrow && (
+          <Icon name={icon ?? defaultIcon} size={20} color="inverseText" />
+        )}
         <View style={styles.body}>
           <Text
             role="alert"
@@ -59,10 +65,9 @@ export function Toast({
           >
             {message}
             {!!supportCode && (
-              <Text
-                variant="small"
-                color="inverseTextSecondary"
-              >{` · ${supportCode}`}</Text>
+              <Text variant="caption" color="inverseTextSecondary">
+                {`\n${t("errorCode", { code: supportCode })}`}
+              </Text>
             )}
           </Text>
           {action && (

@@ -7,7 +7,6 @@ import {
   useMemo,
   useState,
 } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { IsBehindLockContext } from "../../hooks";
 import { useServices } from "../../platform/ServicesProvider";
@@ -28,7 +27,7 @@ export function ToastProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { haptics } = useServices();
+  const { haptics, screenReader } = useServices();
   const isBehindLock = use(IsBehindLockContext);
   const [toast, setToast] = useState<ToastOptions | null>(null);
 
@@ -45,12 +44,12 @@ export function ToastProvider({
   useEffect(() => {
     // Behind the lock a toast waits, so that it is neither spoken nor missed.
     if (!toast || isBehindLock) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    screenReader.announceMessage(toast.message);
     const timeoutMs =
       toast.action || toast.supportCode ? EXTENDED_TIMEOUT_MS : TIMEOUT_MS;
     const timer = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timer);
-  }, [toast, isBehindLock]);
+  }, [toast, isBehindLock, screenReader]);
 
   return (
     <ToastContext value={controls}>

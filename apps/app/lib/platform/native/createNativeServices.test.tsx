@@ -204,6 +204,14 @@ test("moves the screen reader's focus with a focus event", () => {
   );
 });
 
+test("queues an announcement behind the one being spoken", () => {
+  services.screenReader.announceMessage("Sent");
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith("Sent", { queue: true });
+});
+
 test.each([
   ["preventAutoHide", "preventAutoHideAsync"],
   ["hideScreen", "hide"],

@@ -60,6 +60,10 @@ export function createNativeServices(): Services {
     screenReader: {
       moveFocus: (view) =>
         AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
+      announceMessage: (message) =>
+        AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+          queue: true,
+        }),
     },
     splashScreen: {
       preventAutoHide: () => void SplashScreen.preventAutoHideAsync(),

@@ -1,0 +1,72 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { useIsNarrow, useIsPhoneLandscape } from "../../hooks";
+import { createStyles, spacing } from "../../theme";
+
+interface DialogContentProps {
+  actions: ReactNode;
+  /** Keeps `actions` visible below content that has to scroll. */
+  pinsActions: boolean;
+  children: ReactNode;
+}
+
+export function DialogContent({
+  actions,
+  pinsActions,
+  children,
+}: DialogContentProps): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const padding = isNarrow || isPhoneLandscape ? spacing.lg : spacing.xl;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+
+  const footer = (
+    <View
+      style={[
+        styles.footer,
+        { paddingHorizontal: padding, paddingBottom: padding },
+        pinsActions && isScrollable && styles.footerOverContent,
+      ]}
+    >
+      {actions}
+    </View>
+  );
+
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
+        <View
+          style={[
+            styles.body,
+            { paddingHorizontal: padding, paddingTop: padding },
+          ]}
+        >
+          {children}
+        </View>
+        {!pinsActions && footer}
+      </ScrollView>
+      {pinsActions && footer}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  body: { gap: spacing.md, paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: "transparent",
+  },
+  footerOverContent: { borderTopColor: colors.border },
+}));
