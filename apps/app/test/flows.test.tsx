@@ -1,3 +1,6 @@
+// Imported first, so that the testing library's hooks belong to no single group.
+import "./testApp";
+
 import { readdirSync } from "node:fs";
 import { basename, join } from "node:path";
 

@@ -8,6 +8,8 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
+  within,
 } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { requireContext } from "expo-router/internal/testing";
@@ -23,8 +25,10 @@ import {
 } from "../../../dev/services/createFakeServices";
 import { i18n } from "../lib/i18n";
 import { ServicesProvider } from "../lib/platform/ServicesProvider";
+import { findUnlabelledControls } from "./accessibility";
 
 export const PIN = "2580";
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 // An unmounted query's garbage collection timer would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
@@ -46,7 +50,11 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function selectTab(name: string) {
-  fireEvent.press(await screen.findByRole("tab", { name }));
+  // On iOS a tab is a button, and a folder can have the same name.
+  const tabBar = await waitFor(() =>
+    screen.UNSAFE_getByProps({ role: "tablist" }),
+  );
+  fireEvent.press(await within(tabBar).findByRole(TAB_ROLE, { name }));
 }
 
 export function findHeading(name: string | RegExp) {
@@ -70,6 +78,7 @@ export async function enterPin(heading: string, pin = PIN) {
 export function setUpTestApp() {
   let api: ApiServer;
   let device: FakeDevice;
+  let isLaunched = false;
 
   function createDevice(options = {}) {
     device = createFakeServices({
@@ -85,11 +94,13 @@ export function setUpTestApp() {
         <ExpoRoot context={ROUTES} location={location} />
       </ServicesProvider>,
     );
+    isLaunched = true;
   }
 
   /** Ends the process; what the device has stored stays. */
   function kill() {
     screen.unmount();
+    isLaunched = false;
     createDevice({ storage: device.storage });
   }
 
@@ -102,10 +113,14 @@ export function setUpTestApp() {
   });
 
   afterEach(async () => {
+    // Covers every screen and state in which a test ends.
+    const unlabelledControls = isLaunched ? findUnlabelledControls() : [];
+    isLaunched = false;
     await cleanupAsync();
     jest.restoreAllMocks();
     jest.clearAllMocks();
     await api.close();
+    expect(unlabelledControls).toEqual([]);
   });
 
   return {

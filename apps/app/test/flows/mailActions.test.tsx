@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getFolderId } from "../../../../dev/api-server/state";
 import { findRow, pullToRefresh, queryRow, runRowAction } from "../mailQueries";
-import { pressButton, setUpTestApp } from "../testApp";
+import { pressButton, selectTab, setUpTestApp } from "../testApp";
 
 const CHANGE_ROUTE = "PATCH /messages/{id}";
 
@@ -121,7 +121,7 @@ describe("in Trash", () => {
       trashedAt: new Date().toISOString(),
     });
     await app.signIn();
-    fireEvent.press(screen.getByRole("tab", { name: "Folders" }));
+    await selectTab("Folders");
     await pressButton(/^Trash/);
     return letter;
   }

@@ -9,7 +9,7 @@ import {
   queryRow,
   switchMailbox,
 } from "../mailQueries";
-import { pressButton, setUpTestApp } from "../testApp";
+import { findHeading, pressButton, setUpTestApp, TAB_ROLE } from "../testApp";
 
 const LIST_ROUTE = "GET /mailboxes/{id}/messages";
 
@@ -164,6 +164,33 @@ describe("on a tablet", () => {
     ).toBeOnTheScreen();
   });
 
+  test.each([
+    [390, 820],
+    [820, 390],
+  ])(
+    "resizing from %i to %i points keeps a letter's open dialog",
+    async (initialWidth, width) => {
+      await openOwnLetter(initialWidth);
+      await pressButton("Move");
+      await pressButton("New folder");
+      fireEvent.changeText(await screen.findByLabelText("Folder name"), "Tax");
+
+      await resizeWindow(width);
+
+      expect(screen.getByDisplayValue("Tax")).toBeOnTheScreen();
+    },
+  );
+
+  test("a letter that is moved from a sheet after a resize closes", async () => {
+    await openOwnLetter(390);
+    await pressButton("Move");
+    await resizeWindow(820);
+
+    await pressButton("Archive");
+
+    expect(await findHeading("No letter is open")).toBeOnTheScreen();
+  });
+
   test("resizing in either direction keeps an open reply", async () => {
     await openOwnLetter(1180);
     await pressButton("Reply");
@@ -193,7 +220,7 @@ describe("on a tablet", () => {
     expect(
       await screen.findByRole("button", { name: "Inbox, 1 unread" }),
     ).toBeSelected();
-    expect(screen.queryByRole("tab")).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: "Folders" })).toBeNull();
     expect(findUnlabelledControls()).toEqual([]);
   });
 });

@@ -4,7 +4,6 @@ import {
   waitFor,
   within,
 } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 import { addFolder } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
@@ -106,7 +105,7 @@ describe("search", () => {
     await app.signIn();
     await searchFor("opgørelse");
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect(app.controls.screenReader.getAnnouncements()).toContain(
         "2 results",
       ),
     );

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { removeMessages } from "../../../../dev/api-server/messages";
@@ -6,7 +6,7 @@ import { addMailbox } from "../../../../dev/api-server/state";
 import { findUnlabelledControls } from "../accessibility";
 import { findSentHeading, typeText } from "../composeQueries";
 import { switchMailbox } from "../mailQueries";
-import { pressButton, setUpTestApp } from "../testApp";
+import { pressButton, selectTab, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
 
@@ -89,7 +89,7 @@ test("a reply from a mailbox whose access ended continues in the user's own", as
   await app.restart();
   await pressButton("OK");
 
-  fireEvent.press(await screen.findByRole("tab", { name: /^Folders/ }));
+  await selectTab("Folders");
   await pressButton(/^Sent, 1 draft/);
   await pressButton(/^Draft, /);
   await pressButton("Write from your own mailbox");

@@ -81,7 +81,7 @@ export function Sidebar(): ReactElement {
       {canWrite && (
         <SidebarItem
           label={t("editFolders")}
-          icon="pencil-outline"
+          icon="options-outline"
           isActive={pathname === "/folders"}
           onPress={() => openFolderPath("/folders")}
         />

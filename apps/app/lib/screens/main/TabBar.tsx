@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon, Text, Touchable, useToastClearance } from "../../components";
 import { createStyles, spacing } from "../../theme";
@@ -12,6 +12,9 @@ const TAB_ICONS = {
   search: "search",
   settings: "settings",
 } as const;
+
+// VoiceOver has no trait for "tab", and would read it as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 type TabName = keyof typeof TAB_ICONS;
 
@@ -38,7 +41,7 @@ export function TabBar({
     const color = isActive ? "primary" : "textSecondary";
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-label={t(`tab.${name}`)}
         aria-selected={isActive}
         onPress={() => selectTab(name)}
@@ -90,7 +93,8 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: "49%",
+    // Yoga would resolve a percentage against the whole bar, and wrap it.
+    minWidth: 72,
     alignItems: "center",
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

@@ -1,42 +1,46 @@
-import { router, useIsFocused, usePathname } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
+import { useHasOverlay } from "../../components";
+import { useLayoutSize } from "../../hooks";
 import {
   useMailboxState,
   useMailboxStore,
 } from "../../mailboxes/useMailboxStore";
 
-const MESSAGE_PATH = /^\/message\/([^/]+)$/;
+// A resize moves the open message between the detail pane and its own route.
+// That remounts it, so the move waits until nothing is on top of it.
 
-/**
- * Keeps the open message across a resize: it moves between the detail pane and
- * its own route, once no other screen, such as Compose, is on top of it.
- */
-export function usePaneNavigation({
-  isWide,
-  isInSettings,
-}: {
-  isWide: boolean;
-  isInSettings: boolean;
-}): void {
+/** False below another screen, a dialog or a sheet. */
+function useIsTopmost(): boolean {
+  const isFocused = useIsFocused();
+  const hasOverlay = useHasOverlay();
+  return isFocused && !hasOverlay;
+}
+
+/** For the tabs: on a phone, replaces the pane with the message's route. */
+export function useMoveToRoute(): void {
   const mailboxStore = useMailboxStore();
-  const paneMessageId = useMailboxState((state) => state.paneMessageId);
-  const areTabsFocused = useIsFocused();
-  const routeMessageId = MESSAGE_PATH.exec(usePathname())?.[1];
+  const messageId = useMailboxState((state) => state.paneMessageId);
+  const isPhone = useLayoutSize() === "phone";
+  const isTopmost = useIsTopmost();
 
   useEffect(() => {
-    if (isInSettings) mailboxStore.setState({ paneMessageId: null });
-  }, [isInSettings, mailboxStore]);
-
-  useEffect(() => {
-    if (!isWide || !routeMessageId) return;
-    mailboxStore.setState({ paneMessageId: routeMessageId });
-    router.dismissAll();
-  }, [isWide, mailboxStore, routeMessageId]);
-
-  useEffect(() => {
-    if (isWide || !areTabsFocused || !paneMessageId) return;
+    if (!isPhone || !isTopmost || !messageId) return;
     mailboxStore.setState({ paneMessageId: null });
-    router.push({ pathname: "/message/[id]", params: { id: paneMessageId } });
-  }, [areTabsFocused, isWide, mailboxStore, paneMessageId]);
+    router.push({ pathname: "/message/[id]", params: { id: messageId } });
+  }, [isPhone, isTopmost, mailboxStore, messageId]);
+}
+
+/** For the message's route: in a wide window, replaces it with the pane. */
+export function useMoveToPane(messageId: string | null): void {
+  const mailboxStore = useMailboxStore();
+  const isPhone = useLayoutSize() === "phone";
+  const isTopmost = useIsTopmost();
+
+  useEffect(() => {
+    if (isPhone || !isTopmost || !messageId) return;
+    mailboxStore.setState({ paneMessageId: messageId });
+    router.dismissAll();
+  }, [isPhone, isTopmost, mailboxStore, messageId]);
 }

@@ -6,9 +6,11 @@ import {
   RenderHTML,
 } from "@native-html/render";
 import { memo, type ReactElement, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextProps, View } from "react-native";
 
+import { useIsNarrow } from "../../../hooks";
 import { useLinks } from "../../../links/useLinks";
+import { hyphenateLongWords } from "../../../text/lineBreaks";
 import {
   fontFamilies,
   layout,
@@ -36,7 +38,11 @@ const ELEMENT_MODELS = {
   }),
 };
 const FONTS = [...defaultSystemFonts, ...Object.values(fontFamilies)];
-const TEXT_PROPS = { selectable: true };
+const TEXT_PROPS: TextProps = { selectable: true };
+const NARROW_TEXT_PROPS: TextProps = {
+  ...TEXT_PROPS,
+  android_hyphenationFrequency: "normal",
+};
 /** The only tag that makes the library send a request. */
 const IGNORED_TAGS = ["img"];
 
@@ -48,6 +54,13 @@ const DOM_VISITORS: DomVisitorCallbacks = {
   },
 };
 
+const NARROW_DOM_VISITORS: DomVisitorCallbacks = {
+  ...DOM_VISITORS,
+  onText(text) {
+    text.data = hyphenateLongWords(text.data, typography.letter.fontSize);
+  },
+};
+
 export const HtmlBody = memo(function HtmlBody({
   html,
 }: {
@@ -55,6 +68,7 @@ export const HtmlBody = memo(function HtmlBody({
 }): ReactElement {
   const { colors } = useTheme();
   const { openUrl } = useLinks();
+  const isNarrow = useIsNarrow();
   const source = useMemo(() => ({ html }), [html]);
   const themeProps = useMemo(
     () => ({
@@ -77,9 +91,9 @@ export const HtmlBody = memo(function HtmlBody({
         contentWidth={layout.maxColumnWidth}
         enableCSSInlineProcessing={false}
         ignoredDomTags={IGNORED_TAGS}
-        domVisitors={DOM_VISITORS}
+        domVisitors={isNarrow ? NARROW_DOM_VISITORS : DOM_VISITORS}
         systemFonts={FONTS}
-        defaultTextProps={TEXT_PROPS}
+        defaultTextProps={isNarrow ? NARROW_TEXT_PROPS : TEXT_PROPS}
         customHTMLElementModels={ELEMENT_MODELS}
         renderers={RENDERERS}
         renderersProps={renderersProps}

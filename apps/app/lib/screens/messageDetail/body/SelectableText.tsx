@@ -12,13 +12,12 @@ export function SelectableText({
 }: {
   children: ReactNode;
 }): ReactElement {
-  if (Platform.OS !== "ios") {
-    return (
-      <Text selectable variant="letter">
-        {children}
-      </Text>
-    );
-  }
+  const text = (
+    <Text selectable variant="letter">
+      {children}
+    </Text>
+  );
+  if (Platform.OS !== "ios") return text;
   return (
     <TextInput
       readOnly
@@ -27,7 +26,7 @@ export function SelectableText({
       scrollEnabled={false}
       style={styles.input}
     >
-      <Text variant="letter">{children}</Text>
+      {text}
     </TextInput>
   );
 }
