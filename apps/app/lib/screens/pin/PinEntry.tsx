@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BrandMark, Text, Title } from "../../components";
 import { useErrorToast } from "../../errors";
-import { useAnnouncement } from "../../hooks";
+import { useAnnouncement, useIsPhoneLandscape } from "../../hooks";
 import { useServices } from "../../platform/ServicesProvider";
 import { spacing } from "../../theme";
 import { useIsShortWindow } from "../setup/useIsShortWindow";
@@ -34,6 +34,7 @@ export function PinEntry({
   const { haptics } = useServices();
   const showError = useErrorToast();
   const isShortWindow = useIsShortWindow();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const [digits, setDigits] = useState("");
   const isSubmitting = digits.length === PIN_LENGTH;
   useAnnouncement(error ?? title);
@@ -58,21 +59,29 @@ export function PinEntry({
   }
 
   return (
-    <View style={styles.container}>
-      {hasBrandMark && !isShortWindow && <BrandMark size={80} />}
-      <Title role="heading" align="center">
-        {title}
-      </Title>
-      <PinDots length={PIN_LENGTH} enteredCount={digits.length} error={error} />
-      <Text
-        variant="small"
-        weight={error ? "medium" : "regular"}
-        color={error ? "danger" : "textSecondary"}
-        align="center"
-        style={styles.message}
-      >
-        {error ?? hint}
-      </Text>
+    <View
+      style={[styles.container, isPhoneLandscape && styles.landscapeContainer]}
+    >
+      <View style={styles.prompt}>
+        {hasBrandMark && !isShortWindow && <BrandMark size={80} />}
+        <Title role="heading" align="center">
+          {title}
+        </Title>
+        <PinDots
+          length={PIN_LENGTH}
+          enteredCount={digits.length}
+          error={error}
+        />
+        <Text
+          variant="small"
+          weight={error ? "medium" : "regular"}
+          color={error ? "danger" : "textSecondary"}
+          align="center"
+          style={styles.message}
+        >
+          {error ?? hint}
+        </Text>
+      </View>
       <PinKeypad
         onDigit={addDigit}
         onDelete={deleteDigit}
@@ -87,6 +96,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
+    gap: spacing.lg,
+  },
+  landscapeContainer: { flexDirection: "row", justifyContent: "space-evenly" },
+  prompt: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 360,
+    alignItems: "center",
     gap: spacing.lg,
   },
   // Two lines are reserved, so that a message does not move the keys.

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "../../components";
+import { useIsPhoneLandscape } from "../../hooks";
 import { createStyles, radii, spacing } from "../../theme";
 import { useIsShortWindow } from "../setup/useIsShortWindow";
 
@@ -33,7 +34,12 @@ export function PinKeypad({
   const { t } = useTranslation("session");
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const keyStyle = [styles.key, isShortWindow && styles.compactKey];
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const keyStyle = [
+    styles.key,
+    isShortWindow && styles.compactKey,
+    isPhoneLandscape && styles.landscapeKey,
+  ];
 
   function renderDigitKey(digit: string): ReactElement {
     return (
@@ -91,6 +97,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
   },
   compactKey: { minWidth: 64, minHeight: 64 },
+  landscapeKey: { minWidth: 56, minHeight: 56 },
   digitKey: { backgroundColor: colors.surface, boxShadow: shadows.card },
   digit: { fontSize: 28, lineHeight: 34 },
 }));

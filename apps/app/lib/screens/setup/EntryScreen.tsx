@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { ScrollScreen } from "../../components";
+import { useIsPhoneLandscape } from "../../hooks";
 
 interface EntryScreenProps {
   header?: ReactNode;
@@ -13,8 +14,12 @@ export function EntryScreen({
   header,
   children,
 }: EntryScreenProps): ReactElement {
+  const isPhoneLandscape = useIsPhoneLandscape();
   return (
-    <ScrollScreen header={header} contentStyle={styles.content}>
+    <ScrollScreen
+      header={header}
+      contentStyle={!isPhoneLandscape && styles.content}
+    >
       {children}
     </ScrollScreen>
   );

@@ -2,7 +2,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, type IconName, StatusView } from "../../components";
+import {
+  Button,
+  DoubleTapGuard,
+  type IconName,
+  StatusView,
+} from "../../components";
 import { useErrorToast } from "../../errors";
 import { useAnnouncement } from "../../hooks";
 import { useSession } from "../../session/SessionProvider";
@@ -52,6 +57,7 @@ export function OptionalStepScreen({
       <View>
         <Button label={acceptLabel} loading={isPending} onPress={acceptStep} />
         <Button variant="text" label={t("notNow")} onPress={completeStep} />
+        <DoubleTapGuard key={step} />
       </View>
     </EntryScreen>
   );

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Chip, Text } from "../../components";
+import { Chip, Title } from "../../components";
+import { useIsNarrow } from "../../hooks";
 import { LANGUAGE_NAMES, useLanguage } from "../../i18n";
 import { useServices } from "../../platform/ServicesProvider";
 import { selectLanguage } from "../../preferences/language";
@@ -11,13 +12,14 @@ import { layout, spacing } from "../../theme";
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
+  const isNarrow = useIsNarrow();
   const otherLanguage = useLanguage() === "da" ? "en" : "da";
 
   return (
     <View style={styles.header}>
-      <Text variant="title">{t("appName")}</Text>
+      <Title>{t("appName")}</Title>
       <Chip
-        icon="globe-outline"
+        icon={isNarrow ? undefined : "globe-outline"}
         label={LANGUAGE_NAMES[otherLanguage]}
         accessibilityLanguage={otherLanguage}
         onPress={() => selectLanguage(services, otherLanguage)}
