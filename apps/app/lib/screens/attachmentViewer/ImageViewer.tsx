@@ -40,10 +40,8 @@ export function ImageViewer({
               contentFit="contain"
               // A wipe would miss the library's disk cache.
               cachePolicy="none"
-              // Zooming needs the full resolution.
-              allowDownscaling={false}
               onError={onError}
-              style={StyleSheet.absoluteFill}
+              style={styles.image}
             />
           </Animated.View>
         </View>
@@ -58,5 +56,15 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     overflow: "hidden",
     backgroundColor: colors.surfaceMuted,
+  },
+  // Decoded at twice the viewport, so that it stays sharp when zoomed. Android
+  // cannot draw a large scan at its full resolution.
+  image: {
+    position: "absolute",
+    top: "-50%",
+    left: "-50%",
+    width: "200%",
+    height: "200%",
+    transform: [{ scale: 0.5 }],
   },
 }));

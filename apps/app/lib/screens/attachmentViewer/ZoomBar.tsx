@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionBar, IconButton, Text } from "../../components";
 import { MAX_PDF_SCALE } from "../../platform/pdfView";
+import { useServices } from "../../platform/ServicesProvider";
 import { spacing } from "../../theme";
 
 export const MIN_SCALE = 1;
@@ -23,6 +24,17 @@ export function ZoomBar({
   pageLabel,
 }: ZoomBarProps): ReactElement {
   const { t } = useTranslation("attachments");
+  const { screenReader } = useServices();
+
+  function formatScale(value: number): string {
+    return t("zoomLevel", { percentage: Math.round(value * 100) });
+  }
+
+  function changeScale(step: number): void {
+    const nextScale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, scale + step));
+    onScaleChange(nextScale);
+    screenReader.announceMessage(formatScale(nextScale));
+  }
 
   const controls = (
     <View style={styles.row}>
@@ -38,17 +50,16 @@ export function ZoomBar({
           icon="remove"
           label={t("zoomOut")}
           disabled={scale <= MIN_SCALE}
-          onPress={() => onScaleChange(Math.max(MIN_SCALE, scale - SCALE_STEP))}
+          onPress={() => changeScale(-SCALE_STEP)}
         />
         <Text
-          aria-live="polite"
           variant="small"
           weight="medium"
           color="textSecondary"
           align="center"
           style={styles.percentage}
         >
-          {t("zoomLevel", { percentage: Math.round(scale * 100) })}
+          {formatScale(scale)}
         </Text>
         <IconButton
           variant="plain"
@@ -56,7 +67,7 @@ export function ZoomBar({
           icon="add"
           label={t("zoomIn")}
           disabled={scale >= MAX_SCALE}
-          onPress={() => onScaleChange(Math.min(MAX_SCALE, scale + SCALE_STEP))}
+          onPress={() => changeScale(SCALE_STEP)}
         />
       </View>
     </View>
