@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { LIMITS } from "../api/generated/limits";
-import { Banner, FloatingActionButton } from "../components";
+import { Banner, FloatingActionButton, IconButton } from "../components";
 import { useUnsentCount } from "../drafts/useUnsentCount";
 import { ErrorBanner } from "../errors";
 import { findFolder, getFolderKind } from "../folders/findFolder";
 import { useFolders } from "../folders/queries";
-import { useLayoutSize } from "../hooks";
+import { useIsNarrow, useLayoutSize } from "../hooks";
 import { ReadOnlyBanner } from "../mailboxes/ReadOnlyBanner";
 import { useActiveMailboxId, useCanWrite } from "../mailboxes/useActiveMailbox";
 import type { MessageFilter } from "../messages/listSource";
@@ -63,10 +63,18 @@ export function FolderMessageList({
   const isOffline = useIsOffline();
   const canWrite = useCanWrite();
   const hasSidebar = useLayoutSize() === "threePane";
+  // In a narrow list a floating button would cover much of a row.
+  const isNarrow = useIsNarrow();
 
   const kind = getFolderKind(folder);
   const showsUnsent = kind === "sent" && filter === "all" && unsentCount > 0;
   const isOutdated = !!list.messages && !!list.error && !isOffline;
+  const offersWrite = canWrite && !hasSidebar && kind !== "trash";
+  const writeAction = {
+    icon: "create-outline",
+    label: t("navigation:write"),
+    onPress: () => router.navigate("/compose"),
+  } as const;
 
   return (
     <MessageList
@@ -75,7 +83,14 @@ export function FolderMessageList({
         <>
           {/* Without a header, its gap still aligns the title with the pane's. */}
           {header || <View />}
-          <ListTitle title={title} list={list} />
+          <ListTitle
+            title={title}
+            list={list}
+            action={
+              offersWrite &&
+              isNarrow && <IconButton variant="primary" {...writeAction} />
+            }
+          />
           <ReadOnlyBanner />
           {list.messages && <OfflineBanner savedAt={list.updatedAt} />}
           {isOutdated && (
@@ -107,15 +122,7 @@ export function FolderMessageList({
         !showsUnsent && <FolderEmptyState kind={kind} filter={filter} />
       }
       floatingButton={
-        canWrite &&
-        !hasSidebar &&
-        kind !== "trash" && (
-          <FloatingActionButton
-            icon="create-outline"
-            label={t("navigation:write")}
-            onPress={() => router.navigate("/compose")}
-          />
-        )
+        offersWrite && !isNarrow && <FloatingActionButton {...writeAction} />
       }
     />
   );

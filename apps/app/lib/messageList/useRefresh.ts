@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import { useErrorToast } from "../errors";
 import type { MessageListState } from "../messages/useMessageList";
+import { useServices } from "../platform/ServicesProvider";
 
 export interface Refresh {
   isRefreshing: boolean;
@@ -13,6 +13,7 @@ export interface Refresh {
 /** A refresh that the user asks for, which reports its outcome. */
 export function useRefresh(list: MessageListState): Refresh {
   const { t } = useTranslation("messageList");
+  const { screenReader } = useServices();
   const showError = useErrorToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -20,7 +21,7 @@ export function useRefresh(list: MessageListState): Refresh {
     setIsRefreshing(true);
     list
       .refresh()
-      .then(() => AccessibilityInfo.announceForAccessibility(t("refreshed")))
+      .then(() => screenReader.announceMessage(t("refreshed")))
       .catch((error: unknown) => showError(error, startRefresh))
       .finally(() => setIsRefreshing(false));
   }

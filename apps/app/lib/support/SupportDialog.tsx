@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Dialog, FieldError, Text } from "../components";
+import { useIsNarrow } from "../hooks";
 import { useServices } from "../platform/ServicesProvider";
 import { useServiceInfo } from "./useServiceInfo";
 
@@ -17,6 +18,7 @@ export function SupportDialog({
   const { t } = useTranslation(["session", "common"]);
   const { links } = useServices();
   const phoneNumber = useServiceInfo()?.supportPhone;
+  const isNarrow = useIsNarrow();
   const [hasCallFailed, setHasCallFailed] = useState(false);
 
   function callSupport(number: string): void {
@@ -48,7 +50,7 @@ export function SupportDialog({
         </>
       }
     >
-      <Text selectable weight="semibold">
+      <Text selectable variant={isNarrow ? "small" : "body"} weight="semibold">
         {phoneNumber ?? t("support.numberMissing")}
       </Text>
       {hasCallFailed && <FieldError message={t("support.cannotCall")} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { UpcomingItem } from "../api/generated/schema";
 import { RowSection, Sheet, Text, Touchable } from "../components";
+import { useIsNarrow } from "../hooks";
 import { useUpcomingItems } from "../messages/queries";
 import { useOpenMessage } from "../messages/useOpenMessage";
 import { layout, spacing } from "../theme";
@@ -11,6 +12,8 @@ import { useCurrentTime } from "../time/useCurrentTime";
 import { UpcomingRow } from "./UpcomingRow";
 
 const CARD_ITEM_COUNT = 3;
+/** Narrow rows are so tall that three would fill the screen above the post. */
+const NARROW_CARD_ITEM_COUNT = 1;
 
 /** Open deadlines and future appointments. It renders nothing without any. */
 export function UpcomingCard(): ReactElement {
@@ -18,6 +21,8 @@ export function UpcomingCard(): ReactElement {
   const { data = [] } = useUpcomingItems();
   const now = useCurrentTime();
   const openMessage = useOpenMessage();
+  const isNarrow = useIsNarrow();
+  const cardItemCount = isNarrow ? NARROW_CARD_ITEM_COUNT : CARD_ITEM_COUNT;
   const [showsAll, setShowsAll] = useState(false);
   // Cached items outlive their time while the app is offline.
   const items = data.filter(({ dueAt }) => Date.parse(dueAt) > now);
@@ -35,12 +40,12 @@ export function UpcomingCard(): ReactElement {
   return (
     <>
       <RowSection leading="icon" title={t("title")}>
-        {items.slice(0, CARD_ITEM_COUNT).map(renderItem)}
-        {items.length > CARD_ITEM_COUNT && (
+        {items.slice(0, cardItemCount).map(renderItem)}
+        {items.length > cardItemCount && (
           <Touchable
             feedback="highlight"
             onPress={() => setShowsAll(true)}
-            style={styles.showAll}
+            style={[styles.showAll, isNarrow && styles.narrowShowAll]}
           >
             <Text variant="subject" weight="semibold" color="primary">
               {t("showAll")}
@@ -63,5 +68,9 @@ const styles = StyleSheet.create({
   showAll: {
     justifyContent: "center",
     paddingLeft: layout.rowPadding + layout.rowIconSize + spacing.md,
+  },
+  narrowShowAll: {
+    paddingLeft: layout.rowPadding,
+    paddingVertical: spacing.sm,
   },
 });

@@ -50,22 +50,24 @@ export function UpcomingRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Icon
-        name={isAppointment ? "calendar-outline" : "time-outline"}
-        size={layout.rowIconSize}
-        color={tone}
-      />
+      {!isNarrow && (
+        <Icon
+          name={isAppointment ? "calendar-outline" : "time-outline"}
+          size={layout.rowIconSize}
+          color={tone}
+        />
+      )}
       <View style={styles.content}>
         <Text
           variant="subject"
           weight="medium"
-          numberOfLines={isNarrow ? 3 : 1}
+          numberOfLines={isNarrow ? undefined : 1}
         >
           {item.title}
         </Text>
         <View style={styles.details}>
           <Text variant="caption" color="textSecondary" style={styles.dueText}>
-            {isAppointment ? date : dueText}
+            {isAppointment && !isNarrow ? date : dueText}
           </Text>
           <Text variant="caption" weight="semibold" color={tone}>
             {describeCountdown()}

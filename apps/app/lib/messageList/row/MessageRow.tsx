@@ -58,6 +58,14 @@ export function MessageRow({
   const actions = getAvailableActions([header], canWrite);
   const accessibleActions = isSelecting ? [] : [...actions, "select" as const];
 
+  const checkbox = isSelecting && (
+    <Icon
+      name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+      size={28}
+      color={isSelected ? "primary" : "textSecondary"}
+    />
+  );
+
   function handleAccessibilityAction({
     nativeEvent,
   }: AccessibilityActionEvent): void {
@@ -89,21 +97,18 @@ export function MessageRow({
         feedback="highlight"
         style={[styles.row, (isSelected ?? isActive) && styles.highlighted]}
       >
-        {isSelecting && (
-          <View style={!isStacked && styles.checkboxTile}>
-            <Icon
-              name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-              size={28}
-              color={isSelected ? "primary" : "textSecondary"}
-            />
-          </View>
-        )}
-        {!isSelecting && !isStacked && <SectorTile sector={header.sector} />}
+        {!isStacked &&
+          (isSelecting ? (
+            <View style={styles.checkboxTile}>{checkbox}</View>
+          ) : (
+            <SectorTile sector={header.sector} />
+          ))}
         <RowContent
           header={header}
           description={description}
           searchQuery={searchQuery}
           isStacked={isStacked}
+          checkbox={checkbox}
         />
       </Touchable>
     </SwipeableRow>

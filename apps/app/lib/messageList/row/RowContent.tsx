@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { MessageHeader } from "../../api/generated/schema";
@@ -15,6 +15,8 @@ interface RowContentProps {
   searchQuery: string | undefined;
   /** Gives the texts the full width, with the date and markers below them. */
   isStacked: boolean;
+  /** Shown above the texts of a stacked row. */
+  checkbox: ReactNode;
 }
 
 export function RowContent({
@@ -22,6 +24,7 @@ export function RowContent({
   description: { correspondent, date, tags },
   searchQuery,
   isStacked,
+  checkbox,
 }: RowContentProps): ReactElement {
   const isEmphasised = isUnread(header);
   const markers = <RowMarkers header={header} />;
@@ -38,6 +41,7 @@ export function RowContent({
 
   return (
     <View style={styles.content}>
+      {isStacked && checkbox}
       <View style={styles.line}>
         <HighlightedText
           query={searchQuery}

@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    height: 21,
+    minHeight: 21,
   },
 });

@@ -2,9 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card, Divider, Skeleton, SkeletonGroup } from "../../components";
+import { useIsNarrow } from "../../hooks";
 import { layout, radii, spacing } from "../../theme";
 
 export function RowSkeletons({ rowCount }: { rowCount: number }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <SkeletonGroup>
       <View style={styles.heading}>
@@ -15,11 +17,13 @@ export function RowSkeletons({ rowCount }: { rowCount: number }): ReactElement {
           <View key={index}>
             {index > 0 && <Divider inset="tile" />}
             <View style={styles.row}>
-              <Skeleton
-                width={layout.tileSize}
-                height={layout.tileSize}
-                radius={radii.tile}
-              />
+              {!isNarrow && (
+                <Skeleton
+                  width={layout.tileSize}
+                  height={layout.tileSize}
+                  radius={radii.tile}
+                />
+              )}
               <View style={styles.texts}>
                 <Skeleton width={index % 2 === 0 ? "60%" : "45%"} />
                 <Skeleton width={index % 2 === 0 ? "80%" : "90%"} height={12} />

@@ -1,16 +1,15 @@
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
-import { Button, Column, HeaderBar, Text } from "../../components";
+import { Button, HeaderBar } from "../../components";
 import type { ComposeKind } from "../../drafts/composeSchema";
 import { type Draft, isPristine } from "../../drafts/draft";
-import { useDraft } from "../../drafts/DraftsProvider";
-import { useBackHandler, useIsNarrow } from "../../hooks";
+import { useDraft, useDraftState } from "../../drafts/DraftsProvider";
+import { useBackHandler } from "../../hooks";
 import { goBack } from "../../navigation/goBack";
 import { useIsOffline } from "../../query";
-import { spacing } from "../../theme";
 import { CloseDialog } from "./CloseDialog";
 
 function getVisibleStatus(draft: Draft): "draft" | "sending" | "failed" | null {
@@ -38,12 +37,13 @@ export function ComposeHeader({
   const isFocused = useIsFocused();
 
   const status = useDraft(draftId, getVisibleStatus);
+  const hasWriteFailed = useDraftState(
+    (state) => state.hasWriteFailed[draftId],
+  );
   const [isCloseDialogVisible, setIsCloseDialogVisible] = useState(false);
 
-  // The title has no room between the two buttons.
-  const isNarrow = useIsNarrow();
-  const title = t(`title.${kind}`);
-  const subtitle = status ? t(`status.${status}`) : undefined;
+  const isUnsaved = status === "draft" && hasWriteFailed;
+  const subtitle = status && !isUnsaved ? t(`status.${status}`) : undefined;
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -58,7 +58,8 @@ export function ComposeHeader({
     <>
       <HeaderBar
         onClose={requestClose}
-        {...(!isNarrow && { title, subtitle })}
+        title={t(`title.${kind}`)}
+        subtitle={subtitle}
         trailing={
           <Button
             size="pill"
@@ -71,18 +72,6 @@ export function ComposeHeader({
           />
         }
       />
-      {isNarrow && (
-        <Column style={styles.titles}>
-          <Text role="heading" weight="semibold">
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </Column>
-      )}
       <CloseDialog
         draftId={draftId}
         visible={isCloseDialogVisible}
@@ -91,14 +80,3 @@ export function ComposeHeader({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  titles: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-});

@@ -6,6 +6,7 @@ import { SectionHeader } from "../../components";
 import type { DraftOriginal } from "../../drafts/draft";
 import { useMessage } from "../../messages/queries";
 import { FileSection } from "../messageDetail/FileSection";
+import { groupAttachments } from "../messageDetail/groupAttachments";
 import { QuoteCard } from "../messageDetail/QuoteCard";
 
 /** The read-only quote and, for a forward, the files that go with it. */
@@ -20,7 +21,9 @@ export function OriginalSection({
   if (!message) return null;
   if (original.kind === "reply") return <QuoteCard quote={message} />;
 
-  const { attachments, mailboxId, originalReceivedAt, receivedAt } = message;
+  const { mailboxId, originalReceivedAt, receivedAt } = message;
+  // The quote stands for the files behind the body.
+  const { originals, attachments } = groupAttachments(message);
   return (
     <>
       <View>
@@ -32,7 +35,7 @@ export function OriginalSection({
       <FileSection
         title={t("forward.includedFiles")}
         mailboxId={mailboxId}
-        files={attachments}
+        files={[...originals, ...attachments]}
       />
     </>
   );

@@ -47,6 +47,7 @@ export function DraftRow({
   const { clock } = useServices();
   const { formatRowDate } = useFormatter();
   const isNarrow = useIsNarrow();
+  const lineCount = isNarrow ? undefined : 2;
   const recipientText = recipientName
     ? t("messageList:row.to", { name: recipientName })
     : t("unsent.noRecipient");
@@ -66,10 +67,14 @@ export function DraftRow({
       >
         {!isNarrow && <SectorTile sector={sector} />}
         <View style={styles.texts}>
-          <Text weight="medium" numberOfLines={2}>
+          <Text weight="medium" numberOfLines={lineCount}>
             {recipientText}
           </Text>
-          <Text variant="subject" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="subject"
+            color="textSecondary"
+            numberOfLines={lineCount}
+          >
             {subjectText}
           </Text>
           <View style={styles.footer}>

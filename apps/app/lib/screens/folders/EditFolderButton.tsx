@@ -61,7 +61,7 @@ export function EditFolderButton({
       <Sheet visible={step === "menu"} title={name} onClose={closePrompt}>
         <View>
           <SheetRow
-            icon="pencil-outline"
+            icon="create-outline"
             title={t("rename")}
             onPress={() => setStep("rename")}
           />

@@ -1,6 +1,5 @@
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import type { Mailbox } from "../../api/generated/schema";
 import { Sheet, Skeleton, SkeletonGroup } from "../../components";
@@ -8,6 +7,7 @@ import { ErrorBanner } from "../../errors";
 import { useMailboxes } from "../../mailboxes/queries";
 import { useMailboxControls } from "../../mailboxes/useMailboxControls";
 import { useMailboxState } from "../../mailboxes/useMailboxStore";
+import { useServices } from "../../platform/ServicesProvider";
 import { radii } from "../../theme";
 import { MailboxOptions } from "./MailboxOptions";
 
@@ -15,6 +15,7 @@ const MIN_SEARCHABLE_COUNT = 8;
 
 export function MailboxSwitcherSheet(): ReactElement {
   const { t } = useTranslation("mailboxes");
+  const { screenReader } = useServices();
   const isOpen = useMailboxState((state) => state.isSwitcherOpen);
   const { switchMailbox, closeSwitcher } = useMailboxControls();
   const { data: mailboxes, error, refetch } = useMailboxes();
@@ -24,11 +25,9 @@ export function MailboxSwitcherSheet(): ReactElement {
     ({ id, ownerName }: Mailbox) => {
       switchMailbox(id);
       closeSwitcher();
-      AccessibilityInfo.announceForAccessibility(
-        t("switched", { name: ownerName }),
-      );
+      screenReader.announceMessage(t("switched", { name: ownerName }));
     },
-    [closeSwitcher, switchMailbox, t],
+    [closeSwitcher, screenReader, switchMailbox, t],
   );
 
   return (

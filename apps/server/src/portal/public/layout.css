@@ -187,3 +187,10 @@ footer {
     padding-block: 1.5rem 2rem;
   }
 }
+
+@media (max-width: 22rem) {
+  .sections {
+    justify-content: flex-start;
+    column-gap: 1.125rem;
+  }
+}
