@@ -42,3 +42,19 @@ jest.mock("@gorhom/bottom-sheet", () =>
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
   findNodeHandle: () => 1,
 }));
+
+// In development React records a stack for each element, and Jest's default
+// depth of 100 makes that a tenth of a run.
+Error.stackTraceLimit = 10;
+
+// Each read of a react-native export calls `require`, which is slow in Jest.
+jest.mock("react-native", () => {
+  const reactNative = jest.requireActual("react-native");
+  const cachedExports = new Map();
+  return new Proxy(reactNative, {
+    get(target, name) {
+      if (!cachedExports.has(name)) cachedExports.set(name, target[name]);
+      return cachedExports.get(name);
+    },
+  });
+});
