@@ -25,7 +25,7 @@ test("compose", async ({ app, capture, page, text }) => {
   await app.signIn(CITIZEN);
   await app.findRow("eye clinic").waitFor();
   await app.press(text.navigation.write);
-  await capture("new", app.findControl(fields.from), { includePortrait: true });
+  await capture("new", app.findControl(fields.from), { includeAllSizes: true });
   await app.press(fields.from);
   await capture("from", app.findDialog());
   await app.dismissOverlay();

@@ -24,7 +24,7 @@ test("inbox", async ({ app, capture, page, text }) => {
   await app.press(text.common.tryAgain);
   await row.waitFor();
   await capture("list", app.findControl(refresh), {
-    includePortrait: true,
+    includeAllSizes: true,
     scrollToContent: true,
   });
   await app.press(text.upcoming.showAll);
@@ -34,7 +34,7 @@ test("inbox", async ({ app, capture, page, text }) => {
 
   await row.click({ delay: 800 });
   await capture("selection", app.findText(selection.count_one), {
-    includePortrait: true,
+    includeAllSizes: true,
   });
   await app.press(selection.cancel);
 
@@ -72,7 +72,7 @@ test("mailboxes", async ({ app, capture, text }) => {
   await app.signIn(CITIZEN);
   await app.findRow("eye clinic").waitFor();
   await app.press(text.mailboxes.switchLabel);
-  await capture("switcher", app.findDialog(), { includePortrait: true });
+  await capture("switcher", app.findDialog(), { includeAllSizes: true });
   await app.press("Inger Holm");
   await app.findRow("Your pension").waitFor();
   await capture("read-only", app.findText(text.mailboxes.access.read));

@@ -17,16 +17,14 @@ test("letter", async ({ app, capture, page, text }) => {
   await capture("loading", app.findSkeleton());
   await resumeRequests();
   await capture("appointment", app.findControl(calendar.add), {
-    includePortrait: true,
+    includeAllSizes: true,
   });
   await app.press(calendar.add);
   await capture("calendar-done", app.findText(calendar.created));
   await app.waitUntilHidden(calendar.created);
   await page.evaluate(() => window.kuvertDev.calendar.setPermission("denied"));
   await app.press(calendar.update);
-  await capture("calendar-denied", app.findText(calendar.denied.title), {
-    excludeTablet: true,
-  });
+  await capture("calendar-denied", app.findText(calendar.denied.title));
   await app.dismissOverlay();
   await app.goBack();
 
@@ -79,7 +77,9 @@ test("legal-notice", async ({ app, capture, person, text }) => {
   await deliverLetter(person, { subject, body, legalNotification: true });
   await app.signIn(person);
   await app.findRow(subject).click();
-  await capture("consent", app.findText(legalNotice.title));
+  await capture("consent", app.findText(legalNotice.title), {
+    includeAllSizes: true,
+  });
   await app.press(legalNotice.open);
   await capture("served", app.findText(legalNotice.served));
 });
@@ -99,7 +99,9 @@ test("viewer", async ({ app, capture, page, text }) => {
   await app.press(text.common.tryAgain);
   await capture("downloading", app.findText(download.title));
   await resumeRequests();
-  await capture("pdf", app.findText(text.attachments.page));
+  await capture("pdf", app.findText(text.attachments.page), {
+    includeAllSizes: true,
+  });
   await app.goBack();
   await app.goBack();
 
@@ -128,4 +130,7 @@ test("pdf-password", async ({ app, capture, page, person, text }) => {
   await page.getByLabel(password.label, { exact: true }).fill("wrong");
   await app.press(password.submit);
   await capture("wrong", app.findText(password.wrong), SCROLLED);
+  await page.getByLabel(password.label, { exact: true }).fill("kuvert");
+  await app.press(password.submit);
+  await capture("opened", app.findText(text.attachments.page));
 });

@@ -7,19 +7,23 @@ test("folders", async ({ app, capture, text }) => {
   await app.signIn(CITIZEN);
   await app.openTab("folders");
   await capture("list", app.findControl(folders.newFolder), {
-    includePortrait: true,
+    includeAllSizes: true,
   });
 
   await app.press(folders.newFolder);
   await app.fill(folders.name.label, "Tax");
   await app.press(folders.create);
-  await capture("name-taken", app.findText(folders.name.name_taken));
+  await capture("name-taken", app.findText(folders.name.name_taken), {
+    includeAllSizes: true,
+  });
   await app.press(text.common.cancel);
 
   await app.press(folders.edit.replace("{{name}}", "House"));
   await capture("edit", app.findControl(folders.rename));
   await app.press(folders.delete);
-  await capture("delete", app.findText(folders.deleteMessage));
+  await capture("delete", app.findText(folders.deleteMessage), {
+    includeAllSizes: true,
+  });
   await app.press(text.common.cancel);
 
   await app.press("House");
@@ -32,9 +36,7 @@ test("folders", async ({ app, capture, text }) => {
   await app.findRow("Vejarbejde").click();
   await capture("trashed-letter", app.findText(text.messageDetail.trash.title));
   await app.press(messageList.action.purge);
-  await capture("purge", app.findText(messageList.purge.title_one), {
-    excludeTablet: true,
-  });
+  await capture("purge", app.findText(messageList.purge.title_one));
 });
 
 test("empty-folders", async ({ app, capture, page, person, text }) => {

@@ -1,7 +1,9 @@
 import { CITIZEN, DELEGATOR } from "../../../dev/seed/testLogins";
 import { deliverLetter } from "../../support/authority";
+import { createApiSession } from "../../support/people";
 import { getServiceUrl } from "../../support/settings";
 import { selectLogin } from "../../support/signIn";
+import { failDeviceUpdate } from "../support/database";
 import { test } from "../support/test";
 
 const HOURLY_EXPORT_LIMIT = 10;
@@ -68,4 +70,32 @@ test("portal-errors", async ({ app, capture, page, person, portalText }) => {
   }
   await app.press(submit);
   await capture("rate-limited", app.findText(errors.rateLimited.title));
+});
+
+test("portal-sign-in", async ({ app, capture, page, portalText }) => {
+  const { welcome, notices, errors } = portalText;
+  const portalUrl = `${getServiceUrl("server")}/portal`;
+  await page.goto(portalUrl);
+  await app.press(welcome.signIn.current, "link");
+  await selectLogin(page, "no-national-id");
+  await capture("refused", app.findText(notices.nationalIdMissing));
+  await page.goto(`${portalUrl}/sign-in/interrupted`);
+  await capture("interrupted", app.findText(errors.signInInterrupted.title));
+});
+
+test("portal-block", async ({ app, capture, page, person, portalText }) => {
+  const { welcome, devices, notices, errors } = portalText;
+  const { deviceId } = await createApiSession(person);
+  await page.goto(`${getServiceUrl("server")}/portal`);
+  await app.press(welcome.signIn.current, "link");
+  await selectLogin(page, person.login);
+  await app.press(`${devices.block} {{name}}`, "link");
+  await app.findText(devices.confirmTitle).waitFor();
+  const confirmationUrl = page.url();
+
+  await failDeviceUpdate(deviceId, () => app.press(devices.block));
+  await capture("unavailable", app.findText(errors.unavailable.title));
+  await page.goto(confirmationUrl);
+  await app.press(devices.block);
+  await capture("done", app.findText(notices.deviceBlocked));
 });

@@ -10,7 +10,7 @@ test("sign-in", async ({ app, capture, page, person, text }) => {
   const { welcome, pin, biometrics, notifications } = text.session;
   await page.goto("/");
   await capture("welcome", app.findText(welcome.title), {
-    includePortrait: true,
+    includeAllSizes: true,
   });
 
   const eidPage = await app.openEidPage();
@@ -45,7 +45,7 @@ test("lock", async ({ app, capture, page, person, text }) => {
   await app.signIn(person);
   await app.findText(text.messageList.empty.inbox.title).waitFor();
   await page.reload();
-  await capture("unlock", app.findText(pin.enter));
+  await capture("unlock", app.findText(pin.enter), { includeAllSizes: true });
 
   await app.press(pin.forgot);
   await capture("forgot-pin", app.findDialog());
@@ -106,13 +106,24 @@ test("crash", async ({ app, capture, page, person, text }) => {
   await capture("screen", app.findText(text.errors.unexpected.title));
 });
 
+/** Runs in the page. */
+function rejectStorageWrites(): void {
+  Storage.prototype.setItem = (key) => {
+    // The fake operating system stores its own state under this prefix.
+    if (!key.startsWith("system:")) throw new Error(`No space for ${key}.`);
+  };
+}
+
 test("full-storage", async ({ app, capture, page, text }) => {
-  await page.addInitScript(() => {
-    Storage.prototype.setItem = (key) => {
-      // The fake operating system stores its own state under this prefix.
-      if (!key.startsWith("system:")) throw new Error(`No space for ${key}.`);
-    };
-  });
+  await page.addInitScript(rejectStorageWrites);
   await page.goto("/");
   await capture("launch", app.findText(text.errors.storage_failed.title));
+});
+
+test("full-storage-draft", async ({ app, capture, page, person, text }) => {
+  await app.signIn(person);
+  await app.press(text.navigation.write);
+  await page.evaluate(rejectStorageWrites);
+  await app.fill(text.compose.fields.subject, "Opening hours");
+  await capture("notice", app.findText(text.errors.storage_failed.title));
 });

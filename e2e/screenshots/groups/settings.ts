@@ -5,9 +5,13 @@ import { test } from "../support/test";
 test("settings", async ({ app, capture, page, text }) => {
   const { notifications, pin, language, signOut } = text.settings;
   await app.signIn(CITIZEN);
+  await app.findRow("eye clinic").waitFor();
+  await page.evaluate(() =>
+    window.kuvertDev.biometrics.setAvailableKind("face"),
+  );
   await app.openTab("settings");
   await capture("overview", app.findControl(notifications.mailboxes), {
-    includePortrait: true,
+    includeAllSizes: true,
   });
 
   await capture("toggles", app.findText(notifications.remindersHint), {

@@ -6,11 +6,20 @@ import { enterPin, selectLogin } from "../../support/signIn";
 export type Translations = typeof english;
 type Role = Parameters<Page["getByRole"]>[0];
 
+/** A narrow window adds these to long words. */
+const OPTIONAL_LINE_BREAK_HINT = "[\\u00ad\\u200b]?";
+
+function escapeCharacter(character: string): string {
+  return character.replace(/[.*+?^${}()|[\]\\]/, "\\$&");
+}
+
 /** Converts a translation to a pattern in which `{{name}}` matches any text. */
 function toPattern(translation: string): string {
   return translation
     .split(/\{\{.*?\}\}/)
-    .map((part) => part.replace(/[.*+?^${}()|[\]\\]/g, "\\$&"))
+    .map((part) =>
+      [...part].map(escapeCharacter).join(OPTIONAL_LINE_BREAK_HINT),
+    )
     .join(".+");
 }
 

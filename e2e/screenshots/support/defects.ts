@@ -1,5 +1,7 @@
+import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+import * as danish from "../../../apps/app/lib/i18n/da";
 import * as english from "../../../apps/app/lib/i18n/en";
 
 function listKeys(table: object): string[] {
@@ -10,6 +12,28 @@ function listKeys(table: object): string[] {
   );
 }
 
+function listTexts(table: object): string[] {
+  return Object.values(table).flatMap((value) =>
+    typeof value === "string" ? [value] : listTexts(value),
+  );
+}
+
+/** The rules whose result in the preview also holds on a device. */
+const ACCESS_RULES = [
+  "aria-command-name",
+  "aria-dialog-name",
+  "aria-progressbar-name",
+  "aria-toggle-field-name",
+  "button-name",
+  "color-contrast",
+  "label",
+  "link-name",
+  "nested-interactive",
+  "target-size",
+];
+const TRANSLATED_TEXTS = new Set(
+  [{ ...english }, { ...danish }].flatMap(listTexts),
+);
 const TRANSLATION_KEYS = new Set(Object.values(english).flatMap(listKeys));
 
 /** Returns the texts and labels that are a key or hold a `{{placeholder}}`. */
@@ -49,4 +73,62 @@ export function findOverflowingTexts(page: Page): Promise<string[]> {
       .map((element) => element.textContent.trim())
       .filter(Boolean);
   });
+}
+
+/** Returns the words and support codes that wrap with no break opportunity. */
+export function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    function getLineTop(node: Node, offset: number): number {
+      const range = new Range();
+      range.setStart(node, offset);
+      range.setEnd(node, offset + 1);
+      // After a soft hyphen, the first rectangle is the hyphen on the line above.
+      return [...range.getClientRects()].at(-1)?.top ?? 0;
+    }
+
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      // A table sizes its columns by a text scale that a browser does not report.
+      if (node.parentElement?.closest("[role=cell]")) continue;
+      const words = node.textContent!.matchAll(
+        /[A-Z]{3,}-\d\d\b|[\p{L}\d.]{2,}/gu,
+      );
+      for (const { 0: word, index } of words) {
+        const lastIndex = index + word.length - 1;
+        if (getLineTop(node, lastIndex) - getLineTop(node, index) > 4) {
+          brokenWords.push(word);
+        }
+      }
+    }
+    return brokenWords;
+  });
+}
+
+/** Returns the app's own texts that end in an ellipsis. A subject may do so. */
+export async function findTruncatedTranslations(page: Page): Promise<string[]> {
+  const truncatedTexts = await page.evaluate(() =>
+    [...document.body.querySelectorAll("*")]
+      .filter(
+        (element) =>
+          getComputedStyle(element).textOverflow === "ellipsis" &&
+          (element.scrollWidth > element.clientWidth + 1 ||
+            element.scrollHeight > element.clientHeight + 4),
+      )
+      .map((element) => element.textContent.replaceAll("\u00ad", "")),
+  );
+  return truncatedTexts.filter((text) => TRANSLATED_TEXTS.has(text));
+}
+
+export async function findAccessViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withRules(ACCESS_RULES)
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id} ${html} ${failureSummary}`),
+  );
 }

@@ -1,4 +1,6 @@
-import type { BrowserContext, Page } from "@playwright/test";
+import type { BrowserContext, CDPSession, Page } from "@playwright/test";
+
+import { layout } from "../../../apps/app/lib/theme/layout";
 
 declare global {
   interface Window {
@@ -8,6 +10,11 @@ declare global {
 
 const IDLE_FRAME_COUNT = 5;
 const MIN_GATED_DELAY_MS = 4000;
+const PORTRAIT_SAFE_AREA = { top: 24, right: 0, bottom: 20, left: 0 };
+
+export type SafeArea = typeof PORTRAIT_SAFE_AREA;
+
+const sessions = new WeakMap<Page, CDPSession>();
 
 /** Resolves when the DOM is unchanged for IDLE_FRAME_COUNT frames. */
 export async function waitForStableLayout(page: Page): Promise<void> {
@@ -27,45 +34,55 @@ export async function waitForStableLayout(page: Page): Promise<void> {
   }, IDLE_FRAME_COUNT);
 }
 
-/** Emulates the system text size. Icons and avatar initials do not scale. */
+/** Emulates the system text size. Avatar initials do not scale. */
 export async function setTextScale(page: Page, scale: number): Promise<void> {
-  await page.evaluate((factor) => {
-    const sheet = new CSSStyleSheet();
-    document.adoptedStyleSheets = [sheet];
-    if (factor === 1) return;
+  const iconScale = Math.min(scale, layout.maxIconScale);
+  await page.evaluate(
+    ({ textFactor, iconFactor }) => {
+      const sheet = new CSSStyleSheet();
+      document.adoptedStyleSheets = [sheet];
+      if (textFactor === 1) return;
 
-    function isScalable(element: Element): boolean {
-      if (element.matches("input, textarea")) return true;
-      const isIconOrInitials =
-        element.closest("[aria-hidden=true]") &&
-        /^(\p{Private_Use}|\p{Lu}{1,2})$/u.test(element.textContent);
-      const nodes = [...element.childNodes];
-      return !isIconOrInitials && nodes.some((node) => node instanceof Text);
-    }
+      function isScalable(element: Element): boolean {
+        if (element.matches("input, textarea")) return true;
+        const isInitials =
+          element.closest("[aria-hidden=true]") &&
+          /^\p{Lu}{1,2}$/u.test(element.textContent);
+        const nodes = [...element.childNodes];
+        return !isInitials && nodes.some((node) => node instanceof Text);
+      }
 
-    const elements = [...document.body.querySelectorAll("*")].filter(
-      isScalable,
-    );
-    const rules = elements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      const metrics = `${fontSize}/${lineHeight}`;
-      element.setAttribute("data-font-metrics", metrics);
-      return `[data-font-metrics="${metrics}"] {
+      const elements = [...document.body.querySelectorAll("*")].filter(
+        isScalable,
+      );
+      const rules = elements.map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const isIcon = /^\p{Private_Use}$/u.test(element.textContent);
+        const factor = isIcon ? iconFactor : textFactor;
+        const metrics = `${fontSize}/${lineHeight}/${factor}`;
+        element.setAttribute("data-font-metrics", metrics);
+        return `[data-font-metrics="${metrics}"] {
         font-size: calc(${fontSize} * ${factor}) !important;
         line-height: calc(${lineHeight} * ${factor}) !important;
       }`;
-    });
-    sheet.replaceSync([...new Set(rules)].join("\n"));
-  }, scale);
+      });
+      sheet.replaceSync([...new Set(rules)].join("\n"));
+    },
+    { textFactor: scale, iconFactor: iconScale },
+  );
   await waitForStableLayout(page);
 }
 
 /** Reserves the space of a status bar and a home indicator. */
-export async function emulateSafeArea(page: Page): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send("Emulation.setSafeAreaInsetsOverride", {
-    insets: { top: 24, bottom: 20 },
-  });
+export async function emulateSafeArea(
+  page: Page,
+  insets = PORTRAIT_SAFE_AREA,
+): Promise<void> {
+  // The override lasts as long as its session, so a page keeps one.
+  const session =
+    sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
 }
 
 /** Lets `withTimersPaused` defer long timers, such as a toast's timeout. */
