@@ -65,6 +65,20 @@ test("probes less often as an outage lasts", async () => {
   expect(probeServer).toHaveBeenCalledTimes(5);
 });
 
+test("probes soon again after the network changes", async () => {
+  const { monitor, network, probeServer, failRequest } = startMonitor();
+  await failRequest("no_connection");
+  await jest.advanceTimersByTimeAsync(60_000);
+  network.setOnline(false);
+
+  network.setOnline(true);
+  await failRequest("no_connection");
+  probeServer.mockResolvedValue({});
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(monitor.isOffline()).toBe(false);
+});
+
 test("stops probing when it is stopped", async () => {
   const { stop, probeServer, failRequest } = startMonitor();
   await failRequest("no_connection");

@@ -46,6 +46,11 @@ export function createConnectivityMonitor(
     changes.emit(wasOffline);
   }
 
+  function resetReachability(): void {
+    probeDelayMs = FIRST_PROBE_DELAY_MS;
+    setServerReachable(true);
+  }
+
   function scheduleProbe(): void {
     if (!isStarted || probeTimer !== undefined) return;
     probeTimer = setTimeout(() => {
@@ -72,8 +77,7 @@ export function createConnectivityMonitor(
     try {
       const result = await request();
       // A probe does not reset the delay: it can pass while the database is down.
-      probeDelayMs = FIRST_PROBE_DELAY_MS;
-      setServerReachable(true);
+      resetReachability();
       return result;
     } catch (error) {
       recordFailure(error);
@@ -85,7 +89,7 @@ export function createConnectivityMonitor(
     isStarted = true;
     wasOffline = isOffline();
     // What was known about the server does not hold on another network.
-    const unsubscribe = network.subscribe(() => setServerReachable(true));
+    const unsubscribe = network.subscribe(resetReachability);
     return () => {
       isStarted = false;
       cancelProbe();
