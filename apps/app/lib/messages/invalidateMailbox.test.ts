@@ -1,7 +1,12 @@
+import { QueryObserver } from "@tanstack/react-query";
+
 import { MAILBOX_ID } from "../../test/mailFixtures";
 import type { Mailbox } from "../api/generated/schema";
 import { createQueryClient } from "../query/queryClient";
-import { invalidateMailboxesWithNewPost } from "./invalidateMailbox";
+import {
+  invalidateMailbox,
+  invalidateMailboxesWithNewPost,
+} from "./invalidateMailbox";
 import { messageKeys } from "./messageKeys";
 
 const listKey = messageKeys.list(MAILBOX_ID, {
@@ -38,3 +43,21 @@ test.each([
     expect(queryClient.getQueryState(listKey)?.isInvalidated).toBe(expected);
   },
 );
+
+test("a list that is loading for the first time is fetched again", async () => {
+  const queryClient = createQueryClient();
+  const queryFn = jest
+    .fn<Promise<string>, []>()
+    .mockResolvedValueOnce("before the change")
+    .mockResolvedValueOnce("after the change");
+  const observer = new QueryObserver(queryClient, {
+    queryKey: listKey,
+    queryFn,
+  });
+  const unsubscribe = observer.subscribe(jest.fn());
+
+  await invalidateMailbox(queryClient, MAILBOX_ID);
+  unsubscribe();
+
+  expect(queryClient.getQueryData(listKey)).toBe("after the change");
+});

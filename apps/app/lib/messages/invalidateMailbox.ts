@@ -20,8 +20,16 @@ export async function invalidateMailbox(
   queryClient: QueryClient,
   mailboxId: string,
 ): Promise<void> {
+  const queryKey = messageKeys.all(mailboxId);
+  // An invalidation restarts a request only if the query has data. Otherwise
+  // it would accept the response in flight, which can predate the change.
+  void queryClient.cancelQueries({
+    queryKey,
+    type: "active",
+    predicate: ({ state }) => state.data === undefined,
+  });
   await Promise.all([
-    queryClient.invalidateQueries({ queryKey: messageKeys.all(mailboxId) }),
+    queryClient.invalidateQueries({ queryKey }),
     invalidateUnreadCounts(queryClient, mailboxId),
   ]);
 }
