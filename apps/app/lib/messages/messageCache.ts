@@ -1,10 +1,15 @@
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  type QueryKey,
+  replaceEqualDeep,
+} from "@tanstack/react-query";
 
 import type {
   Message,
   MessageHeader,
   UpcomingItem,
 } from "../api/generated/schema";
+import { updateQueryData } from "../query/updateQueryData";
 import { compareHeaders, type ListData } from "./listData";
 import { messageKeys } from "./messageKeys";
 
@@ -87,4 +92,30 @@ export function getCachedHeaders(
     headers.set(header.id, { ...header, excerpt: undefined });
   }
   return [...headers.values()].sort(compareHeaders);
+}
+
+/**
+ * Copies the folder and flag from fetched `headers` to the cached details. An
+ * action on a detail rolls back to its fields, and offline it cannot refetch.
+ */
+export function updateCachedDetails(
+  queryClient: QueryClient,
+  headers: MessageHeader[],
+): void {
+  for (const header of headers) {
+    const queryKey = messageKeys.detail(header.mailboxId, header.id);
+    const message = queryClient.getQueryData<Message>(queryKey);
+    if (!message) continue;
+    const { folderId, trashedAt, restoreFolderId, flagged } = header;
+    const updatedMessage = replaceEqualDeep(message, {
+      ...message,
+      folderId,
+      trashedAt,
+      restoreFolderId,
+      flagged,
+    });
+    // Every write is persisted, so an unchanged message is skipped.
+    if (updatedMessage === message) continue;
+    updateQueryData<Message>(queryClient, queryKey, () => updatedMessage);
+  }
 }
