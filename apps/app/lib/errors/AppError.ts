@@ -13,6 +13,8 @@ type ClientErrorCode =
   | "picker_failed"
   | "push_failed"
   | "file_missing"
+  | "file_password_wrong"
+  | "attachment_limit_exceeded"
   | "send_interrupted"
   | "link_failed"
   | "message_not_cached"

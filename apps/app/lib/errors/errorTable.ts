@@ -54,6 +54,11 @@ export const ERROR_TABLE: Record<AppErrorCode, ErrorEntry> = {
   share_failed: { supportCode: "FILE-09", nextStep: "retry" },
   picker_failed: { supportCode: "FILE-10", nextStep: "retry" },
   file_missing: { supportCode: "FILE-11", nextStep: "contactSupport" },
+  file_password_wrong: { supportCode: "FILE-12", nextStep: "retry" },
+  attachment_limit_exceeded: {
+    supportCode: "FILE-13",
+    nextStep: "contactSupport",
+  },
   no_writable_calendar: { supportCode: "CAL-01", nextStep: "retry" },
   calendar_failed: { supportCode: "CAL-02", nextStep: "retry" },
   validation_failed: { supportCode: "REQUEST-01", nextStep: "contactSupport" },

@@ -1,22 +1,26 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Dialog } from "../components";
+import { Button, Dialog, Text } from "../components";
+import { ERROR_TABLE } from "../errors/errorTable";
 import { showInbox } from "../navigation/showInbox";
 import { useUserScope } from "../session";
+import { useOpenSupport } from "../support/supportContext";
 import type { ActiveMailbox } from "./mailboxStore";
 import { useDeleteMailboxData } from "./useDeleteMailboxData";
 import { useMailboxStore } from "./useMailboxStore";
 import { watchMailboxAccess } from "./watchMailboxAccess";
 
 const MAX_LISTED_NAMES = 3;
+const SUPPORT_CODE = ERROR_TABLE.mailbox_not_found.supportCode;
 
 /** Leaves and deletes each mailbox whose grant has ended, and explains why. */
 export function RevokedAccessDialog(): ReactElement {
-  const { t } = useTranslation(["mailboxes", "common"]);
+  const { t } = useTranslation(["mailboxes", "common", "session"]);
   const { user, queryClient } = useUserScope();
   const mailboxStore = useMailboxStore();
   const deleteMailboxData = useDeleteMailboxData();
+  const openSupport = useOpenSupport();
   const [ownerNames, setOwnerNames] = useState<string[]>([]);
 
   const handleRevoked = useEffectEvent(({ id, ownerName }: ActiveMailbox) => {
@@ -46,6 +50,11 @@ export function RevokedAccessDialog(): ReactElement {
     setOwnerNames([]);
   }
 
+  function contactSupport(): void {
+    closeDialog();
+    openSupport(SUPPORT_CODE);
+  }
+
   return (
     <Dialog
       visible={ownerNames.length > 0}
@@ -59,7 +68,20 @@ export function RevokedAccessDialog(): ReactElement {
             ? t("revoked.manyOwners", { total: ownerNames.length })
             : ownerNames.join(", "),
       })}
-      actions={<Button label={t("common:ok")} onPress={closeDialog} />}
-    />
+      actions={
+        <>
+          <Button label={t("common:ok")} onPress={closeDialog} />
+          <Button
+            variant="text"
+            label={t("session:support.contact")}
+            onPress={contactSupport}
+          />
+        </>
+      }
+    >
+      <Text selectable variant="caption" weight="medium" color="textSecondary">
+        {t("common:errorCode", { code: SUPPORT_CODE })}
+      </Text>
+    </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from "../../api/generated/limits";
+import type { AppErrorCode } from "../../errors/AppError";
 
 export type RefusalReason =
   | "tooMany"
@@ -8,6 +9,17 @@ export type RefusalReason =
   | "typeNotAllowed"
   | "passwordProtected"
   | "unreadable";
+
+/** A refusal by the app has the same code as the server's for that file. */
+export const REFUSAL_ERROR_CODES: Record<RefusalReason, AppErrorCode> = {
+  tooMany: "attachment_limit_exceeded",
+  empty: "attachment_empty",
+  tooLarge: "attachment_too_large",
+  totalTooLarge: "attachment_limit_exceeded",
+  typeNotAllowed: "attachment_type_not_allowed",
+  passwordProtected: "attachment_password_protected",
+  unreadable: "picker_failed",
+};
 
 export interface Refusal {
   fileName: string;

@@ -158,6 +158,14 @@ export const errors: typeof english = {
     title: "En fil findes ikke længere på denne enhed",
     message: "Fjern den, og tilføj den igen.",
   },
+  file_password_wrong: {
+    title: "Adgangskoden er forkert",
+    message: "Prøv igen.",
+  },
+  attachment_limit_exceeded: {
+    title: "Der er ikke plads til filen i beskeden",
+    message: "Fjern en anden fil, eller send den i en ny besked.",
+  },
   no_writable_calendar: {
     title: "Enheden har ingen kalender at tilføje til",
     message: "Opret en kalender i din kalenderapp, og prøv igen.",

@@ -155,6 +155,14 @@ export const errors = {
     title: "A file is no longer on this device",
     message: "Remove it, and add it again.",
   },
+  file_password_wrong: {
+    title: "That is not the right password",
+    message: "Try again.",
+  },
+  attachment_limit_exceeded: {
+    title: "The message has no room for this file",
+    message: "Remove another file, or send it in a new message.",
+  },
   no_writable_calendar: {
     title: "This device has no calendar to add to",
     message: "Set up a calendar in your calendar app, and try again.",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, StatusView, TextField } from "../../components";
+import { AppError, describeError } from "../../errors";
 import { spacing } from "../../theme";
 
 interface PasswordFormProps {
@@ -15,7 +16,7 @@ export function PasswordForm({
   wasRejected,
   onSubmit,
 }: PasswordFormProps): ReactElement {
-  const { t } = useTranslation("attachments");
+  const { t } = useTranslation(["attachments", "common"]);
   const [password, setPassword] = useState("");
   const [error, setError] = useState<"wrong" | "missing" | null>(
     wasRejected ? "wrong" : null,
@@ -24,6 +25,15 @@ export function PasswordForm({
   function submitPassword(): void {
     if (password === "") setError("missing");
     else onSubmit(password);
+  }
+
+  function getErrorText(): string | undefined {
+    if (error === null) return undefined;
+    if (error === "missing") return t("password.missing");
+    const { title, message, supportCode } = describeError(
+      new AppError("file_password_wrong"),
+    );
+    return `${title}. ${message}\n${t("common:errorCode", { code: supportCode })}`;
   }
 
   return (
@@ -41,7 +51,7 @@ export function PasswordForm({
           autoCorrect={false}
           returnKeyType="go"
           label={t("password.label")}
-          error={error ? t(`password.${error}`) : undefined}
+          error={getErrorText()}
           value={password}
           onChangeText={setPassword}
           onSubmitEditing={submitPassword}
