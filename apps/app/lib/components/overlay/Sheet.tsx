@@ -2,9 +2,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { ReduceMotion, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, layout, radii, spacing, springs } from "../../theme";
@@ -12,7 +11,6 @@ import { ModalLayer } from "./ModalLayer";
 import { ModalTitle } from "./ModalTitle";
 
 const FULL_HEIGHT = ["100%"];
-const NO_ANIMATION = { duration: 1 };
 
 interface SheetProps {
   visible: boolean;
@@ -33,7 +31,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const [frameHeight, setFrameHeight] = useState<number>();
   if (!visible) return null;
 
   return (
@@ -41,6 +39,9 @@ export function Sheet({
       <View
         role="dialog"
         aria-label={title}
+        onLayout={({ nativeEvent }) =>
+          setFrameHeight(nativeEvent.layout.height)
+        }
         style={[styles.frame, { marginTop: insets.top + layout.touchTarget }]}
       >
         <BottomSheet
@@ -50,11 +51,11 @@ export function Sheet({
           accessibilityLabel={null}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          // With its own reduced motion the library ignores a later resize, which
-          // can leave the sheet off screen.
-          overrideReduceMotion={ReduceMotion.Never}
-          animationConfigs={isMotionReduced ? NO_ANIMATION : springs.gentle}
+          animationConfigs={springs.gentle}
           enableDynamicSizing={!fullHeight}
+          // After a resize the library ignores a position of exactly 0, which
+          // would leave a tall sheet off screen.
+          maxDynamicContentSize={frameHeight && frameHeight - 1}
           snapPoints={fullHeight ? FULL_HEIGHT : undefined}
           enablePanDownToClose
           onClose={onClose}
