@@ -129,7 +129,11 @@ test("pdf-password", async ({ app, capture, page, person, text }) => {
   await capture("prompt", app.findText(password.title));
   await page.getByLabel(password.label, { exact: true }).fill("wrong");
   await app.press(password.submit);
-  await capture("wrong", app.findText(password.wrong), SCROLLED);
+  await capture(
+    "wrong",
+    app.findText(text.errors.file_password_wrong.title),
+    SCROLLED,
+  );
   await page.getByLabel(password.label, { exact: true }).fill("kuvert");
   await app.press(password.submit);
   await capture("opened", app.findText(text.attachments.page));

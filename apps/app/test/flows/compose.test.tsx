@@ -187,6 +187,19 @@ test("a denied camera gets an explanation and the link to settings", async () =>
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
+test("a draft that the device cannot store is not called saved", async () => {
+  await app.signIn();
+  await pressButton("Write");
+  jest.spyOn(app.storage.keyValues, "setItem").mockImplementation(() => {
+    throw new Error("No space left on the device.");
+  });
+
+  await typeText("Subject", "Appeal");
+
+  await screen.findByText("Error code DEVICE-03");
+  expect(screen.queryByText("Draft saved")).toBeNull();
+});
+
 test("every control of the form and the directory has a role and a label", async () => {
   await app.signIn();
   await writeMessage();

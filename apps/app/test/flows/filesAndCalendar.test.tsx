@@ -61,7 +61,7 @@ test("asks for a PDF's password until it is right", async () => {
   await openFile(`${TWO_PAGE_PDF} /Encrypt`);
 
   await submitPassword("wrong");
-  await screen.findByText(/not the right password/);
+  await screen.findByText(/not the right password.*FILE-12/s);
   await submitPassword(FAKE_PDF_PASSWORD);
 
   expect(await screen.findByText("Page 1 of 2")).toBeVisible();

@@ -27,7 +27,6 @@ export const attachments: typeof english = {
       "Skriv adgangskoden fra den person eller myndighed, der har lavet filen.",
     label: "Adgangskode",
     missing: "Skriv adgangskoden.",
-    wrong: "Adgangskoden er forkert. Prøv igen.",
     submit: "Åbn",
   },
 };

@@ -25,7 +25,6 @@ export const attachments = {
     message: "Enter the password from the person or authority that made it.",
     label: "Password",
     missing: "Enter the password.",
-    wrong: "That is not the right password. Try again.",
     submit: "Open",
   },
 };
