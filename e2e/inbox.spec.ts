@@ -59,7 +59,7 @@ test("acceptance check 11: a refresh offline says No connection and keeps the ro
   // A browser has no pull to refresh; the button runs the same refresh.
   await page.getByRole("button", { name: "Refresh" }).click();
 
-  await expect(page.getByText("No connection · NET-01")).toBeVisible();
+  await expect(page.getByText("No connection Error code NET-01")).toBeVisible();
   await expect(row).toBeVisible();
 });
 

@@ -95,7 +95,7 @@ export function findBrokenWords(page: Page): Promise<string[]> {
       // A table sizes its columns by a text scale that a browser does not report.
       if (node.parentElement?.closest("[role=cell]")) continue;
       const words = node.textContent!.matchAll(
-        /[A-Z]{3,}-\d\d\b|[\p{L}\d.]{2,}/gu,
+        /[A-Z]{3,}-\u2060?\d\d\b|[\p{L}\d.]{2,}/gu,
       );
       for (const { 0: word, index } of words) {
         const lastIndex = index + word.length - 1;

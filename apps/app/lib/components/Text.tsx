@@ -5,7 +5,7 @@ import {
 } from "react-native";
 
 import { useIsNarrow } from "../hooks";
-import { addBreakOpportunities, hyphenateLongWords } from "../text/lineBreaks";
+import { addLineBreakHints, hyphenateLongWords } from "../text/lineBreaks";
 import {
   type ColorName,
   fontFamilies,
@@ -27,7 +27,7 @@ function getLineBreakProps(
   { children, selectable }: NativeTextProps,
   fontSize: number,
 ): NativeTextProps {
-  const addBreaks = selectable ? hyphenateLongWords : addBreakOpportunities;
+  const addBreaks = selectable ? hyphenateLongWords : addLineBreakHints;
   const renderChild = (child: ReactNode): ReactNode =>
     typeof child === "string" ? addBreaks(child, fontSize) : child;
   return {

@@ -1,4 +1,4 @@
-import { addBreakOpportunities, hyphenateLongWords } from "./lineBreaks";
+import { addLineBreakHints, hyphenateLongWords } from "./lineBreaks";
 
 const FONT_SIZE = 16;
 
@@ -33,7 +33,7 @@ describe("hyphenateLongWords", () => {
   });
 });
 
-describe("addBreakOpportunities", () => {
+describe("addLineBreakHints", () => {
   test.each([
     ["Certificate of registration.pdf", "Certificate of registration|.pdf"],
     ["ejendomsvurdering.pdf", "ejen~doms~vur~de~ring|.pdf"],
@@ -41,6 +41,12 @@ describe("addBreakOpportunities", () => {
     ["Kort.pdf", "Kort.pdf"],
     ["1.234.567.890,00", "1.234.567.890,00"],
   ])("breaks %s as %s", (text, expected) => {
-    expect(showBreaks(addBreakOpportunities(text, FONT_SIZE))).toBe(expected);
+    expect(showBreaks(addLineBreakHints(text, FONT_SIZE))).toBe(expected);
+  });
+
+  test("keeps a support code on one line", () => {
+    expect(addLineBreakHints("Code NET-01", FONT_SIZE)).toBe(
+      "Code NET-\u206001",
+    );
   });
 });

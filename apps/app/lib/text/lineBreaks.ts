@@ -4,6 +4,8 @@ import { hyphenateSync } from "hyphen/da";
 const LINE_CAPACITY = 240;
 const PUNCTUATED_WORD = /^[("“„']?[\p{L}-]+[)"”'.,:;!?]*$/u;
 const NAME_SEPARATOR = /[._@/]\p{L}/gu;
+const SUPPORT_CODE_PREFIX = /\b[A-Z]+-(?=\d\d\b)/g;
+const WORD_JOINER = "\u2060";
 const ZERO_WIDTH_SPACE = "\u200b";
 
 function mapLongTokens(
@@ -26,9 +28,13 @@ export function hyphenateLongWords(text: string, fontSize: number): string {
   );
 }
 
-/** Also breaks file names and addresses, so not for text that can be copied. */
-export function addBreakOpportunities(text: string, fontSize: number): string {
-  return mapLongTokens(text, fontSize, (token) =>
+/**
+ * Also breaks file names and addresses, and keeps a support code on one line.
+ * Not for text that can be copied.
+ */
+export function addLineBreakHints(text: string, fontSize: number): string {
+  const joinedText = text.replace(SUPPORT_CODE_PREFIX, `$&${WORD_JOINER}`);
+  return mapLongTokens(joinedText, fontSize, (token) =>
     token
       .replace(NAME_SEPARATOR, `${ZERO_WIDTH_SPACE}$&`)
       .split(ZERO_WIDTH_SPACE)
