@@ -36,13 +36,14 @@ export function createApp(context: Context): Express {
     next();
   });
 
+  // The busiest come first: leaving a router takes a turn of the event loop.
+  app.use(createIntegrationRouter(context));
   app.use(createMessagesRouter(context));
   app.use(createMailboxesRouter(context));
   app.use(createFoldersRouter(context));
   app.use(createAttachmentsRouter(context));
   app.use(createAuthRouter(context));
   app.use(createDevicesRouter(context));
-  app.use(createIntegrationRouter(context));
   app.use(createAuthoritiesRouter(context));
   app.use("/portal", createPortalRouter(context));
   app.use(createHealthRouter(context));

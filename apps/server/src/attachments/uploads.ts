@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Upload } from "../api/attachments/schemas.js";
 import type { Viewer } from "../auth/access.js";
 import type { Context } from "../context.js";
@@ -26,7 +28,8 @@ export async function storeUpload(
   bytes: Buffer,
 ): Promise<Upload> {
   const type = await detectAllowedType(bytes);
-  const file = {
+  const upload = {
+    id: randomUUID(),
     fileName: ensureExtension(sanitizeFileName(fileName), type),
     mimeType: type.mime,
     sizeBytes: bytes.length,
@@ -36,16 +39,11 @@ export async function storeUpload(
     uploaderUserId: uploader.userId,
     createdAt: context.getCurrentTime(),
   };
-  const [attachment] = await context.db
-    .transaction()
-    .execute(async (transaction) => {
-      const contentId = await insertContent(transaction, bytes);
-      return insertAttachments(transaction, origin, [{ ...file, contentId }]);
-    });
-  if (!attachment) {
-    throw new Error("insertAttachments returned no row for the upload.");
-  }
-  return { ...file, id: attachment.id };
+  await context.db.transaction().execute(async (transaction) => {
+    const contentId = await insertContent(transaction, bytes);
+    await insertAttachments(transaction, origin, [{ ...upload, contentId }]);
+  });
+  return upload;
 }
 
 /** Returns the author's uploads in the order of `attachmentIds`, within the total limit. */

@@ -1,4 +1,13 @@
 const GROUP_LENGTH = 4;
+const WHITE_SPACE = [" ", "\t", "\r", "\n"];
+
+function removeWhiteSpace(text: string): string {
+  // Four searches for one character are much faster than one for the pattern.
+  const hasWhiteSpace = WHITE_SPACE.some((character) =>
+    text.includes(character),
+  );
+  return hasWhiteSpace ? text.replace(/[ \t\r\n]+/g, "") : text;
+}
 
 /** Decodes base64 piece by piece. Unlike Buffer.from, it does not skip invalid characters. */
 export class Base64Decoder {
@@ -8,7 +17,7 @@ export class Base64Decoder {
   private isValid = true;
 
   write(text: string): this {
-    const characters = this.remainder + text.replace(/[ \t\r\n]+/g, "");
+    const characters = this.remainder + removeWhiteSpace(text);
     const splitIndex =
       characters.length - (characters.length % GROUP_LENGTH || GROUP_LENGTH);
     const completeGroups = characters.slice(0, splitIndex);

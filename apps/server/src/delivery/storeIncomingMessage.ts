@@ -10,15 +10,13 @@ import type {
   RecipientType,
 } from "../db/generated/schema.js";
 import type { ReplyContext } from "../db/jsonColumns.js";
-import { insertAttachments } from "../db/repositories/attachments.js";
 import type { StoredFile } from "../db/repositories/contents.js";
 import {
   type AppointmentRow,
   insertAppointments,
   insertMessage,
 } from "../db/repositories/messageRows.js";
-import { saveSearchText } from "../db/repositories/searchTexts.js";
-import { enqueueJob } from "../jobs/queue.js";
+import { createJob } from "../jobs/queue.js";
 import { LIMITS } from "../limits.js";
 import { getReminderTime } from "../push/reminderTime.js";
 import { truncateText } from "../text/characters.js";
@@ -62,7 +60,6 @@ export async function storeIncomingMessage(
     .sort(
       (first, second) => first.startsAt.getTime() - second.startsAt.getTime(),
     );
-  const origin = { mailboxId, uploaderUserId: null, createdAt: receivedAt };
   const hasVisiblePdf = message.files.some(isVisiblePdf);
 
   await insertMessage(transaction, {
@@ -103,17 +100,11 @@ export async function storeIncomingMessage(
       forwardNote: forward?.note ?? null,
       originalReceivedAt: forward?.originalReceivedAt ?? null,
     },
-    attachments: await insertAttachments(transaction, origin, message.files),
+    attachments: message.files.map((file) => ({ ...file, id: randomUUID() })),
+    jobs: [
+      ...(hasVisiblePdf ? [createJob("extractText", { messageId: id })] : []),
+      createJob("notifyRecipients", { messageId: id }),
+    ],
   });
   await insertAppointments(transaction, mailboxId, id, appointments);
-  await saveSearchText(transaction, id, {
-    subject: message.fullSubject,
-    correspondentName: sender.name,
-    texts: [message.body, forward?.note ?? ""],
-  });
-
-  if (hasVisiblePdf) {
-    await enqueueJob(transaction, "extractText", { messageId: id });
-  }
-  await enqueueJob(transaction, "notifyRecipients", { messageId: id });
 }

@@ -1,19 +1,13 @@
-import { buffer } from "node:stream/consumers";
-
 import { isVisiblePdf } from "../attachments/pdf.js";
 import type { Context } from "../context.js";
-import { selectVisibleAttachments } from "../db/repositories/attachments.js";
-import { readContent, type StoredFile } from "../db/repositories/contents.js";
+import { readWholeContent } from "../db/repositories/contents.js";
 import {
-  findExtractedText,
+  type AttachmentWithText,
+  findMessageText,
   saveExtractedBody,
   saveExtractedText,
+  selectAttachmentsWithText,
 } from "../db/repositories/extractedTexts.js";
-import {
-  findMessageRow,
-  getCorrespondentName,
-  type MessageRow,
-} from "../db/repositories/messageRows.js";
 import { saveSearchText } from "../db/repositories/searchTexts.js";
 import { BYTES_PER_MEGABYTE } from "../limits.js";
 import { createPdfExtractor } from "./pdf/pdfExtractor.js";
@@ -27,12 +21,11 @@ const extractPdfText = createPdfExtractor({
 
 async function getPdfText(
   { db, logger }: Context,
-  file: StoredFile,
+  file: AttachmentWithText,
 ): Promise<string> {
-  const cachedText = await findExtractedText(db, file.contentId);
-  if (cachedText !== null) return cachedText;
+  if (file.extractedText !== null) return file.extractedText;
   if (file.sizeBytes > PDF_MAX_BYTES) return "";
-  const text = await extractPdfText(await buffer(readContent(db, file)));
+  const text = await extractPdfText(await readWholeContent(db, file));
   if (text === null) {
     logger.warn(
       { contentId: file.contentId },
@@ -44,32 +37,14 @@ async function getPdfText(
   return text;
 }
 
-function saveTexts(
-  context: Context,
-  message: MessageRow,
-  body: string,
-  attachmentTexts: string[],
-): Promise<void> {
-  return context.db.transaction().execute(async (transaction) => {
-    await saveSearchText(transaction, message.id, {
-      subject: message.fullSubject,
-      correspondentName: getCorrespondentName(message),
-      texts: [body, message.forwardNote ?? "", ...attachmentTexts],
-    });
-    if (message.bodyFormat === "pdf") {
-      await saveExtractedBody(transaction, message.id, body);
-    }
-  });
-}
-
 /** Makes a message's PDFs searchable. The first main PDF is the body of a PDF letter. */
 export async function extractText(
   context: Context,
   messageId: string,
 ): Promise<void> {
-  const message = await findMessageRow(context.db, messageId);
+  const message = await findMessageText(context.db, messageId);
   if (!message) return;
-  const attachments = await selectVisibleAttachments(context.db, messageId);
+  const attachments = await selectAttachmentsWithText(context.db, messageId);
   const pdfs = attachments.filter(isVisiblePdf);
   const bodyPdf =
     message.bodyFormat === "pdf" && pdfs.find(({ role }) => role === "main");
@@ -84,6 +59,9 @@ export async function extractText(
     }
   } finally {
     // Also after a failure, so that the app does not wait for the job's retry.
-    await saveTexts(context, message, body, attachmentTexts);
+    await saveSearchText(context.db, { ...message, body }, attachmentTexts);
+    if (message.bodyFormat === "pdf") {
+      await saveExtractedBody(context.db, messageId, body);
+    }
   }
 }

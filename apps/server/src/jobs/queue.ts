@@ -1,5 +1,5 @@
 import type { Database } from "../db/database.js";
-import { insertJob } from "../db/repositories/jobs.js";
+import { buildJobInsert, type JobSpec } from "../db/repositories/jobs.js";
 
 /** A job runs at least once, so each must be idempotent. */
 export interface JobPayloads {
@@ -17,11 +17,18 @@ const JOB_PRIORITIES: Record<keyof JobPayloads, number> = {
   sendReminder: 3,
 };
 
+export function createJob<Name extends keyof JobPayloads>(
+  name: Name,
+  payload: JobPayloads[Name],
+): JobSpec {
+  return { identifier: name, payload, priority: JOB_PRIORITIES[name] };
+}
+
 /** Pass the transaction that makes the job necessary, so that both commit together. */
-export function enqueueJob<Name extends keyof JobPayloads>(
+export async function enqueueJob<Name extends keyof JobPayloads>(
   db: Database,
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  return insertJob(db, { name, payload, priority: JOB_PRIORITIES[name] });
+  await buildJobInsert([createJob(name, payload)]).execute(db);
 }

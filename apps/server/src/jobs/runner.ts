@@ -21,6 +21,8 @@ import {
 } from "./tasks.js";
 
 const RESTART_DELAY_MS = 2000;
+// Jobs that finish within this time are deleted in one commit.
+const COMPLETION_BATCH_DELAY_MS = 250;
 // One to listen for new jobs, one for the schedule.
 const EXTRA_CONNECTION_COUNT = 2;
 
@@ -40,7 +42,10 @@ function createJobLogger({ logger }: Context): Logger {
   });
 }
 
-function getRunnerOptions(context: Context): RunnerOptions {
+function getRunnerOptions(
+  context: Context,
+  completeJobBatchDelay: number,
+): RunnerOptions {
   return {
     pgPool: context.pool,
     taskList: createTaskList(context),
@@ -48,7 +53,7 @@ function getRunnerOptions(context: Context): RunnerOptions {
     noHandleSignals: true,
     // Without batching nothing awaits a job's final update: its failure is an
     // unhandled rejection, and `runOnce` can return before it.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: { worker: { completeJobBatchDelay, failJobBatchDelay: 0 } },
   };
 }
 
@@ -77,7 +82,7 @@ async function runUntilAborted(
       await unlockJobs(context.db, abandonedPoolIds);
       abandonedPoolIds.length = 0;
       const runner = await run({
-        ...getRunnerOptions(context),
+        ...getRunnerOptions(context, COMPLETION_BATCH_DELAY_MS),
         concurrency: context.config.jobConcurrency,
         parsedCronItems: createCronItems(),
         events,
@@ -126,5 +131,5 @@ export async function runDueJobs(context: Context): Promise<void> {
   for (const runTask of Object.values({ ...MINUTELY_TASKS, ...HOURLY_TASKS })) {
     await runTask(context);
   }
-  await runOnce(getRunnerOptions(context));
+  await runOnce(getRunnerOptions(context, 0));
 }

@@ -54,7 +54,7 @@ export function createTaskList(context: Context): TaskList {
     ...MINUTELY_TASKS,
     ...HOURLY_TASKS,
   }).map(([name, runTask]) => [name, () => runTask(context)]);
-  // Only enqueueJob writes payloads, so they need no validation.
+  // Only createJob writes payloads, so they need no validation.
   return { ...queuedTasks, ...Object.fromEntries(periodicTasks) };
 }
 

@@ -8,10 +8,9 @@ import {
 import { insertInboxEntry } from "../db/repositories/inboxEntries.js";
 import { updateMessages } from "../db/repositories/messageChanges.js";
 import { insertMessage } from "../db/repositories/messageRows.js";
-import { saveSearchText } from "../db/repositories/searchTexts.js";
 import { insertSendReceipt } from "../db/repositories/sendReceipts.js";
 import { createValidationError } from "../errors/ApiError.js";
-import { enqueueJob } from "../jobs/queue.js";
+import { createJob } from "../jobs/queue.js";
 import { forwardToMailbox } from "./forwardToMailbox.js";
 import { createQuote, describeOriginal } from "./originalMessage.js";
 import { createOutgoingRows, type OutgoingMessage } from "./outgoingMessage.js";
@@ -92,15 +91,10 @@ export async function sendMessage(
       quote,
     },
     attachments: files.map((file) => ({ ...file, role: "additional" })),
+    jobs: files.some(isVisiblePdf)
+      ? [createJob("extractText", { messageId })]
+      : [],
   });
-  await saveSearchText(transaction, messageId, {
-    subject,
-    correspondentName: recipient.displayName,
-    texts: [body],
-  });
-  if (files.some(isVisiblePdf)) {
-    await enqueueJob(transaction, "extractText", { messageId });
-  }
   await insertSendReceipt(transaction, {
     messageId,
     mailboxId,

@@ -29,6 +29,17 @@ beforeEach(async () => {
   user = await createUser(server);
 });
 
+test("keeps the order and names of several files", async () => {
+  const fileNames = ['Svar, "endeligt".pdf', "NULL", "{Bilag}.pdf"];
+  const id = await deliverMessage(authority, user, {
+    files: fileNames.map((fileName) =>
+      createFile("x", { fileName, role: "additional" }),
+    ),
+  });
+  const { attachments } = await getMessage(user, id);
+  expect(attachments.map(({ fileName }) => fileName)).toEqual(fileNames);
+});
+
 describe("delivery", () => {
   test("puts the message in the Inbox under the directory's sender name", async () => {
     const id = await deliverMessage(authority, user);

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { sql } from "kysely";
 import { beforeEach, expect, test } from "vitest";
 
@@ -55,7 +57,7 @@ test("a forward does not block the purge of another copy of its files", async ()
     insertAttachments(
       db,
       { mailboxId, uploaderUserId: null, createdAt: START_TIME },
-      files,
+      files.map((file) => ({ ...file, id: randomUUID() })),
     );
   await copyFiles(server.db);
 

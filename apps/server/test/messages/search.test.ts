@@ -79,6 +79,11 @@ test("finds a sent message", async () => {
   expect(await listSubjects(user, { q: "måler" })).toEqual(["Vandmåler"]);
 });
 
+test("does not find a draft", async () => {
+  await submitMessage(user, { submitMode: "draft", subject: "Hundetegn" });
+  expect(await listSubjects(user, { q: "hundetegn" })).toEqual([]);
+});
+
 test("pages through the matches", async () => {
   const owner = await createUser(server);
   for (let index = 0; index < 10; index++) {

@@ -1,10 +1,8 @@
-import { randomUUID } from "node:crypto";
-
-import { sql } from "kysely";
+import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 
 import type { Viewer } from "../../auth/access.js";
 import type { Database } from "../database.js";
-import type { AttachmentRole } from "../generated/schema.js";
+import type { AttachmentRole, DB } from "../generated/schema.js";
 import { deleteUnusedContents, type StoredFile } from "./contents.js";
 
 interface AttachmentRow extends StoredFile {
@@ -18,7 +16,7 @@ export interface MessageAttachmentRow extends AttachmentRow {
 interface AttachmentOrigin {
   mailboxId: string;
   uploaderUserId: string | null;
-  createdAt: Date;
+  createdAt: Date | string;
 }
 
 const COLUMNS = [
@@ -29,41 +27,38 @@ const COLUMNS = [
   "sizeBytes",
 ] as const;
 
-/** Gives each file a new attachment id in the mailbox. */
-export async function insertAttachments<File extends StoredFile>(
-  db: Database,
+/** The statement's text is the same for any number of rows, so it is prepared once. */
+export function buildAttachmentInsert(
   origin: AttachmentOrigin,
-  files: File[],
-): Promise<(File & { id: string })[]> {
-  if (files.length === 0) return [];
-  const attachments = files.map((file) => ({ ...file, id: randomUUID() }));
-  const rows = attachments.map(
-    ({ id, contentId, fileName, mimeType, sizeBytes }) => ({
-      ...origin,
-      id,
-      contentId,
-      fileName,
-      mimeType,
-      sizeBytes,
-    }),
-  );
-  await db.insertInto("attachments").values(rows).execute();
-  return attachments;
+  attachments: AttachmentRow[],
+): RawBuilder<unknown> {
+  const getColumn = (name: keyof AttachmentRow): unknown[] =>
+    attachments.map((attachment) => attachment[name]);
+  return sql`
+    insert into attachments (mailbox_id, uploader_user_id, created_at, id, content_id, file_name, mime_type, size_bytes)
+    select ${origin.mailboxId}, ${origin.uploaderUserId}, ${origin.createdAt}, *
+    from unnest(${getColumn("id")}::uuid[], ${getColumn("contentId")}::uuid[], ${getColumn("fileName")}::text[],
+      ${getColumn("mimeType")}::text[], ${getColumn("sizeBytes")}::integer[])`;
 }
 
-export async function linkAttachments(
+export async function insertAttachments(
   db: Database,
+  origin: AttachmentOrigin,
+  attachments: AttachmentRow[],
+): Promise<void> {
+  await buildAttachmentInsert(origin, attachments).execute(db);
+}
+
+export function buildLinkInsert(
   messageId: string,
   attachments: MessageAttachmentRow[],
-): Promise<void> {
-  if (attachments.length === 0) return;
-  const rows = attachments.map(({ id, role }, sortOrder) => ({
-    messageId,
-    attachmentId: id,
-    role,
-    sortOrder,
-  }));
-  await db.insertInto("messageAttachments").values(rows).execute();
+): RawBuilder<unknown> {
+  const ids = attachments.map(({ id }) => id);
+  const roles = attachments.map(({ role }) => role);
+  return sql`
+    insert into message_attachments (message_id, attachment_id, role, sort_order)
+    select ${messageId}, id, role, ordinality - 1
+    from unnest(${ids}::uuid[], ${roles}::attachment_role[]) with ordinality as links (id, role)`;
 }
 
 export function findAttachment(
@@ -78,18 +73,28 @@ export function findAttachment(
 }
 
 /** The attachments that users see, in order: no technical documents. */
-export function selectVisibleAttachments(
+export function buildVisibleAttachmentsQuery(
   db: Database,
   messageId: string,
-): Promise<MessageAttachmentRow[]> {
+): SelectQueryBuilder<
+  DB,
+  "messageAttachments" | "attachments",
+  MessageAttachmentRow
+> {
   return db
     .selectFrom("messageAttachments")
     .innerJoin("attachments", "attachments.id", "attachmentId")
     .select([...COLUMNS, "role"])
     .where("messageId", "=", messageId)
     .where("role", "<>", "technical")
-    .orderBy("sortOrder")
-    .execute();
+    .orderBy("sortOrder");
+}
+
+export function selectVisibleAttachments(
+  db: Database,
+  messageId: string,
+): Promise<MessageAttachmentRow[]> {
+  return buildVisibleAttachmentsQuery(db, messageId).execute();
 }
 
 /** Those of `attachmentIds` that the viewer uploaded to this mailbox. */

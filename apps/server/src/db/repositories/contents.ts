@@ -43,12 +43,13 @@ async function readSlice(
   db: Database,
   contentId: string,
   offset: number,
+  sliceBytes: number,
 ): Promise<Buffer> {
   const position = (offset % CHUNK_BYTES) + 1;
   const { data } = await db
     .selectFrom("contentChunks")
     .select(
-      sql<string>`encode(substr(data, ${position}, ${READ_BYTES}), 'base64')`.as(
+      sql<string>`encode(substr(data, ${position}, ${sliceBytes}), 'base64')`.as(
         "data",
       ),
     )
@@ -62,10 +63,22 @@ async function readSlice(
 export async function* readContent(
   db: Database,
   { contentId, sizeBytes }: Pick<StoredFile, "contentId" | "sizeBytes">,
+  sliceBytes = READ_BYTES,
 ): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < sizeBytes; offset += READ_BYTES) {
-    yield await readSlice(db, contentId, offset);
+  for (let offset = 0; offset < sizeBytes; offset += sliceBytes) {
+    yield await readSlice(db, contentId, offset, sliceBytes);
   }
+}
+
+export async function readWholeContent(
+  db: Database,
+  file: StoredFile,
+): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of readContent(db, file, CHUNK_BYTES)) {
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
 }
 
 /**

@@ -1,16 +1,45 @@
 import type { Database } from "../database.js";
+import type { BodyFormat } from "../generated/schema.js";
+import {
+  buildVisibleAttachmentsQuery,
+  type MessageAttachmentRow,
+} from "./attachments.js";
+import type { SearchableMessage } from "./searchTexts.js";
 
-/** Null until the PDF has been read. */
-export async function findExtractedText(
+export interface AttachmentWithText extends MessageAttachmentRow {
+  /** Null until the PDF has been read. */
+  extractedText: string | null;
+}
+
+export function findMessageText(
   db: Database,
-  contentId: string,
-): Promise<string | null> {
-  const row = await db
-    .selectFrom("contents")
-    .select("extractedText")
-    .where("id", "=", contentId)
+  messageId: string,
+): Promise<(SearchableMessage & { bodyFormat: BodyFormat }) | undefined> {
+  return db
+    .selectFrom("messages")
+    .innerJoin("messageDetails", "messageId", "id")
+    .select([
+      "id",
+      "direction",
+      "senderName",
+      "recipientName",
+      "fullSubject",
+      "body",
+      "bodyFormat",
+      "forwardNote",
+    ])
+    .where("id", "=", messageId)
     .executeTakeFirst();
-  return row?.extractedText ?? null;
+}
+
+export function selectAttachmentsWithText(
+  db: Database,
+  messageId: string,
+): Promise<AttachmentWithText[]> {
+  return buildVisibleAttachmentsQuery(db, messageId)
+    .innerJoin("contents", "contents.id", "contentId")
+    .select("extractedText")
+    .execute();
 }
 
 export async function saveExtractedText(

@@ -1,15 +1,19 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { Database } from "../database.js";
 
-export async function insertJob(
-  db: Database,
-  job: { name: string; payload: object; priority: number },
-): Promise<void> {
-  await sql`select id from graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(job.payload)}, priority => ${job.priority})`.execute(
-    db,
-  );
+export interface JobSpec {
+  identifier: string;
+  payload: object;
+  priority: number;
+}
+
+/** A `select`, so it must be a statement's main query: an unread `with` part is skipped. */
+export function buildJobInsert(jobs: JobSpec[]): RawBuilder<unknown> {
+  // add_jobs would wake the workers even for an empty list.
+  if (jobs.length === 0) return sql`select`;
+  return sql`select from graphile_worker.add_jobs(array(
+    select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobs)})))`;
 }
 
 /**

@@ -7,11 +7,14 @@ import type {
   Messages,
 } from "../generated/schema.js";
 import {
+  buildAttachmentInsert,
+  buildLinkInsert,
   deleteUnusedAttachments,
-  linkAttachments,
   type MessageAttachmentRow,
 } from "./attachments.js";
 import { selectSystemFolderId } from "./folders.js";
+import { buildJobInsert, type JobSpec } from "./jobs.js";
+import { buildSearchTextUpsert } from "./searchTexts.js";
 
 export type MessageRow = Selectable<Messages> & Selectable<MessageDetails>;
 
@@ -23,7 +26,9 @@ export type AppointmentRow = Omit<
 export interface NewMessage {
   header: Omit<Insertable<Messages>, "folderId" | "hasAttachments">;
   details: Omit<Insertable<MessageDetails>, "messageId">;
+  /** New ones for an incoming message, stored ones for an outgoing message. */
   attachments: MessageAttachmentRow[];
+  jobs?: JobSpec[];
 }
 
 /** A main file of text or HTML is shown as the body instead, if there is a body. */
@@ -38,33 +43,45 @@ function isShownAsFile(
   return role !== "technical" && !isBody;
 }
 
-/** The sender of an incoming message, the recipient of an outgoing one. */
-export function getCorrespondentName(message: MessageRow): string {
-  return message.direction === "in"
-    ? message.senderName
-    : message.recipientName;
-}
-
-/** Puts an incoming message in the Inbox and an outgoing one in Sent. */
+/**
+ * Puts an incoming message in the Inbox and an outgoing one in Sent, with its
+ * search text and jobs. One statement, because round trips dominate a delivery.
+ */
 export async function insertMessage(
   transaction: Database,
-  { header, details, attachments }: NewMessage,
+  { header, details, attachments, jobs = [] }: NewMessage,
 ): Promise<void> {
+  const { id, mailboxId } = header;
+  const isIncoming = header.direction === "in";
   const folderId = selectSystemFolderId(
-    header.mailboxId,
-    header.direction === "in" ? "inbox" : "sent",
+    mailboxId,
+    isIncoming ? "inbox" : "sent",
   );
   const hasAttachments = attachments.some((file) =>
     isShownAsFile(file, details.body),
   );
+  const newAttachments = buildAttachmentInsert(
+    { mailboxId, uploaderUserId: null, createdAt: header.receivedAt },
+    isIncoming ? attachments : [],
+  );
+  const links = buildLinkInsert(id, attachments);
+  const searchText = buildSearchTextUpsert("header", { ...header, ...details });
   await transaction
     .with("header", (db) =>
-      db.insertInto("messages").values({ ...header, folderId, hasAttachments }),
+      db
+        .insertInto("messages")
+        .values({ ...header, folderId, hasAttachments })
+        .returningAll(),
     )
-    .insertInto("messageDetails")
-    .values({ ...details, messageId: header.id })
+    .with("details", (db) =>
+      db.insertInto("messageDetails").values({ ...details, messageId: id }),
+    )
+    .with("newAttachments", () => sql`(${newAttachments})`)
+    .with("links", () => sql`(${links})`)
+    .with("searchText", () => sql`(${searchText})`)
+    .selectFrom(sql`(${buildJobInsert(jobs)})`.as("jobs"))
+    .selectAll()
     .execute();
-  await linkAttachments(transaction, header.id, attachments);
 }
 
 export async function insertAppointments(

@@ -29,6 +29,8 @@ export async function selectPushRecipients(
   { messageIds, isReminder }: Notification,
   now: Date,
 ): Promise<PushRecipient[]> {
+  // The subquery hides the number of ids. Knowing it, PostgreSQL would plan the
+  // statement on every call, which takes longer than running it.
   const { rows } = await sql<PushRecipient>`
     select distinct devices.id as device_id, push_token, platform, language,
       mailboxes.owner_name as mailbox_name
@@ -42,7 +44,8 @@ export async function selectPushRecipients(
       where mailbox_id = mailboxes.id and ${isGrantActive(now)}
     ) as viewers
     join devices on devices.user_id = viewers.user_id
-    where messages.id = any(${messageIds}) and opened_at is null and trashed_at is null
+    where messages.id = any(array(select unnest(${messageIds}::uuid[])))
+      and opened_at is null and trashed_at is null
       and (viewers.access_level = 'full' or not exists (
         select from message_views where message_id = messages.id and user_id = viewers.user_id))
       and push_token is not null and blocked_at is null

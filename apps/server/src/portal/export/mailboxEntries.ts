@@ -7,11 +7,11 @@ import {
 import type { ExportFolder } from "../../db/repositories/exportIndex.js";
 import {
   findMessageRow,
-  getCorrespondentName,
   type MessageRow,
   selectAppointments,
 } from "../../db/repositories/messageRows.js";
 import { SYSTEM_FOLDER_NAMES } from "../../folders/systemFolders.js";
+import { getCorrespondentName } from "../../messages/correspondent.js";
 import { truncateText } from "../../text/characters.js";
 import { createNameAllocator } from "./entryNames.js";
 import {
