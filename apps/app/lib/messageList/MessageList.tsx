@@ -10,6 +10,7 @@ import { RefreshControl, StyleSheet, View } from "react-native";
 
 import type { MessageHeader } from "../api/generated/schema";
 import { Column, FLOATING_BUTTON_CLEARANCE } from "../components";
+import { ListCell } from "../components/ListCell";
 import { findFolder } from "../folders/findFolder";
 import { useFolders } from "../folders/queries";
 import { useCanWrite } from "../mailboxes/useActiveMailbox";
@@ -81,6 +82,7 @@ export function MessageList({
         ref={listRef}
         data={messages}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item, index }) => (
           <MessageCell
             header={item}

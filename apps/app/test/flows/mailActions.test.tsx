@@ -39,6 +39,19 @@ test("a refused flag rolls back with a coded error", async () => {
   expect(await waitForFlag(false)).toBeOnTheScreen();
 });
 
+test("a layout event that arrives after its row is deleted is ignored", async () => {
+  await signInWithLetter();
+  const { onLayout } = screen.UNSAFE_root.find(
+    ({ type, props }) => typeof type === "string" && props.index === 0,
+  ).props;
+  const event = { nativeEvent: { layout: { width: 400, height: 80 } } };
+
+  await runRowAction("Pension", "trash");
+  await screen.findByText("Letter moved to Trash");
+
+  expect(() => onLayout(event)).not.toThrow();
+});
+
 test("rapid toggles end in the last state", async () => {
   const letter = await signInWithLetter();
   const releaseResponse = app.api.holdNextResponse(CHANGE_ROUTE);
