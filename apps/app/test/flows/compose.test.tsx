@@ -54,6 +54,7 @@ test("acceptance check 6: an 11th attachment is rejected with the limit", async 
 
   await screen.findByText("You can attach at most 10 files.");
   expect(screen.getByText("Page 11.pdf")).toBeOnTheScreen();
+  expect(screen.getByText("Error code FILE-13")).toBeOnTheScreen();
   await pressButton("OK");
   expect(await screen.findByText(/^10 of 10/)).toBeOnTheScreen();
 });

@@ -3,7 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Dialog, Text } from "../../../components";
-import type { Refusal } from "../../../drafts/attachments/attachmentLimits";
+import {
+  type Refusal,
+  REFUSAL_ERROR_CODES,
+} from "../../../drafts/attachments/attachmentLimits";
+import { ERROR_TABLE } from "../../../errors/errorTable";
 import { useLimitTexts } from "./useLimitTexts";
 
 interface RefusalDialogProps {
@@ -31,6 +35,11 @@ export function RefusalDialog({
         <View key={index} accessible>
           <Text weight="semibold">{fileName}</Text>
           <Text color="textSecondary">{t(`refusal.${reason}`, limits)}</Text>
+          <Text variant="caption" weight="medium" color="textSecondary">
+            {t("common:errorCode", {
+              code: ERROR_TABLE[REFUSAL_ERROR_CODES[reason]].supportCode,
+            })}
+          </Text>
         </View>
       ))}
     </Dialog>
