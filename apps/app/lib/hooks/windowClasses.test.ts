@@ -13,6 +13,12 @@ test.each([
   },
 );
 
+test("large text replaces the sidebar with the tab bar", () => {
+  expect(getLayoutSize({ width: 1180, height: 820, fontScale: 2 })).toBe(
+    "twoPane",
+  );
+});
+
 test.each([
   [320, 1, true],
   [390, 1, false],

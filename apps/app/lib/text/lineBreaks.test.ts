@@ -35,7 +35,7 @@ describe("hyphenateLongWords", () => {
 
 describe("addLineBreakHints", () => {
   test.each([
-    ["Certificate of registration.pdf", "Certificate of registration|.pdf"],
+    ["Before your examination.pdf", "Before your examination|.pdf"],
     ["ejendomsvurdering.pdf", "ejen~doms~vur~de~ring|.pdf"],
     ["bilag_til_afgørelse.pdf", "bilag|_til|_afgørelse|.pdf"],
     ["Kort.pdf", "Kort.pdf"],

@@ -2,11 +2,18 @@ import { hyphenateSync } from "hyphen/da";
 
 /** Letters times font size on a line, at 320 points and 200% text size. */
 const LINE_CAPACITY = 240;
+/** Keeps the short parts of a long name whole. */
+const MIN_HYPHENATED_LENGTH = 12;
 const PUNCTUATED_WORD = /^[("“„']?[\p{L}-]+[)"”'.,:;!?]*$/u;
 const NAME_SEPARATOR = /[._@/]\p{L}/gu;
 const SUPPORT_CODE_PREFIX = /\b[A-Z]+-(?=\d\d\b)/g;
 const WORD_JOINER = "\u2060";
 const ZERO_WIDTH_SPACE = "\u200b";
+
+function hyphenateWord(token: string): string {
+  if (!PUNCTUATED_WORD.test(token)) return token;
+  return hyphenateSync(token, { minWordLength: MIN_HYPHENATED_LENGTH });
+}
 
 function mapLongTokens(
   text: string,
@@ -23,9 +30,7 @@ function mapLongTokens(
  * in either app language. Addresses and numbers stay unchanged for copying.
  */
 export function hyphenateLongWords(text: string, fontSize: number): string {
-  return mapLongTokens(text, fontSize, (token) =>
-    PUNCTUATED_WORD.test(token) ? hyphenateSync(token) : token,
-  );
+  return mapLongTokens(text, fontSize, hyphenateWord);
 }
 
 /**
@@ -38,7 +43,7 @@ export function addLineBreakHints(text: string, fontSize: number): string {
     token
       .replace(NAME_SEPARATOR, `${ZERO_WIDTH_SPACE}$&`)
       .split(ZERO_WIDTH_SPACE)
-      .map((part) => hyphenateLongWords(part, fontSize))
+      .map(hyphenateWord)
       .join(ZERO_WIDTH_SPACE),
   );
 }
