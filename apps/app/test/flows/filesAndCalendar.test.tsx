@@ -61,11 +61,7 @@ test("asks for a PDF's password until it is right", async () => {
   await openFile(`${TWO_PAGE_PDF} /Encrypt`);
 
   await submitPassword("wrong");
-<<<<<<< Updated upstream
   await screen.findByText(/not the right password.*FILE-12/s);
-=======
-  await screen.findByText(/not the right password.*Error code FILE-12/);
->>>>>>> Stashed changes
   await submitPassword(FAKE_PDF_PASSWORD);
 
   expect(await screen.findByText("Page 1 of 2")).toBeVisible();
