@@ -19,6 +19,7 @@ export { IconButton } from "./IconButton";
 export { IconTile } from "./IconTile";
 export { BrandMark } from "./illustrations/BrandMark";
 export { IconCircle } from "./illustrations/IconCircle";
+export { ListCell } from "./ListCell";
 export { ListRow } from "./ListRow";
 export { ConfirmDialog } from "./overlay/ConfirmDialog";
 export { Dialog } from "./overlay/Dialog";

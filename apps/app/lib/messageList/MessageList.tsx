@@ -9,8 +9,7 @@ import {
 import { RefreshControl, StyleSheet, View } from "react-native";
 
 import type { MessageHeader } from "../api/generated/schema";
-import { Column, FLOATING_BUTTON_CLEARANCE } from "../components";
-import { ListCell } from "../components/ListCell";
+import { Column, FLOATING_BUTTON_CLEARANCE, ListCell } from "../components";
 import { findFolder } from "../folders/findFolder";
 import { useFolders } from "../folders/queries";
 import { useCanWrite } from "../mailboxes/useActiveMailbox";

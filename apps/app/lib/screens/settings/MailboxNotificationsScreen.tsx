@@ -7,6 +7,7 @@ import {
   Card,
   Column,
   HeaderBar,
+  ListCell,
   Screen,
   ScreenTitle,
   SearchField,
@@ -62,6 +63,7 @@ export function MailboxNotificationsScreen(): ReactElement {
     <Screen>
       <HeaderBar onBack={returnToSettings} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={matches}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
