@@ -8,6 +8,7 @@ import {
   selectDirectory,
   upsertAuthority,
 } from "../db/repositories/authorities.js";
+import { compareNames } from "../text/collation.js";
 import { foldText, splitSearchWords } from "../text/folding.js";
 
 type DirectoryEntry = z.output<typeof authoritySchema>;
@@ -19,14 +20,6 @@ export interface AuthorityInput {
   sector?: Sector;
   topics?: string[];
   acceptsMessages?: boolean;
-}
-
-// Folded, so that Aarhus comes first as people expect, and not last as "Å" does.
-export function compareNames(
-  first: { name: string },
-  second: { name: string },
-): number {
-  return foldText(first.name).localeCompare(foldText(second.name), "en");
 }
 
 function getContactTime({ lastContactedAt }: DirectoryEntry): number {

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { sectorSchema } from "../api/commonSchemas.js";
-import { compareNames, saveAuthorities } from "../authorities/directory.js";
+import { saveAuthorities } from "../authorities/directory.js";
 import type { Context } from "../context.js";
 import {
   type AuthorityRow,
@@ -10,6 +10,7 @@ import {
   setDisabledAt,
 } from "../db/repositories/authorities.js";
 import { businessNumberSchema } from "../delivery/fieldSchemas.js";
+import { compareNames } from "../text/collation.js";
 import { authorityTextSchema } from "./authoritySchema.js";
 import {
   CliError,

@@ -16,13 +16,12 @@ import {
   createNotFoundError,
 } from "../errors/ApiError.js";
 import { LIMITS } from "../limits.js";
+import { compareNames } from "../text/collation.js";
 import { SYSTEM_FOLDER_NAMES } from "./systemFolders.js";
 
 const RESERVED_NAMES = Object.values(SYSTEM_FOLDER_NAMES).flatMap(
   ({ en, da }) => [en, da],
 );
-
-const nameCollator = new Intl.Collator("da", { numeric: true });
 
 export async function getFolder(
   db: Database,
@@ -42,7 +41,7 @@ export async function listFolders(
   const systemFolders = rows.filter(({ kind }) => kind !== "custom");
   const customFolders = rows
     .filter(({ kind }) => kind === "custom")
-    .sort((first, second) => nameCollator.compare(first.name, second.name));
+    .sort(compareNames);
   return [...systemFolders, ...customFolders].map((row, sortOrder) => ({
     ...row,
     mailboxId: viewer.mailboxId,

@@ -35,11 +35,19 @@ describe("GET /authorities", () => {
     expect((await searchDirectory(q)).map(({ name }) => name)).toEqual(names);
   });
 
+  test("sorts the names in Danish order", async () => {
+    expect((await searchDirectory("kommune")).map(({ name }) => name)).toEqual([
+      "Høje-Taastrup Kommune",
+      "Ærø Kommune",
+      "Aarhus Kommune",
+    ]);
+  });
+
   test("lists a recent recipient first, for the author only", async () => {
     const author = await createUser(server);
-    await submitMessage(author, { recipient: addressTo({ id: "10000002" }) });
-    expect((await searchDirectory("", author))[0].id).toBe("10000002");
-    expect((await searchDirectory(""))[0].id).toBe("10000001");
+    await submitMessage(author, { recipient: addressTo({ id: "10000001" }) });
+    expect((await searchDirectory("", author))[0].id).toBe("10000001");
+    expect((await searchDirectory(""))[0].id).toBe("10000002");
   });
 });
 
