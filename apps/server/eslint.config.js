@@ -4,7 +4,7 @@ import importSort from "eslint-plugin-simple-import-sort";
 import typescriptEslint from "typescript-eslint";
 
 export default defineConfig(
-  globalIgnores(["dist", "**/generated"]),
+  globalIgnores([".cache", "dist", "**/generated"]),
   javascript.configs.recommended,
   typescriptEslint.configs.recommended,
   {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { sql } from "kysely";
-import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
 
 import { enqueueJob } from "../../src/jobs/queue.js";
 import { runDueJobs, startJobRunner } from "../../src/jobs/runner.js";
@@ -10,7 +10,6 @@ import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
 const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
-const WAIT_OPTIONS = { timeout: 30_000 };
 
 beforeEach(() => {
   server.logLines.length = 0;
@@ -46,14 +45,13 @@ async function countBlockedQueries() {
 }
 
 async function reconnectAfterFailure() {
-  await vi.waitFor(
-    () => expect(server.logLines.join()).toContain("Job runner failed"),
-    WAIT_OPTIONS,
-  );
+  await expect
+    .poll(() => server.logLines.join())
+    .toContain("Job runner failed");
   proxy.acceptConnections();
 }
 
-const waitUntilQueueEmpty = () => expect.poll(countJobs, WAIT_OPTIONS).toBe(0);
+const waitUntilQueueEmpty = () => expect.poll(countJobs).toBe(0);
 
 test("leaves signals to the caller", async () => {
   const listenerCount = process.listenerCount("SIGTERM");
@@ -90,7 +88,7 @@ test.each([
   await server.db.transaction().execute(async (transaction) => {
     await sql`lock table ${sql.table(tableName)}`.execute(transaction);
     await startRunner();
-    await expect.poll(countBlockedQueries, WAIT_OPTIONS).toBeGreaterThan(0);
+    await expect.poll(countBlockedQueries).toBeGreaterThan(0);
     proxy.cutConnections();
   });
   await reconnectAfterFailure();

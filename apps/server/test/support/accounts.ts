@@ -1,5 +1,3 @@
-import { randomInt } from "node:crypto";
-
 import { issueAccessToken } from "../../src/auth/accessTokens.js";
 import { generateSecret, hashSecret } from "../../src/auth/secrets.js";
 import { ensureUser } from "../../src/auth/users.js";
@@ -7,7 +5,8 @@ import { ensureMailbox } from "../../src/db/repositories/mailboxes.js";
 import { DAY_MS } from "../../src/time.js";
 import { createClient } from "./client.js";
 
-let nextNumber = randomInt(1e6);
+// Above the numbers that tests write out.
+let nextNumber = 500_000;
 
 export const generateNationalId = () => String(1_010_000_000 + nextNumber++);
 export const generateBusinessNumber = () => String(20_000_000 + nextNumber++);

@@ -1,3 +1,5 @@
+import { Agent } from "node:http";
+
 import supertest from "supertest";
 import { expect } from "vitest";
 
@@ -7,13 +9,18 @@ import {
 } from "../../src/api/commonSchemas.js";
 import { ROUTES } from "../../src/api/openApi.js";
 
+const agent = new Agent({ keepAlive: true });
+
+const ROUTE_PATTERNS = ROUTES.map((route) => ({
+  route,
+  pattern: new RegExp(`^${route.path.replace(/\{\w+\}/g, "[^/]+")}$`),
+}));
+
 function findRoute(method, url) {
   const [path] = url.split("?");
-  return ROUTES.find(
-    (route) =>
-      route.method === method &&
-      new RegExp(`^${route.path.replace(/\{\w+\}/g, "[^/]+")}$`).test(path),
-  );
+  return ROUTE_PATTERNS.find(
+    ({ route, pattern }) => route.method === method && pattern.test(path),
+  )?.route;
 }
 
 function getResponseSchema(route, status) {
@@ -35,7 +42,7 @@ function assertDocumented(route, response) {
 /** Supertest requests with a bearer token: `await client.post(path, body)`. */
 export function createClient(baseUrl, bearerToken?) {
   const createRequest = (method) => (path, body?) => {
-    const request = supertest(baseUrl)[method](path);
+    const request = supertest(baseUrl)[method](path).agent(agent);
     if (bearerToken) request.auth(bearerToken, { type: "bearer" });
     if (body !== undefined) request.send(body);
     return request.expect((response) =>

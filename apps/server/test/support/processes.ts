@@ -1,8 +1,10 @@
+import { inject } from "vitest";
+
 import { startServerProcess } from "../../scripts/serverProcess.js";
 
-/** Starts src/main.ts as its own process, on the test server's database. */
+/** Starts the server as its own process, on the test server's database. */
 export function spawnServer(server, environment = {}) {
-  return startServerProcess(["--import", "tsx", "src/main.ts"], {
+  return startServerProcess([inject("serverEntryPath")], {
     ...server.environment,
     ...environment,
   });

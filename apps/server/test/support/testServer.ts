@@ -34,7 +34,11 @@ export async function startTestServer(getEnvironment = async (_url) => ({})) {
   const database = await createTemporaryDatabase(
     inject("templateDatabaseName"),
   );
-  const httpServer = createServer().listen(0, "127.0.0.1");
+  // Closing an idle connection could race with the next request on it.
+  const httpServer = createServer({ keepAliveTimeout: 0 }).listen(
+    0,
+    "127.0.0.1",
+  );
   await once(httpServer, "listening");
   const url = `http://127.0.0.1:${httpServer.address().port}`;
 
