@@ -5,8 +5,8 @@ import type { Message, MessageHeader } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { messageKeys } from "../messages/messageKeys";
 import { TRANSIENT_QUERY_OPTIONS } from "../query";
-import { useDraftManager } from "./DraftsProvider";
 import { refreshDrafts } from "./refreshDrafts";
+import { useDraftManager } from "./useDraftManager";
 
 const PAGE_SIZE = 10;
 

@@ -1,5 +1,5 @@
 import { isDeviceOnly } from "./draft";
-import { useDraftState } from "./DraftsProvider";
+import { useDraftState } from "./useDraftManager";
 
 /** How many drafts would lose text or files in a sign-out. */
 export function useDeviceOnlyDraftCount(): number {

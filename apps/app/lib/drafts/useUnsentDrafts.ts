@@ -2,8 +2,8 @@ import type { MessageHeader } from "../api/generated/schema";
 import { useActiveMailboxId } from "../mailboxes/useActiveMailbox";
 import { useCurrentUser } from "../session";
 import { type Draft, isUnsent } from "./draft";
-import { useDraftState } from "./DraftsProvider";
 import { useServerDrafts } from "./queries";
+import { useDraftState } from "./useDraftManager";
 import { useWritableMailboxes } from "./useWritableMailboxes";
 
 /**

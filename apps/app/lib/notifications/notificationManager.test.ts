@@ -12,7 +12,7 @@ afterEach(async () => {
 
 async function startManager() {
   const app = await harness.launchSignedIn();
-  const manager = createNotificationManager(app.services, app.getScope());
+  const manager = createNotificationManager(app.getScope(), app.services);
   stopManager = manager.start();
   await manager.registerDevice();
   return { ...app, manager };
@@ -115,6 +115,6 @@ test("the settings survive a restart", async () => {
   const { session, services, getScope } = await restart();
   await session.unlockWithPin(PIN);
 
-  const { store } = createNotificationManager(services, getScope());
+  const { store } = createNotificationManager(getScope(), services);
   expect(store.getState().settings.remindersEnabled).toBe(false);
 });

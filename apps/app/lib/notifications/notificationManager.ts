@@ -34,8 +34,8 @@ export interface NotificationManager {
 }
 
 export function createNotificationManager(
-  { push, appState, crashReporter }: Services,
   { api, storage, connectivity }: UserScope,
+  { push, appState, crashReporter }: Services,
 ): NotificationManager {
   const store = createStore<NotificationState>(() => ({
     settings: readNotificationSettings(storage),

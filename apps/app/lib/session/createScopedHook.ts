@@ -1,3 +1,5 @@
+import type { Services } from "../platform/services";
+import { useServices } from "../platform/ServicesProvider";
 import { useUserScope } from ".";
 import type { UserScope } from "./userScope";
 
@@ -6,17 +8,17 @@ import type { UserScope } from "./userScope";
  * below the overlay host, it is also available inside sheets and dialogs.
  */
 export function createScopedHook<Instance extends object>(
-  createInstance: (scope: UserScope) => Instance,
+  createInstance: (scope: UserScope, services: Services) => Instance,
 ): () => Instance {
   const instances = new WeakMap<UserScope, Instance>();
 
-  function getInstance(scope: UserScope): Instance {
-    const instance = instances.get(scope) ?? createInstance(scope);
+  function getInstance(scope: UserScope, services: Services): Instance {
+    const instance = instances.get(scope) ?? createInstance(scope, services);
     instances.set(scope, instance);
     return instance;
   }
 
   return function useInstance() {
-    return getInstance(useUserScope());
+    return getInstance(useUserScope(), useServices());
   };
 }

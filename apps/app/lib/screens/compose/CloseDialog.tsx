@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Dialog, useToast } from "../../components";
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { discardDraft } from "../../drafts/editDraft";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import { goBack } from "../../navigation/goBack";
 import { useSaveDraft } from "./useSaveDraft";
 

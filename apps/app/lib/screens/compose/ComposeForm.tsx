@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { useAuthorities } from "../../authorities/queries";
 import { Card, Divider, ScrollScreen } from "../../components";
 import type { DraftOriginal } from "../../drafts/draft";
-import { useDraft } from "../../drafts/DraftsProvider";
+import { useDraft } from "../../drafts/useDraftManager";
 import { useMessageHeader } from "../../messages/queries";
 import { AttachmentsSection } from "./attachments/AttachmentsSection";
 import { ComposeHeader } from "./ComposeHeader";

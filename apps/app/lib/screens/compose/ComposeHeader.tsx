@@ -6,7 +6,7 @@ import { Keyboard } from "react-native";
 import { Button, HeaderBar } from "../../components";
 import type { ComposeKind } from "../../drafts/composeSchema";
 import { type Draft, isPristine } from "../../drafts/draft";
-import { useDraft, useDraftState } from "../../drafts/DraftsProvider";
+import { useDraft, useDraftState } from "../../drafts/useDraftManager";
 import { useBackHandler } from "../../hooks";
 import { goBack } from "../../navigation/goBack";
 import { useIsOffline } from "../../query";

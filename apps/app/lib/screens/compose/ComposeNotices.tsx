@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../components";
 import type { DraftOriginal } from "../../drafts/draft";
-import { useDraft, useDraftManager } from "../../drafts/DraftsProvider";
 import { moveDraft, removeOriginal } from "../../drafts/editDraft";
+import { useDraft, useDraftManager } from "../../drafts/useDraftManager";
 import { useWritableMailboxes } from "../../drafts/useWritableMailboxes";
 import {
   AppError,

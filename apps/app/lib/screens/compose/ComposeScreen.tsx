@@ -9,9 +9,9 @@ import {
   getOriginal,
 } from "../../drafts/createDraft";
 import type { DraftOriginal } from "../../drafts/draft";
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { type ComposeParams, findDraft } from "../../drafts/findDraft";
 import { useServerDraft } from "../../drafts/queries";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import { AppError } from "../../errors";
 import {
   useActiveMailboxId,

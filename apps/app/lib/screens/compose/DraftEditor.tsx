@@ -1,8 +1,8 @@
 import { type ReactElement, useLayoutEffect, useState } from "react";
 
 import type { Draft } from "../../drafts/draft";
-import { useDraftManager, useDraftState } from "../../drafts/DraftsProvider";
 import { openDraft } from "../../drafts/editDraft";
+import { useDraftManager, useDraftState } from "../../drafts/useDraftManager";
 import { ComposeForm } from "./ComposeForm";
 
 interface DraftEditorProps {

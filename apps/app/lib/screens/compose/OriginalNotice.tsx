@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../components";
 import type { DraftOriginal } from "../../drafts/draft";
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { removeOriginal } from "../../drafts/editDraft";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import { type AppError, describeError, hasErrorCode } from "../../errors";
 import { useAnnouncement } from "../../hooks";
 import { useMessage, useMessageHeader } from "../../messages/queries";

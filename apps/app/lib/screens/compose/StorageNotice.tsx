@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useDraftManager, useDraftState } from "../../drafts/DraftsProvider";
+import { useDraftManager, useDraftState } from "../../drafts/useDraftManager";
 import { AppError, ErrorBanner } from "../../errors";
 
 const STORAGE_ERROR = new AppError("storage_failed");

@@ -8,8 +8,8 @@ import {
   createComposeSchema,
 } from "../../drafts/composeSchema";
 import type { DraftContent } from "../../drafts/draft";
-import { useDraft, useDraftManager } from "../../drafts/DraftsProvider";
 import { editDraft } from "../../drafts/editDraft";
+import { useDraft, useDraftManager } from "../../drafts/useDraftManager";
 
 const VALIDATED_FIELDS = ["recipient", "topic", "subject", "body"] as const;
 

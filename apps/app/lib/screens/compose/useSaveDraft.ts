@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { useToast } from "../../components";
 import { isPristine } from "../../drafts/draft";
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { editDraft } from "../../drafts/editDraft";
 import { syncDraft } from "../../drafts/syncDraft";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import { AppError, useErrorToast } from "../../errors";
 
 /** Saves without the usual pause, and says where the draft is saved. */

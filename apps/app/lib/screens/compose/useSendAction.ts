@@ -4,8 +4,8 @@ import { Keyboard } from "react-native";
 
 import { type DraftContent, getPendingAttachments } from "../../drafts/draft";
 import type { DraftEvent } from "../../drafts/draftManager";
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { sendDraft } from "../../drafts/sendDraft";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import { useShowSentFolder } from "./useShowSentFolder";
 
 interface SendAction {

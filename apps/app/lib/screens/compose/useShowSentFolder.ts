@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { SENT_FOLDER_ROUTE } from "../../drafts/navigation";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import { useWritableMailboxes } from "../../drafts/useWritableMailboxes";
 import { useActiveMailboxId } from "../../mailboxes/useActiveMailbox";
 import { useMailboxControls } from "../../mailboxes/useMailboxControls";

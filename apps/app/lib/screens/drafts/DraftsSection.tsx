@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ConfirmDialog, RowSection, useToast } from "../../components";
-import { useDraftManager } from "../../drafts/DraftsProvider";
 import { discardDraft, discardServerDraft } from "../../drafts/editDraft";
+import { useDraftManager } from "../../drafts/useDraftManager";
 import {
   useLocalDraftIds,
   useServerOnlyDrafts,

@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useAttachmentCleanup } from "../../attachments/useAttachmentCleanup";
-import { DraftsProvider } from "../../drafts/DraftsProvider";
+import { DraftSync } from "../../drafts/DraftSync";
 import { RevokedAccessDialog } from "../../mailboxes/RevokedAccessDialog";
 import { usePendingChangeDelivery } from "../../messages/usePendingChangeDelivery";
 import { MailboxSwitcherSheet } from "../mailboxSwitcher/MailboxSwitcherSheet";
@@ -12,7 +12,7 @@ export function MainLayout(): ReactElement {
   useAttachmentCleanup();
 
   return (
-    <DraftsProvider>
+    <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {/* A back swipe would skip the keep-or-discard dialog. */}
@@ -28,6 +28,7 @@ export function MainLayout(): ReactElement {
       </Stack>
       <MailboxSwitcherSheet />
       <RevokedAccessDialog />
-    </DraftsProvider>
+      <DraftSync />
+    </>
   );
 }

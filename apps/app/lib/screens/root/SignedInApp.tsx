@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { IsBehindLockContext } from "../../hooks";
-import { NotificationProvider } from "../../notifications/NotificationProvider";
+import { NotificationSync } from "../../notifications/NotificationSync";
 import { useIsLocked } from "../../session";
 import type { UserScope } from "../../session/userScope";
 import { UserScopeProvider } from "../../session/UserScopeProvider";
@@ -33,9 +33,8 @@ export function SignedInApp({ scope }: { scope: UserScope }): ReactElement {
         <IsBehindLockContext value={isLocked}>
           <AppOverlays>
             <MinorNoticeGate>
-              <NotificationProvider>
-                <Slot />
-              </NotificationProvider>
+              <Slot />
+              <NotificationSync />
             </MinorNoticeGate>
           </AppOverlays>
         </IsBehindLockContext>

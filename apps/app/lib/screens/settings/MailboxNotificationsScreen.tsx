@@ -18,7 +18,7 @@ import { useMailboxes } from "../../mailboxes/queries";
 import {
   useNotificationManager,
   useNotificationState,
-} from "../../notifications/NotificationProvider";
+} from "../../notifications/useNotificationManager";
 import { filterByWords } from "../../text/filterByWords";
 import { spacing } from "../../theme";
 import { NotificationStatusBanner } from "./NotificationStatusBanner";

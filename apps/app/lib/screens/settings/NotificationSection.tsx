@@ -7,7 +7,7 @@ import { useMailboxes } from "../../mailboxes/queries";
 import {
   useNotificationManager,
   useNotificationState,
-} from "../../notifications/NotificationProvider";
+} from "../../notifications/useNotificationManager";
 
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation("settings");

@@ -7,7 +7,7 @@ import { useLinks } from "../../links/useLinks";
 import {
   useNotificationManager,
   useNotificationState,
-} from "../../notifications/NotificationProvider";
+} from "../../notifications/useNotificationManager";
 import { OfflineBanner } from "../../query";
 
 /** Says why notifications may not arrive as the toggles promise. */

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "../../../components";
 import type { Refusal } from "../../../drafts/attachments/attachmentLimits";
 import { addAttachments } from "../../../drafts/attachments/editAttachments";
-import { useDraftManager } from "../../../drafts/DraftsProvider";
+import { useDraftManager } from "../../../drafts/useDraftManager";
 import { toAppError, useErrorToast } from "../../../errors";
 import { PermissionDeniedDialog } from "../../../links/PermissionDeniedDialog";
 import { useServices } from "../../../platform/ServicesProvider";

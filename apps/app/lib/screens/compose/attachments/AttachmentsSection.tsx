@@ -11,7 +11,7 @@ import {
 } from "../../../components";
 import { sumSizeBytes } from "../../../drafts/attachments/attachmentLimits";
 import type { DraftContent } from "../../../drafts/draft";
-import { useDraft } from "../../../drafts/DraftsProvider";
+import { useDraft } from "../../../drafts/useDraftManager";
 import { useFormatter } from "../../../i18n";
 import { spacing } from "../../../theme";
 import { AttachButtons } from "./AttachButtons";

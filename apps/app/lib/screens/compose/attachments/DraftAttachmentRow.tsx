@@ -6,8 +6,11 @@ import { useOpenAttachment } from "../../../attachments/useOpenAttachment";
 import { IconButton, ProgressBar, Text } from "../../../components";
 import { removeAttachment } from "../../../drafts/attachments/editAttachments";
 import type { DraftAttachment } from "../../../drafts/draft";
-import { useDraftManager, useDraftState } from "../../../drafts/DraftsProvider";
 import { syncDraft } from "../../../drafts/syncDraft";
+import {
+  useDraftManager,
+  useDraftState,
+} from "../../../drafts/useDraftManager";
 import { AppError, isTransientError, useErrorToast } from "../../../errors";
 import { describeError } from "../../../errors/describeError";
 import { useAnnouncement } from "../../../hooks";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Divider } from "../../../components";
-import { useDraft, useDraftManager } from "../../../drafts/DraftsProvider";
 import { moveDraft } from "../../../drafts/editDraft";
+import { useDraft, useDraftManager } from "../../../drafts/useDraftManager";
 import { useWritableMailboxes } from "../../../drafts/useWritableMailboxes";
 import { ChoiceSheet } from "./ChoiceSheet";
 import { FieldRow } from "./FieldRow";
