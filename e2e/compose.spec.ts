@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { deliverLetter, getInboxEntries } from "./support/authority";
+import { deliverMessage, getInboxEntries } from "./support/authority";
 import { createApiSession, createPerson } from "./support/people";
 import { signIn } from "./support/signIn";
 import { pressButton } from "./support/steps";
@@ -79,7 +79,7 @@ test("acceptance check 7: a 9-digit ID blocks a forward until it is corrected", 
 }) => {
   const recipient = await createPerson();
   await createApiSession(recipient);
-  await deliverLetter(person);
+  await deliverMessage(person);
   await signIn(page, person);
   await pressButton(page, /Your parking permit/);
   await pressButton(page, "Forward");

@@ -1,5 +1,5 @@
 import type {} from "../dev/services/browser/createBrowserServices";
-import { deliverLetter } from "./support/authority";
+import { deliverMessage } from "./support/authority";
 import { swipeHorizontally } from "./support/gestures";
 import { grantReadingAccess } from "./support/operator";
 import { createApiSession, createPerson } from "./support/people";
@@ -10,11 +10,11 @@ test("acceptance check 3: an opened letter shows as opened and the unread count 
   page,
   person,
 }) => {
-  await deliverLetter(person, {
+  await deliverMessage(person, {
     subject: "Pension",
     body: "Your pension is paid.",
   });
-  await deliverLetter(person, { subject: "Property tax" });
+  await deliverMessage(person, { subject: "Property tax" });
   await signIn(page, person);
   await expect(page.getByRole("button", { name: "Unread, 2" })).toBeVisible();
 
@@ -34,7 +34,7 @@ test("acceptance check 9: a delegated mailbox lists its post, says Reading acces
 }) => {
   const owner = await createPerson({ name: "Inger Holm" });
   await Promise.all([owner, person].map(createApiSession));
-  await deliverLetter(owner, { subject: "Home care" });
+  await deliverMessage(owner, { subject: "Home care" });
   await grantReadingAccess(owner, person);
   await signIn(page, person);
 
@@ -50,7 +50,7 @@ test("acceptance check 11: a refresh offline says No connection and keeps the ro
   page,
   person,
 }) => {
-  await deliverLetter(person, { subject: "Pension" });
+  await deliverMessage(person, { subject: "Pension" });
   await signIn(page, person);
   const row = page.getByRole("button", { name: /Pension/ });
   await expect(row).toBeVisible();
@@ -67,7 +67,7 @@ test("a swipe past the threshold plays one haptic and flags the letter", async (
   page,
   person,
 }) => {
-  await deliverLetter(person, { subject: "Pension" });
+  await deliverMessage(person, { subject: "Pension" });
   await signIn(page, person);
   const change = page.waitForResponse(
     (response) => response.request().method() === "PATCH",
@@ -92,7 +92,7 @@ test("a 120-character sender and a 200-character subject keep the date on screen
   page,
   person,
 }) => {
-  await deliverLetter(person, { subject: "W".repeat(200) });
+  await deliverMessage(person, { subject: "W".repeat(200) });
   // The sender's name comes from the directory, which has no name this long.
   await page.route("**/api/mailboxes/*/messages?*", async (route) => {
     const list = await (await route.fetch()).json();

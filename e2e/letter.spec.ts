@@ -2,7 +2,11 @@ import { readFile } from "node:fs/promises";
 
 import { renderPdf } from "../dev/seed/documents/renderPdf";
 import type {} from "../dev/services/browser/createBrowserServices";
-import { deliverLetter, getInboxEntries, toPdfFile } from "./support/authority";
+import {
+  deliverMessage,
+  getInboxEntries,
+  toPdfFile,
+} from "./support/authority";
 import { createApiSession, createPerson } from "./support/people";
 import { signIn } from "./support/signIn";
 import { getButton, getRows, pressButton, selectTab } from "./support/steps";
@@ -11,9 +15,9 @@ import { expect, test } from "./support/test";
 const BODY = "We have approved your appeal.";
 const FILE_NAME = "Afgørelse på klage (1).pdf";
 
-async function deliverLetterWithPdf(person) {
+async function deliverMessageWithPdf(person) {
   const pdf = Buffer.from(await renderPdf("Aarhus Kommune", [["Medhold."]]));
-  await deliverLetter(person, { files: [toPdfFile(FILE_NAME, pdf)] });
+  await deliverMessage(person, { files: [toPdfFile(FILE_NAME, pdf)] });
   return pdf;
 }
 
@@ -35,7 +39,7 @@ test("acceptance check 4: a letter that allows no reply has no Reply action", as
   page,
   person,
 }) => {
-  await deliverLetter(person, { body: BODY, replyAllowed: false });
+  await deliverMessage(person, { body: BODY, replyAllowed: false });
   await signIn(page, person);
 
   await getRows(page).click();
@@ -57,7 +61,7 @@ test.describe("on a device in New York", () => {
     const date = `${new Date().getFullYear() + 2}-01-26`;
     const start = `${date}T10:30:00+01:00`;
     const end = `${date}T11:15:00+01:00`;
-    await deliverLetter(person, {
+    await deliverMessage(person, {
       appointments: [{ title, location, start, end }],
     });
     await signIn(page, person);
@@ -84,7 +88,7 @@ test("a file keeps its name and bytes from delivery to the share sheet", async (
   page,
   person,
 }) => {
-  const content = await deliverLetterWithPdf(person);
+  const content = await deliverMessageWithPdf(person);
   await signIn(page, person);
 
   expect(await shareAttachment(page)).toEqual({ fileName: FILE_NAME, content });
@@ -97,7 +101,7 @@ test("a forwarded PDF stays readable after the forwarder deletes the original fo
 }) => {
   const recipient = await createPerson({ name: "Inger Holm" });
   await createApiSession(recipient);
-  const content = await deliverLetterWithPdf(person);
+  const content = await deliverMessageWithPdf(person);
   await signIn(page, person);
   await getRows(page).click();
   await pressButton(page, "Forward");
@@ -135,7 +139,7 @@ test("a legal notice is served once, and not by Cancel", async ({
   page,
   person,
 }) => {
-  const { messageId } = await deliverLetter(person, {
+  const { messageId } = await deliverMessage(person, {
     body: BODY,
     legalNotification: true,
   });

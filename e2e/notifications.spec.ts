@@ -1,6 +1,6 @@
 import { spawnEntry, waitForSuccess } from "../dev/backend/processes";
 import type {} from "../dev/services/browser/createBrowserServices";
-import { deliverLetter } from "./support/authority";
+import { deliverMessage } from "./support/authority";
 import { getRunSettings } from "./support/settings";
 import { signIn } from "./support/signIn";
 import { getRows } from "./support/steps";
@@ -18,7 +18,7 @@ test("an unopened letter is announced again after 7 days, and counts in the badg
   const registration = page.waitForResponse("**/api/devices");
   await signIn(page, person);
   await registration;
-  const { messageId } = await deliverLetter(person);
+  const { messageId } = await deliverMessage(person);
   await expect.poll(getNotifications).toEqual([notification]);
 
   await waitForSuccess(

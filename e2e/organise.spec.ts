@@ -1,5 +1,5 @@
 import { renderPdf } from "../dev/seed/documents/renderPdf";
-import { deliverLetter, toPdfFile } from "./support/authority";
+import { deliverMessage, toPdfFile } from "./support/authority";
 import { swipeHorizontally } from "./support/gestures";
 import { createApiSession } from "./support/people";
 import { signIn } from "./support/signIn";
@@ -11,7 +11,7 @@ test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", as
   person,
 }) => {
   for (const number of [1, 2, 3]) {
-    await deliverLetter(person, { subject: `Assessment ${number}` });
+    await deliverMessage(person, { subject: `Assessment ${number}` });
   }
   await signIn(page, person);
   await getRows(page).first().click({ delay: 800 });
@@ -39,7 +39,7 @@ test("Undo brings back a letter that was moved by swipe", async ({
   page,
   person,
 }) => {
-  await deliverLetter(person);
+  await deliverMessage(person);
   await signIn(page, person);
   await swipeHorizontally(getRows(page), -200);
   await pressButton(page, "Archive");
@@ -60,19 +60,19 @@ test("a word that is only on page 3 of a PDF finds its letter", async ({
     ["Side to."],
     ["Du har ret til kørselsgodtgørelse."],
   ]);
-  const { messageId } = await deliverLetter(person, {
+  const { messageId } = await deliverMessage(person, {
     subject: "Afgørelse",
     body: "",
     files: [toPdfFile("Afgørelse.pdf", pdf, "main")],
   });
-  await deliverLetter(person);
+  await deliverMessage(person);
   const headers = {
     Authorization: `Bearer ${(await createApiSession(person)).accessToken}`,
   };
-  const getLetter = async () =>
+  const getMessage = async () =>
     (await request.get(`/api/messages/${messageId}`, { headers })).json();
   await expect
-    .poll(getLetter, { timeout: 60_000 })
+    .poll(getMessage, { timeout: 60_000 })
     .toMatchObject({ bodyPending: false });
   await signIn(page, person);
 
@@ -89,7 +89,7 @@ test("a deadline leaves Upcoming when the user has replied", async ({
   person,
 }) => {
   const replyDeadline = new Date(Date.now() + 5 * 86_400_000).toISOString();
-  await deliverLetter(person, { replyAllowed: true, replyDeadline });
+  await deliverMessage(person, { replyAllowed: true, replyDeadline });
   await signIn(page, person);
   await page.getByRole("button", { name: /^In \d days, Reply by/ }).click();
   await pressButton(page, "Reply");

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-import { deliverLetter } from "./support/authority";
+import { deliverMessage } from "./support/authority";
 import { createApiSession, createPerson } from "./support/people";
 import { signInToPortal } from "./support/portal";
 import { getServiceUrl } from "./support/settings";
@@ -86,7 +86,7 @@ test("an owner gives and ends reading access, in dark mode", async ({
 });
 
 test("an owner downloads the mailbox", async ({ page, person }) => {
-  await deliverLetter(person, { body: "Your permit is valid for one year." });
+  await deliverMessage(person, { body: "Your permit is valid for one year." });
   await signInToPortal(page, person);
   await page.getByRole("link", { name: "Export" }).click();
   await expectAccessiblePage(page, "Download your post");

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { AUTHORITIES } from "../dev/seed/authorities";
 import {
   acknowledgeEntry,
-  deliverLetter,
   deliverMemo,
+  deliverMessage,
   getInboxEntries,
 } from "./support/authority";
 import { createApiSession } from "./support/people";
@@ -50,7 +50,7 @@ test("a reply shows as received once the authority acknowledges it", async ({
   person,
   request,
 }) => {
-  const letter = await deliverLetter(person, { replyAllowed: true });
+  const message = await deliverMessage(person, { replyAllowed: true });
   const { accessToken, user } = await createApiSession(person);
   await request.post("/api/messages", {
     headers: { Authorization: `Bearer ${accessToken}` },
@@ -58,7 +58,7 @@ test("a reply shows as received once the authority acknowledges it", async ({
       id: randomUUID(),
       mailboxId: user.mailboxId,
       submitMode: "send",
-      replyToId: letter.messageId,
+      replyToId: message.messageId,
       subject: "Re: Your parking permit",
       body: "Thank you.",
     },

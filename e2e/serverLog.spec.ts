@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { deliverLetter } from "./support/authority";
+import { deliverMessage } from "./support/authority";
 import { createApiSession } from "./support/people";
 import {
   findSensitiveValues,
@@ -16,7 +16,7 @@ test("the log of the whole run holds no token, national ID, subject or search te
 }) => {
   const subject = "Indkaldelse til røntgen";
   const searchTerm = "knæskal";
-  await deliverLetter(person, { subject });
+  await deliverMessage(person, { subject });
   const { accessToken, refreshToken, user } = await createApiSession(person);
   recordSensitiveValues(searchTerm);
   await request.get(`/api/mailboxes/${user.mailboxId}/messages`, {

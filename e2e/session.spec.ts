@@ -1,8 +1,8 @@
 import type {} from "../dev/services/browser/createBrowserServices";
-import { deliverLetter } from "./support/authority";
+import { deliverMessage } from "./support/authority";
 import { createPerson } from "./support/people";
 import { signInToPortal } from "./support/portal";
-import { completeOnboarding, signIn, unlock } from "./support/signIn";
+import { completeOnboarding, signIn, unlockApp } from "./support/signIn";
 import { expect, test } from "./support/test";
 
 test("acceptance check 1: the first sign-in leads to the Inbox, where a push brings new post", async ({
@@ -14,7 +14,7 @@ test("acceptance check 1: the first sign-in leads to the Inbox, where a push bri
   await expect(page.getByText("No post yet")).toBeVisible();
   await registration;
 
-  await deliverLetter(person, { subject: "Pension" });
+  await deliverMessage(person, { subject: "Pension" });
 
   await expect(page.getByRole("button", { name: /Pension/ })).toBeVisible();
 });
@@ -33,7 +33,7 @@ test("acceptance check 2: a 14-year-old sees the notice once, before the Inbox",
   await expect(inboxHeading).toBeHidden();
   await notice.getByRole("button", { name: "I understand" }).click();
   await page.reload();
-  await unlock(page);
+  await unlockApp(page);
   await expect(inboxHeading).toBeVisible();
   await expect(notice).toBeHidden();
 });
@@ -43,7 +43,7 @@ test("acceptance check 12: a block in the portal wipes the app on resume", async
   page,
   person,
 }) => {
-  await deliverLetter(person, { subject: "Pension" });
+  await deliverMessage(person, { subject: "Pension" });
   await signIn(page, person);
   await expect(page.getByRole("button", { name: /Pension/ })).toBeVisible();
   await page.evaluate(() => window.kuvertDev.appState.setStatus("background"));

@@ -2,13 +2,13 @@ import { test as baseTest } from "@playwright/test";
 
 import type { Session } from "../../apps/app/lib/api/generated/schema";
 import { startApiServer } from "../../dev/api-server/startApiServer";
-import { deliverLetter } from "../support/authority";
+import { deliverMessage } from "../support/authority";
 import { grantReadingAccess, runCli } from "../support/operator";
 import { createApiSession, createPerson } from "../support/people";
 import { getServiceUrl } from "../support/settings";
 import { createDocumentedClient } from "./documentedClient";
 
-interface LetterFields {
+interface MessageFields {
   subject?: string;
   body?: string;
   replyDeadline?: string;
@@ -20,7 +20,7 @@ interface Backend {
   url: string;
   session: Session;
   /** Returns the message id. */
-  deliver(fields?: LetterFields): Promise<string>;
+  deliverMessage(fields?: MessageFields): Promise<string>;
   addReadOnlyMailbox(): Promise<void>;
   blockDevice(): Promise<unknown>;
   close?(): Promise<void>;
@@ -32,8 +32,8 @@ async function connectToServer(): Promise<Backend> {
   return {
     url: getServiceUrl("server"),
     session,
-    deliver: async (fields) =>
-      (await deliverLetter(person, { replyAllowed: true, ...fields }))
+    deliverMessage: async (fields) =>
+      (await deliverMessage(person, { replyAllowed: true, ...fields }))
         .messageId!,
     addReadOnlyMailbox: async () =>
       grantReadingAccess(await createPerson(), person),
@@ -51,7 +51,7 @@ async function startStandIn(): Promise<Backend> {
   return {
     url: api.url,
     session,
-    deliver: async (fields) => api.addMessage(fields).id,
+    deliverMessage: async (fields) => api.addMessage(fields).id,
     // The initial state has one.
     addReadOnlyMailbox: async () => {},
     blockDevice: async () => (api.state.devices.at(-1)!.blocked = true),
@@ -65,7 +65,7 @@ export interface ContractOptions {
 
 interface Fixtures {
   backend: Backend;
-  send: ReturnType<typeof createDocumentedClient>;
+  sendRequest: ReturnType<typeof createDocumentedClient>;
   mailboxId: string;
 }
 
@@ -78,7 +78,7 @@ export const test = baseTest.extend<ContractOptions & Fixtures>({
     await provide(backend);
     await backend.close?.();
   },
-  send: ({ backend }, provide) =>
+  sendRequest: ({ backend }, provide) =>
     provide(createDocumentedClient(backend.url, backend.session.accessToken)),
   mailboxId: ({ backend }, provide) => provide(backend.session.user.mailboxId),
 });

@@ -6,32 +6,38 @@ import { test } from "./backends";
 
 const LIST_ROUTE = "GET /mailboxes/{id}/messages";
 
-async function listIds(send, mailboxId, query = {}) {
-  const { body } = await send(LIST_ROUTE, { id: mailboxId, query });
+async function listIds(sendRequest, mailboxId, query = {}) {
+  const { body } = await sendRequest(LIST_ROUTE, { id: mailboxId, query });
   return body.items.map(({ id }) => id);
 }
 
-async function getFolderId(send, mailboxId, kind) {
-  const { body } = await send("GET /mailboxes/{id}/folders", { id: mailboxId });
+async function getFolderId(sendRequest, mailboxId, kind) {
+  const { body } = await sendRequest("GET /mailboxes/{id}/folders", {
+    id: mailboxId,
+  });
   return body.items.find((folder) => folder.kind === kind).id;
 }
 
-function createFolder(send, mailboxId, name) {
-  return send("POST /mailboxes/{id}/folders", {
+function createFolder(sendRequest, mailboxId, name) {
+  return sendRequest("POST /mailboxes/{id}/folders", {
     id: mailboxId,
     body: { name },
   });
 }
 
-test("a list is paged, newest first", async ({ backend, mailboxId, send }) => {
-  const olderId = await backend.deliver();
-  const newerId = await backend.deliver();
+test("a list is paged, newest first", async ({
+  backend,
+  mailboxId,
+  sendRequest,
+}) => {
+  const olderId = await backend.deliverMessage();
+  const newerId = await backend.deliverMessage();
 
-  const { body: firstPage } = await send(LIST_ROUTE, {
+  const { body: firstPage } = await sendRequest(LIST_ROUTE, {
     id: mailboxId,
     query: { limit: "1" },
   });
-  const { body: lastPage } = await send(LIST_ROUTE, {
+  const { body: lastPage } = await sendRequest(LIST_ROUTE, {
     id: mailboxId,
     query: { cursor: firstPage.nextCursor },
   });
@@ -46,33 +52,40 @@ test("a list is paged, newest first", async ({ backend, mailboxId, send }) => {
 test("the filters and the unread count follow a change", async ({
   backend,
   mailboxId,
-  send,
+  sendRequest,
 }) => {
-  const unreadId = await backend.deliver();
-  const id = await backend.deliver();
+  const unreadId = await backend.deliverMessage();
+  const id = await backend.deliverMessage();
 
-  await send("GET /messages/{id}", { id: unreadId });
-  await send("PATCH /messages/{id}", {
+  await sendRequest("GET /messages/{id}", { id: unreadId });
+  await sendRequest("PATCH /messages/{id}", {
     id,
     body: { opened: true, flagged: true },
   });
 
-  expect(await listIds(send, mailboxId, { filter: "flagged" })).toEqual([id]);
-  expect(await listIds(send, mailboxId, { filter: "unread" })).toEqual([
+  expect(await listIds(sendRequest, mailboxId, { filter: "flagged" })).toEqual([
+    id,
+  ]);
+  expect(await listIds(sendRequest, mailboxId, { filter: "unread" })).toEqual([
     unreadId,
   ]);
-  expect((await send("GET /mailboxes")).body.items[0].unreadCount).toBe(1);
+  expect((await sendRequest("GET /mailboxes")).body.items[0].unreadCount).toBe(
+    1,
+  );
 });
 
 test("a search matches folded text, with an excerpt for the body", async ({
   backend,
   mailboxId,
-  send,
+  sendRequest,
 }) => {
-  await backend.deliver({ subject: "Pension" });
-  await backend.deliver({ subject: "Skat", body: "Se din årsopgørelse." });
+  await backend.deliverMessage({ subject: "Pension" });
+  await backend.deliverMessage({
+    subject: "Skat",
+    body: "Se din årsopgørelse.",
+  });
 
-  const { body } = await send(LIST_ROUTE, {
+  const { body } = await sendRequest(LIST_ROUTE, {
     id: mailboxId,
     query: { q: "AARSOPG" },
   });
@@ -82,10 +95,10 @@ test("a search matches folded text, with an excerpt for the body", async ({
   ]);
 });
 
-test("opening a legal notice serves it", async ({ backend, send }) => {
-  const id = await backend.deliver({ legalNotification: true });
+test("opening a legal notice serves it", async ({ backend, sendRequest }) => {
+  const id = await backend.deliverMessage({ legalNotification: true });
 
-  const { body } = await send("PATCH /messages/{id}", {
+  const { body } = await sendRequest("PATCH /messages/{id}", {
     id,
     body: { opened: true },
   });
@@ -93,11 +106,15 @@ test("opening a legal notice serves it", async ({ backend, send }) => {
   expect(body.servedAt).not.toBeNull();
 });
 
-test("an open deadline is upcoming", async ({ backend, mailboxId, send }) => {
+test("an open deadline is upcoming", async ({
+  backend,
+  mailboxId,
+  sendRequest,
+}) => {
   const dueAt = new Date(Date.now() + 86_400_000).toISOString();
-  const id = await backend.deliver({ replyDeadline: dueAt });
+  const id = await backend.deliverMessage({ replyDeadline: dueAt });
 
-  const { body } = await send("GET /mailboxes/{id}/upcoming", {
+  const { body } = await sendRequest("GET /mailboxes/{id}/upcoming", {
     id: mailboxId,
   });
 
@@ -106,10 +123,13 @@ test("an open deadline is upcoming", async ({ backend, mailboxId, send }) => {
   ]);
 });
 
-test("a letter outside Trash cannot be deleted", async ({ backend, send }) => {
-  const id = await backend.deliver();
+test("a letter outside Trash cannot be deleted", async ({
+  backend,
+  sendRequest,
+}) => {
+  const id = await backend.deliverMessage();
 
-  const { body } = await send("DELETE /messages/{id}", { id });
+  const { body } = await sendRequest("DELETE /messages/{id}", { id });
 
   expect(body.code).toBe("message_not_in_trash");
 });
@@ -117,17 +137,20 @@ test("a letter outside Trash cannot be deleted", async ({ backend, send }) => {
 test("a letter in Trash names its folder until it is purged", async ({
   backend,
   mailboxId,
-  send,
+  sendRequest,
 }) => {
-  const id = await backend.deliver();
-  const inboxId = await getFolderId(send, mailboxId, "inbox");
-  const folderId = await getFolderId(send, mailboxId, "trash");
+  const id = await backend.deliverMessage();
+  const inboxId = await getFolderId(sendRequest, mailboxId, "inbox");
+  const folderId = await getFolderId(sendRequest, mailboxId, "trash");
 
-  const { body: trashed } = await send("PATCH /mailboxes/{id}/messages", {
-    id: mailboxId,
-    body: { ids: [id], folderId },
-  });
-  await send("POST /mailboxes/{id}/messages/purge", {
+  const { body: trashed } = await sendRequest(
+    "PATCH /mailboxes/{id}/messages",
+    {
+      id: mailboxId,
+      body: { ids: [id], folderId },
+    },
+  );
+  await sendRequest("POST /mailboxes/{id}/messages/purge", {
     id: mailboxId,
     body: { ids: [id] },
   });
@@ -135,24 +158,24 @@ test("a letter in Trash names its folder until it is purged", async ({
   expect(trashed.items).toMatchObject([
     { folderId, restoreFolderId: inboxId, trashedAt: expect.any(String) },
   ]);
-  const { body } = await send("GET /messages/{id}", { id });
+  const { body } = await sendRequest("GET /messages/{id}", { id });
   expect(body).toMatchObject({ status: 404, code: "message_not_found" });
 });
 
-test("an unknown mailbox is not found", async ({ send }) => {
-  const { body } = await send(LIST_ROUTE, { id: randomUUID() });
+test("an unknown mailbox is not found", async ({ sendRequest }) => {
+  const { body } = await sendRequest(LIST_ROUTE, { id: randomUUID() });
 
   expect(body).toMatchObject({ status: 404, code: "mailbox_not_found" });
 });
 
 test("a folder name is taken in any letter case", async ({
   mailboxId,
-  send,
+  sendRequest,
 }) => {
-  await createFolder(send, mailboxId, "Tax");
-  const { body: folder } = await createFolder(send, mailboxId, "House");
+  await createFolder(sendRequest, mailboxId, "Tax");
+  const { body: folder } = await createFolder(sendRequest, mailboxId, "House");
 
-  const { body } = await send("PATCH /folders/{id}", {
+  const { body } = await sendRequest("PATCH /folders/{id}", {
     id: folder.id,
     body: { name: " TAX " },
   });
@@ -165,22 +188,28 @@ test("a folder name is taken in any letter case", async ({
 test("a deleted folder's letters move to the Inbox", async ({
   backend,
   mailboxId,
-  send,
+  sendRequest,
 }) => {
-  const id = await backend.deliver();
-  const { body: folder } = await createFolder(send, mailboxId, "Tax");
-  await send("PATCH /messages/{id}", { id, body: { folderId: folder.id } });
+  const id = await backend.deliverMessage();
+  const { body: folder } = await createFolder(sendRequest, mailboxId, "Tax");
+  await sendRequest("PATCH /messages/{id}", {
+    id,
+    body: { folderId: folder.id },
+  });
 
-  const { body } = await send("DELETE /folders/{id}", { id: folder.id });
+  const { body } = await sendRequest("DELETE /folders/{id}", { id: folder.id });
 
   expect(body).toEqual({ movedCount: 1 });
-  expect(await listIds(send, mailboxId)).toEqual([id]);
+  expect(await listIds(sendRequest, mailboxId)).toEqual([id]);
 });
 
-test("a system folder cannot be deleted", async ({ mailboxId, send }) => {
-  const id = await getFolderId(send, mailboxId, "archive");
+test("a system folder cannot be deleted", async ({
+  mailboxId,
+  sendRequest,
+}) => {
+  const id = await getFolderId(sendRequest, mailboxId, "archive");
 
-  const { body } = await send("DELETE /folders/{id}", { id });
+  const { body } = await sendRequest("DELETE /folders/{id}", { id });
 
   expect(body.code).toBe("system_folder");
 });

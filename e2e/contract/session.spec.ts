@@ -11,34 +11,41 @@ function getDeviceRequest({ deviceId, deviceSecret }) {
 }
 
 for (const route of ["GET /service-info", "GET /authorities", "GET /devices"]) {
-  test(`${route} answers as documented`, async ({ send }) => {
-    expect((await send(route)).status).toBe(200);
+  test(`${route} answers as documented`, async ({ sendRequest }) => {
+    expect((await sendRequest(route)).status).toBe(200);
   });
 }
 
-test("a renewed token belongs to the same user", async ({ backend, send }) => {
-  const { body: tokens } = await send(
+test("a renewed token belongs to the same user", async ({
+  backend,
+  sendRequest,
+}) => {
+  const { body: tokens } = await sendRequest(
     "POST /auth/refresh",
     getRefreshRequest(backend.session),
   );
 
-  const { body: user } = await send("GET /me", {
+  const { body: user } = await sendRequest("GET /me", {
     headers: { Authorization: `Bearer ${tokens.accessToken}` },
   });
 
   expect(user).toEqual(backend.session.user);
 });
 
-test("a request without a token is unauthenticated", async ({ send }) => {
-  const { body } = await send("GET /me", { headers: { Authorization: "" } });
+test("a request without a token is unauthenticated", async ({
+  sendRequest,
+}) => {
+  const { body } = await sendRequest("GET /me", {
+    headers: { Authorization: "" },
+  });
 
   expect(body).toMatchObject({ status: 401, code: "unauthenticated" });
 });
 
-test("sign-out revokes the refresh token", async ({ backend, send }) => {
-  await send("DELETE /auth/session");
+test("sign-out revokes the refresh token", async ({ backend, sendRequest }) => {
+  await sendRequest("DELETE /auth/session");
 
-  const { body } = await send(
+  const { body } = await sendRequest(
     "POST /auth/refresh",
     getRefreshRequest(backend.session),
   );
@@ -46,8 +53,8 @@ test("sign-out revokes the refresh token", async ({ backend, send }) => {
   expect(body).toMatchObject({ status: 401, code: "session_revoked" });
 });
 
-test("a device stores its notification settings", async ({ send }) => {
-  const { status } = await send("POST /devices", {
+test("a device stores its notification settings", async ({ sendRequest }) => {
+  const { status } = await sendRequest("POST /devices", {
     body: { pushToken: null, language: "da" },
   });
 
@@ -56,16 +63,16 @@ test("a device stores its notification settings", async ({ send }) => {
 
 test("a blocked device can only read its status and confirm the wipe", async ({
   backend,
-  send,
+  sendRequest,
 }) => {
   const deviceRequest = getDeviceRequest(backend.session);
   await backend.blockDevice();
 
   expect([
-    await send("GET /mailboxes"),
-    await send("POST /auth/refresh", getRefreshRequest(backend.session)),
-    await send("GET /devices/{id}/status", deviceRequest),
-    await send("POST /devices/{id}/wipe-confirmation", deviceRequest),
+    await sendRequest("GET /mailboxes"),
+    await sendRequest("POST /auth/refresh", getRefreshRequest(backend.session)),
+    await sendRequest("GET /devices/{id}/status", deviceRequest),
+    await sendRequest("POST /devices/{id}/wipe-confirmation", deviceRequest),
   ]).toMatchObject([
     { status: 403, body: { code: "device_blocked" } },
     { status: 403, body: { code: "device_blocked" } },
@@ -74,11 +81,14 @@ test("a blocked device can only read its status and confirm the wipe", async ({
   ]);
 });
 
-test("a read-only mailbox refuses a write", async ({ backend, send }) => {
+test("a read-only mailbox refuses a write", async ({
+  backend,
+  sendRequest,
+}) => {
   await backend.addReadOnlyMailbox();
-  const { body: mailboxes } = await send("GET /mailboxes");
+  const { body: mailboxes } = await sendRequest("GET /mailboxes");
 
-  const { body } = await send("POST /mailboxes/{id}/folders", {
+  const { body } = await sendRequest("POST /mailboxes/{id}/folders", {
     id: mailboxes.items.find(({ accessLevel }) => accessLevel === "read").id,
     body: { name: "Tax" },
   });

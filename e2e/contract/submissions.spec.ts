@@ -8,9 +8,9 @@ const AARHUS = { type: "authority", identifier: "55133018" };
 
 const test = contractTest.extend<{
   /** Submits one message id; `fields` replace those of a valid send. */
-  submit(fields?: object): Promise<{ status: number; body }>;
+  submitMessage(fields?: object): Promise<{ status: number; body }>;
 }>({
-  submit: ({ mailboxId, send }, provide) => {
+  submitMessage: ({ mailboxId, sendRequest }, provide) => {
     const submission = {
       id: randomUUID(),
       mailboxId,
@@ -21,22 +21,22 @@ const test = contractTest.extend<{
       body: "I appeal.",
     };
     return provide((fields) =>
-      send("POST /messages", { body: { ...submission, ...fields } }),
+      sendRequest("POST /messages", { body: { ...submission, ...fields } }),
     );
   },
 });
 
-test("a repeated send returns the sent message", async ({ submit }) => {
-  const firstResponse = await submit();
+test("a repeated send returns the sent message", async ({ submitMessage }) => {
+  const firstResponse = await submitMessage();
 
   expect(firstResponse.body).toMatchObject({ status: "sent", revision: null });
-  expect(await submit()).toEqual(firstResponse);
+  expect(await submitMessage()).toEqual(firstResponse);
 });
 
-test("other content for a sent id is a conflict", async ({ submit }) => {
-  const { body: sentMessage } = await submit();
+test("other content for a sent id is a conflict", async ({ submitMessage }) => {
+  const { body: sentMessage } = await submitMessage();
 
-  const { body } = await submit({ body: "I withdraw." });
+  const { body } = await submitMessage({ body: "I withdraw." });
 
   expect(body).toMatchObject({
     status: 409,
@@ -47,16 +47,16 @@ test("other content for a sent id is a conflict", async ({ submit }) => {
 
 test("a draft save with a stale revision keeps both versions", async ({
   mailboxId,
-  send,
-  submit,
+  sendRequest,
+  submitMessage,
 }) => {
-  const { body: draft } = await submit({ submitMode: "draft" });
+  const { body: draft } = await submitMessage({ submitMode: "draft" });
   const save = { submitMode: "draft", revision: draft.revision };
-  await submit({ ...save, subject: "From the phone" });
+  await submitMessage({ ...save, subject: "From the phone" });
 
-  await submit({ ...save, subject: "From the tablet" });
+  await submitMessage({ ...save, subject: "From the tablet" });
 
-  const { body } = await send("GET /mailboxes/{id}/messages", {
+  const { body } = await sendRequest("GET /mailboxes/{id}/messages", {
     id: mailboxId,
     query: { folder: "sent" },
   });
@@ -68,19 +68,19 @@ test("a draft save with a stale revision keeps both versions", async ({
 
 test("a reply quotes the letter and joins its thread", async ({
   backend,
-  send,
-  submit,
+  sendRequest,
+  submitMessage,
 }) => {
-  const id = await backend.deliver({ body: "Please answer." });
+  const id = await backend.deliverMessage({ body: "Please answer." });
 
-  const { body: reply } = await submit({
+  const { body: reply } = await submitMessage({
     replyToId: id,
     recipient: undefined,
     topic: undefined,
   });
 
   expect(reply.quote).toMatchObject({ kind: "reply", body: "Please answer." });
-  expect((await send("GET /messages/{id}", { id })).body).toMatchObject({
+  expect((await sendRequest("GET /messages/{id}", { id })).body).toMatchObject({
     repliedAt: expect.any(String),
     thread: [{ id }, { id: reply.id }],
   });
@@ -88,31 +88,38 @@ test("a reply quotes the letter and joins its thread", async ({
 
 test("an attachment keeps its name and content", async ({
   mailboxId,
-  send,
-  submit,
+  sendRequest,
+  submitMessage,
 }) => {
   const fileName = "Afgørelse på klage (1).pdf";
   const content = "%PDF-1.4\n%%EOF";
   const form = new FormData();
   form.set("fileName", fileName);
   form.set("file", new Blob([content], { type: "application/pdf" }));
-  const { body: upload } = await send("POST /mailboxes/{id}/attachments", {
-    id: mailboxId,
-    body: form,
-  });
+  const { body: upload } = await sendRequest(
+    "POST /mailboxes/{id}/attachments",
+    {
+      id: mailboxId,
+      body: form,
+    },
+  );
 
-  const { body: message } = await submit({ attachmentIds: [upload.id] });
+  const { body: message } = await submitMessage({ attachmentIds: [upload.id] });
 
   const [attachment] = message.attachments;
   expect(attachment).toMatchObject({ fileName, sizeBytes: content.length });
-  const { body } = await send("GET /attachments/{id}", { id: attachment.id });
+  const { body } = await sendRequest("GET /attachments/{id}", {
+    id: attachment.id,
+  });
   expect(body).toBe(content);
 });
 
-test("a submission names the uploads that are gone", async ({ submit }) => {
+test("a submission names the uploads that are gone", async ({
+  submitMessage,
+}) => {
   const missingIds = [randomUUID()];
 
-  const { body } = await submit({ attachmentIds: missingIds });
+  const { body } = await submitMessage({ attachmentIds: missingIds });
 
   expect(body).toMatchObject({ code: "attachment_not_found", missingIds });
 });

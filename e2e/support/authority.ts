@@ -46,21 +46,21 @@ function requestAsAuthority(
   });
 }
 
-/** Delivers a letter as JSON. `fields.recipient` redirects it to a business. */
-export async function deliverLetter(
+/** Delivers a message as JSON. `fields.recipient` redirects it to a business. */
+export async function deliverMessage(
   { nationalId, name }: Person,
   fields: Partial<Delivery> = {},
   sender = DEFAULT_SENDER,
 ): Promise<Schemas["DeliveryReceipt"]> {
-  const letter = {
+  const message = {
     messageUUID: randomUUID(),
     recipient: { type: "person", identifier: nationalId, name },
     subject: "Your parking permit",
     body: "Your permit is valid for one year.",
     ...fields,
   };
-  recordSensitiveValues(letter.subject, getApiKey(sender.businessNumber));
-  const body = JSON.stringify(letter);
+  recordSensitiveValues(message.subject, getApiKey(sender.businessNumber));
+  const body = JSON.stringify(message);
   return readBody(
     await requestAsAuthority(sender, "/messages", { method: "POST", body }),
   );

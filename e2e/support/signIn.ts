@@ -60,7 +60,7 @@ export async function signIn(
   await expect(page.getByRole("heading", { name: "Inbox" })).toBeVisible();
 }
 
-export async function unlock(page: Page): Promise<void> {
+export async function unlockApp(page: Page): Promise<void> {
   await expect(
     page.getByRole("heading", { name: "Enter your PIN" }),
   ).toBeVisible();

@@ -95,7 +95,7 @@ export function setUpTestDrafts() {
       stopSync();
       const killedManager = manager;
       killedManager.store.updateDraft = () => {};
-      app.getScope().close();
+      app.getScope().closeScope();
       app = await app.restart();
       await app.session.unlockWithPin(PIN);
       startManager();

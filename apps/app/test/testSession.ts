@@ -37,7 +37,7 @@ export function setUpTestSession() {
     const { appState, clock } = device.controls;
     const session = createSession(device.services);
     stopSession = session.watchLifecycle();
-    await session.launch();
+    await session.launchSession();
 
     return {
       ...device,

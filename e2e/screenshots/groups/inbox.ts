@@ -1,5 +1,5 @@
 import { CITIZEN } from "../../../dev/seed/testLogins";
-import { deliverLetter } from "../../support/authority";
+import { deliverMessage } from "../../support/authority";
 import { swipeHorizontally } from "../../support/gestures";
 import { grantReadingAccess, runCli } from "../../support/operator";
 import { createPerson } from "../../support/people";
@@ -49,8 +49,8 @@ test("inbox", async ({ app, capture, page, text }) => {
 
 test("swipe", async ({ app, capture, person, text }) => {
   const { toast, filter, empty } = text.messageList;
-  await deliverLetter(person, { subject: "Your new health card" });
-  await deliverLetter(person);
+  await deliverMessage(person, { subject: "Your new health card" });
+  await deliverMessage(person);
   await app.signIn(person);
   const row = app.findRow("Your parking permit");
   const options = { isMidGesture: true };
@@ -95,7 +95,7 @@ test("revoked", async ({ app, capture, person, text }) => {
 test("other-mailbox", async ({ app, capture, page, person, text }) => {
   const owner = await createPerson({ name: "Erik Lund" });
   await grantReadingAccess(owner, person);
-  await deliverLetter(owner);
+  await deliverMessage(owner);
   await app.signIn(person);
   await app.press(text.mailboxes.switchLabel);
   await app.press(owner.name);

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { CITIZEN } from "../../../dev/seed/testLogins";
-import { deliverLetter, toPdfFile } from "../../support/authority";
+import { deliverMessage, toPdfFile } from "../../support/authority";
 import { failRequests, suspendRequests } from "../support/network";
 import { test } from "../support/test";
 
@@ -74,7 +74,7 @@ test("legal-notice", async ({ app, capture, person, text }) => {
   const { legalNotice } = text.messageDetail;
   const subject = "Summons to appear as a witness";
   const body = "You are summoned to give evidence in case BS-4417.";
-  await deliverLetter(person, { subject, body, legalNotification: true });
+  await deliverMessage(person, { subject, body, legalNotification: true });
   await app.signIn(person);
   await app.findRow(subject).click();
   await capture("consent", app.findText(legalNotice.title), {
@@ -122,7 +122,7 @@ test("pdf-password", async ({ app, capture, page, person, text }) => {
   const pdf = await readFile(
     path.join(__dirname, "../../fixtures/passwordProtected.pdf"),
   );
-  await deliverLetter(person, { files: [toPdfFile("Permit.pdf", pdf)] });
+  await deliverMessage(person, { files: [toPdfFile("Permit.pdf", pdf)] });
   await app.signIn(person);
   await app.findRow(text.messageList.row.unopened).click();
   await app.findRow("Permit.pdf").click();

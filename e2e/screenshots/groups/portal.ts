@@ -1,5 +1,5 @@
 import { CITIZEN, DELEGATOR } from "../../../dev/seed/testLogins";
-import { deliverLetter } from "../../support/authority";
+import { deliverMessage } from "../../support/authority";
 import { createApiSession } from "../../support/people";
 import { getServiceUrl } from "../../support/settings";
 import { selectLogin } from "../../support/signIn";
@@ -53,7 +53,7 @@ test("portal-errors", async ({ app, capture, page, person, portalText }) => {
   const { welcome, errors } = portalText;
   const { navigation, submit } = portalText.export;
   const portalUrl = `${getServiceUrl("server")}/portal`;
-  await deliverLetter(person);
+  await deliverMessage(person);
   await page.goto(portalUrl);
   await app.press(welcome.signIn.current, "link");
   await selectLogin(page, person.login);

@@ -1,5 +1,5 @@
 import { MINOR } from "../../../dev/seed/testLogins";
-import { deliverLetter } from "../../support/authority";
+import { deliverMessage } from "../../support/authority";
 import { runCli } from "../../support/operator";
 import { enterPin, selectLogin } from "../../support/signIn";
 import { test } from "../support/test";
@@ -95,7 +95,7 @@ test("app-switcher", async ({ app, capture, page, person, text }) => {
 });
 
 test("crash", async ({ app, capture, page, person, text }) => {
-  await deliverLetter(person);
+  await deliverMessage(person);
   await app.signIn(person);
   // A letter without its attachment list throws during rendering.
   await page.route("**/api/messages/*", async (route) => {

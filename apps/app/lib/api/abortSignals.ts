@@ -16,17 +16,18 @@ export async function runAbortable<Result>(
     throw new AppError("cancelled");
   }
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
+  const abortTask = (): void => controller.abort();
   const cancellation = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener("abort", () =>
       reject(new AppError("cancelled")),
     );
   });
 
-  for (const signal of signals) signal?.addEventListener("abort", abort);
+  for (const signal of signals) signal?.addEventListener("abort", abortTask);
   try {
     return await Promise.race([cancellation, task(controller.signal)]);
   } finally {
-    for (const signal of signals) signal?.removeEventListener("abort", abort);
+    for (const signal of signals)
+      signal?.removeEventListener("abort", abortTask);
   }
 }

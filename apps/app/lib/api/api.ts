@@ -24,8 +24,11 @@ interface UploadOptions extends TransferOptions {
 
 /** The signed-in user's requests. Every rejection is an `AppError`. */
 export interface Api extends JsonClient {
-  download(route: "/attachments/{id}", options: TransferOptions): Promise<void>;
-  upload(
+  downloadFile(
+    route: "/attachments/{id}",
+    options: TransferOptions,
+  ): Promise<void>;
+  uploadFile(
     route: "/mailboxes/{id}/attachments",
     options: UploadOptions,
   ): Promise<Upload>;
@@ -110,12 +113,12 @@ export function createApi({
         transport.sendRequest({ ...request, headers, signal }),
       ),
     ),
-    async download(route, options) {
+    async downloadFile(route, options) {
       await sendTransfer(route, options, (request) =>
         fileTransfer.downloadFile(request),
       );
     },
-    async upload(route, { mimeType, fields, ...options }) {
+    async uploadFile(route, { mimeType, fields, ...options }) {
       const body = await sendTransfer(route, options, (request) =>
         fileTransfer.uploadFile({
           ...request,

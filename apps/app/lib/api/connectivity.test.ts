@@ -9,12 +9,18 @@ function startMonitor() {
   const { services, controls } = createFakeServices({ apiUrl: "" });
   const probeServer = jest.fn().mockRejectedValue(new AppError("timeout"));
   const monitor = createConnectivityMonitor(services.network, probeServer);
-  const stop = monitor.start();
+  const stopMonitoring = monitor.startMonitoring();
   const failRequest = (code: AppErrorCode) =>
     expect(
       monitor.trackRequest(() => Promise.reject(new AppError(code))),
     ).rejects.toMatchObject({ code });
-  return { monitor, stop, probeServer, failRequest, network: controls.network };
+  return {
+    monitor,
+    stopMonitoring,
+    probeServer,
+    failRequest,
+    network: controls.network,
+  };
 }
 
 test("sends nothing while the device has no network", async () => {
@@ -80,10 +86,10 @@ test("probes soon again after the network changes", async () => {
 });
 
 test("stops probing when it is stopped", async () => {
-  const { stop, probeServer, failRequest } = startMonitor();
+  const { stopMonitoring, probeServer, failRequest } = startMonitor();
   await failRequest("no_connection");
 
-  stop();
+  stopMonitoring();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(probeServer).not.toHaveBeenCalled();

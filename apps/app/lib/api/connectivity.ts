@@ -15,7 +15,7 @@ export interface ConnectivityMonitor extends Connectivity {
   /** Runs `request`, and learns from it whether the server is reachable. */
   trackRequest<Result>(request: () => Promise<Result>): Promise<Result>;
   /** Follows the network, and probes an unreachable server until it answers. */
-  start(): Unsubscribe;
+  startMonitoring(): Unsubscribe;
 }
 
 function isUnreachableError(error: unknown): boolean {
@@ -85,7 +85,7 @@ export function createConnectivityMonitor(
     }
   }
 
-  function start(): Unsubscribe {
+  function startMonitoring(): Unsubscribe {
     isStarted = true;
     wasOffline = isOffline();
     // What was known about the server does not hold on another network.
@@ -97,5 +97,10 @@ export function createConnectivityMonitor(
     };
   }
 
-  return { isOffline, subscribe: changes.subscribe, trackRequest, start };
+  return {
+    isOffline,
+    subscribe: changes.subscribe,
+    trackRequest,
+    startMonitoring,
+  };
 }

@@ -5,8 +5,8 @@ import { runTransfer } from "./transfers";
 interface NativeTransfer {
   signal: AbortSignal;
   reportProgress(): void;
-  respond(response: TransferResponse): void;
-  fail(error: Error): void;
+  resolveTransfer(response: TransferResponse): void;
+  rejectTransfer(error: Error): void;
 }
 
 beforeEach(() => void jest.useFakeTimers());
@@ -20,8 +20,8 @@ function startTransfer(signal = new AbortController().signal) {
         native.signal = controls.signal;
         native.reportProgress = () =>
           controls.onProgress({ transferredBytes: 1, totalBytes: null });
-        native.respond = resolve;
-        native.fail = reject;
+        native.resolveTransfer = resolve;
+        native.rejectTransfer = reject;
       }),
     signal,
   );
@@ -35,7 +35,7 @@ test("a slow transfer outlasts 15 seconds while it makes progress", async () => 
     jest.advanceTimersByTime(14_000);
     native.reportProgress();
   }
-  native.respond({ status: 201, body: '{"id":"upload"}' });
+  native.resolveTransfer({ status: 201, body: '{"id":"upload"}' });
 
   await expect(result).resolves.toEqual({ id: "upload" });
 });
@@ -63,7 +63,7 @@ test("the caller's abort cancels the transfer", async () => {
 test("a network failure means no connection", async () => {
   const { native, result } = startTransfer();
 
-  native.fail(new Error("The network connection was lost."));
+  native.rejectTransfer(new Error("The network connection was lost."));
 
   await expect(result).rejects.toMatchObject({ code: "no_connection" });
 });
@@ -71,7 +71,7 @@ test("a network failure means no connection", async () => {
 test("a storage failure is not a lost connection", async () => {
   const { native, result } = startTransfer();
 
-  native.fail(new AppError("storage_failed"));
+  native.rejectTransfer(new AppError("storage_failed"));
 
   await expect(result).rejects.toMatchObject({ code: "storage_failed" });
 });
@@ -85,7 +85,7 @@ test.each([
 ])("status %i with the body %s is %s", async (status, body, code) => {
   const { native, result } = startTransfer();
 
-  native.respond({ status, body });
+  native.resolveTransfer({ status, body });
 
   await expect(result).rejects.toMatchObject({ code });
 });

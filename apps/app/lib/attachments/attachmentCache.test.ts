@@ -12,11 +12,11 @@ async function setUp() {
   const { api, storage } = getScope();
   const cache = { api, storage, files: services.files, clock: services.clock };
 
-  function load(file, options = {}) {
+  function loadFile(file, options = {}) {
     controls.clock.advanceTime(1000);
     return loadAttachment(cache, file, options);
   }
-  return { cache, load, listPaths: controls.files.listPaths };
+  return { cache, loadFile, listPaths: controls.files.listPaths };
 }
 
 function addFile(fields = {}) {
@@ -27,54 +27,54 @@ function addFile(fields = {}) {
 }
 
 test("builds the path from ids, never from the file's name", async () => {
-  const { load } = await setUp();
+  const { loadFile } = await setUp();
   const file = addFile({ fileName: "../../escape.sh", mimeType: "../x" });
-  expect(await load(file)).toBe(
+  expect(await loadFile(file)).toBe(
     `mailboxes/${file.mailboxId}/attachments/${file.messageId}/${file.id}.bin`,
   );
 });
 
 test("downloads a file only once", async () => {
-  const { load } = await setUp();
+  const { loadFile } = await setUp();
   const file = addFile();
-  await load(file);
-  await load(file);
+  await loadFile(file);
+  await loadFile(file);
   expect(environment.countRequests("GET /attachments/{id}")).toBe(1);
 });
 
 test("keeps the stored copy when downloading it again fails", async () => {
-  const { load, listPaths } = await setUp();
+  const { loadFile, listPaths } = await setUp();
   const file = addFile();
-  const path = await load(file);
+  const path = await loadFile(file);
   environment.api.setReachable(false);
-  await expect(load(file, { bypassCache: true })).rejects.toMatchObject({
+  await expect(loadFile(file, { bypassCache: true })).rejects.toMatchObject({
     code: "no_connection",
   });
   expect(listPaths()).toEqual([path]);
 });
 
 test("evicts the least recently used file beyond the limit", async () => {
-  const { load, listPaths } = await setUp();
+  const { loadFile, listPaths } = await setUp();
   const [first, second, third] = [1, 2, 3].map(() =>
     addFile({ sizeBytes: MAX_CACHE_BYTES / 2 }),
   );
-  await load(first);
-  await load(second);
-  const expectedPaths = [await load(first), await load(third)];
+  await loadFile(first);
+  await loadFile(second);
+  const expectedPaths = [await loadFile(first), await loadFile(third)];
   expect(listPaths().sort()).toEqual(expectedPaths.sort());
 });
 
 test("keeps the file in view even if it alone exceeds the limit", async () => {
-  const { load, listPaths } = await setUp();
-  const path = await load(addFile({ sizeBytes: MAX_CACHE_BYTES + 1 }));
+  const { loadFile, listPaths } = await setUp();
+  const path = await loadFile(addFile({ sizeBytes: MAX_CACHE_BYTES + 1 }));
   expect(listPaths()).toEqual([path]);
 });
 
 test("deletes only the files of the given message", async () => {
-  const { cache, load, listPaths } = await setUp();
+  const { cache, loadFile, listPaths } = await setUp();
   const file = addFile();
-  const deletedPath = await load(file);
-  const retainedPath = await load(addFile());
+  const deletedPath = await loadFile(file);
+  const retainedPath = await loadFile(addFile());
   await deleteMessageFiles(cache, file.mailboxId, file.messageId);
   expect(listPaths()).toEqual([retainedPath]);
   expect(cache.storage.getAllKeys()).not.toContain(deletedPath);

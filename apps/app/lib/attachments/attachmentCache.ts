@@ -13,7 +13,7 @@ export const MAX_CACHE_BYTES = 250 * 1024 * 1024;
 const ENTRY_KEY_PATTERN = /^mailboxes\/[^/]+\/attachments\//;
 
 export interface AttachmentCache {
-  api: Pick<Api, "download">;
+  api: Pick<Api, "downloadFile">;
   files: FileStorage;
   /** Holds a `CacheEntry` under the path of each downloaded file. */
   storage: KeyValueStore;
@@ -76,7 +76,7 @@ export async function loadAttachment(
   const { api, files, storage, clock } = cache;
   const filePath = getFilePath(file);
   if (bypassCache || !(await files.hasFile(filePath))) {
-    await api.download("/attachments/{id}", {
+    await api.downloadFile("/attachments/{id}", {
       path: { id: file.id },
       filePath,
       ...transferOptions,

@@ -14,7 +14,7 @@ interface Download {
   error: Error | null;
   transferredBytes: number;
   /** Downloads again, also if the file is stored. */
-  retry(): void;
+  retryDownload(): void;
 }
 
 /** Unmounting cancels the transfer. */
@@ -56,6 +56,6 @@ export function useDownload(file: ServerFile): Download {
     path,
     error,
     transferredBytes,
-    retry: () => setRetryCount(retryCount + 1),
+    retryDownload: () => setRetryCount(retryCount + 1),
   };
 }

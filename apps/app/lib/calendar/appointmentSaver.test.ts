@@ -15,7 +15,7 @@ function setUp() {
   const saver = createAppointmentSaver({ storage });
   return {
     calendar: controls.calendar,
-    save: (changes = {}) =>
+    saveAppointment: (changes = {}) =>
       saver.saveAppointment(services.calendar, "mailbox", {
         ...APPOINTMENT,
         ...changes,
@@ -24,8 +24,8 @@ function setUp() {
 }
 
 test("saves the appointment's instants in the Danish time zone", async () => {
-  const { calendar, save } = setUp();
-  await save();
+  const { calendar, saveAppointment } = setUp();
+  await saveAppointment();
   const { start, end } = APPOINTMENT;
   expect(calendar.getEvents()).toMatchObject([
     { start, end, timeZone: "Europe/Copenhagen" },
@@ -33,43 +33,48 @@ test("saves the appointment's instants in the Danish time zone", async () => {
 });
 
 test("updates the event when it is saved again", async () => {
-  const { calendar, save } = setUp();
-  await save();
-  expect(await save({ location: "Entrance K1" })).toBe("updated");
+  const { calendar, saveAppointment } = setUp();
+  await saveAppointment();
+  expect(await saveAppointment({ location: "Entrance K1" })).toBe("updated");
   expect(calendar.getEvents()).toMatchObject([{ location: "Entrance K1" }]);
 });
 
 test("creates one event for a double tap", async () => {
-  const { calendar, save } = setUp();
-  expect(await Promise.all([save(), save()])).toEqual(["created", "updated"]);
+  const { calendar, saveAppointment } = setUp();
+  expect(await Promise.all([saveAppointment(), saveAppointment()])).toEqual([
+    "created",
+    "updated",
+  ]);
   expect(calendar.getEvents()).toHaveLength(1);
 });
 
 test("creates an event again that the user deleted", async () => {
-  const { calendar, save } = setUp();
-  await save();
+  const { calendar, saveAppointment } = setUp();
+  await saveAppointment();
   calendar.deleteEvent(calendar.getEvents()[0].id);
-  expect(await save()).toBe("created");
+  expect(await saveAppointment()).toBe("created");
   expect(calendar.getEvents()).toHaveLength(1);
 });
 
 test("gives each appointment its own event", async () => {
-  const { calendar, save } = setUp();
-  await save();
-  await save({ id: "follow-up" });
+  const { calendar, saveAppointment } = setUp();
+  await saveAppointment();
+  await saveAppointment({ id: "follow-up" });
   expect(calendar.getEvents()).toHaveLength(2);
 });
 
 test("rejects with a code if no calendar is writable", async () => {
-  const { calendar, save } = setUp();
+  const { calendar, saveAppointment } = setUp();
   calendar.setWritable(false);
-  await expect(save()).rejects.toMatchObject({ code: "no_writable_calendar" });
+  await expect(saveAppointment()).rejects.toMatchObject({
+    code: "no_writable_calendar",
+  });
 });
 
 test("saves after an earlier save failed", async () => {
-  const { calendar, save } = setUp();
+  const { calendar, saveAppointment } = setUp();
   calendar.setWritable(false);
-  await Promise.allSettled([save()]);
+  await Promise.allSettled([saveAppointment()]);
   calendar.setWritable(true);
-  expect(await save()).toBe("created");
+  expect(await saveAppointment()).toBe("created");
 });

@@ -113,9 +113,9 @@ test("a server error fails the message, and a resend delivers it", async () => {
 });
 
 test("a reply whose original is gone can be sent as a new message", async () => {
-  const letter = drafts.api.addMessage();
-  drafts.writeDraft({ original: { kind: "reply", messageId: letter.id } });
-  removeMessages(drafts.api.state, [letter.id]);
+  const message = drafts.api.addMessage();
+  drafts.writeDraft({ original: { kind: "reply", messageId: message.id } });
+  removeMessages(drafts.api.state, [message.id]);
 
   await sendMessage();
   expect(drafts.getDraft().failure?.code).toBe("message_not_found");

@@ -4,16 +4,25 @@ import { getMoveTargets } from "./getMoveTargets";
 const FOLDERS = ["inbox", "sent", "archive", "trash", "custom"].map((kind) =>
   createFolder(kind),
 );
-const received = (kind) => createHeader(0, { folderId: `${kind}-id` });
-const sent = (kind) =>
+const createReceivedHeader = (kind) =>
+  createHeader(0, { folderId: `${kind}-id` });
+const createSentHeader = (kind) =>
   createHeader(1, { folderId: `${kind}-id`, direction: "out" });
 
 test.each([
-  ["a letter in the Inbox", [received("inbox")], ["archive", "custom"]],
-  ["an archived sent message", [sent("archive")], ["sent", "custom"]],
+  [
+    "a letter in the Inbox",
+    [createReceivedHeader("inbox")],
+    ["archive", "custom"],
+  ],
+  [
+    "an archived sent message",
+    [createSentHeader("archive")],
+    ["sent", "custom"],
+  ],
   [
     "a mixed selection",
-    [received("inbox"), sent("archive")],
+    [createReceivedHeader("inbox"), createSentHeader("archive")],
     ["inbox", "archive", "custom"],
   ],
 ])("offers the folders that suit %s", (_name, messages, expected) => {

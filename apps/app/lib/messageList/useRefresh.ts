@@ -20,7 +20,7 @@ export function useRefresh(list: MessageListState): Refresh {
   function startRefresh(): void {
     setIsRefreshing(true);
     list
-      .refresh()
+      .refreshList()
       .then(() => screenReader.announceMessage(t("refreshed")))
       .catch((error: unknown) => showError(error, startRefresh))
       .finally(() => setIsRefreshing(false));

@@ -19,8 +19,11 @@ function createStorage() {
 }
 
 function setUp(storage = createStorage()) {
-  const update = { commit: jest.fn(), rollBack: jest.fn() };
-  const updates = { begin: jest.fn(() => update), trackRequest: jest.fn() };
+  const update = { commitUpdate: jest.fn(), rollBackUpdate: jest.fn() };
+  const updates = {
+    beginUpdate: jest.fn(() => update),
+    trackRequest: jest.fn(),
+  };
   const sendChange = jest.fn().mockResolvedValue(undefined);
   const queue = createChangeQueue(storage, updates, sendChange);
   return { storage, update, updates, sendChange, queue };
@@ -30,9 +33,9 @@ test("sends rapid toggles one at a time, in order", async () => {
   const { queue, sendChange } = setUp();
   const changes = [true, false, true].map(createFlagChange);
 
-  changes.forEach(queue.enqueue);
+  changes.forEach(queue.enqueueChange);
   expect(sendChange).toHaveBeenCalledTimes(1);
-  await queue.flush();
+  await queue.flushChanges();
 
   expect(sendChange.mock.calls.flat()).toEqual(changes);
 });
@@ -47,13 +50,13 @@ test.each([
   async (code) => {
     const { queue, sendChange, storage } = setUp();
     sendChange.mockRejectedValue(new AppError(code));
-    queue.enqueue(createFlagChange(true));
-    await queue.flush();
+    queue.enqueueChange(createFlagChange(true));
+    await queue.flushChanges();
 
     const restarted = setUp(storage);
-    await restarted.queue.flush();
+    await restarted.queue.flushChanges();
 
-    expect(restarted.updates.begin).toHaveBeenCalledWith(
+    expect(restarted.updates.beginUpdate).toHaveBeenCalledWith(
       createFlagChange(true),
     );
     expect(restarted.sendChange).toHaveBeenCalledWith(createFlagChange(true));
@@ -62,10 +65,10 @@ test.each([
 
 test("forgets a change that the server accepted", async () => {
   const { queue, storage } = setUp();
-  queue.enqueue(createFlagChange(true));
-  await queue.flush();
+  queue.enqueueChange(createFlagChange(true));
+  await queue.flushChanges();
 
-  expect(setUp(storage).updates.begin).not.toHaveBeenCalled();
+  expect(setUp(storage).updates.beginUpdate).not.toHaveBeenCalled();
 });
 
 test.each(["message_not_found", "internal_error"] as const)(
@@ -76,24 +79,24 @@ test.each(["message_not_found", "internal_error"] as const)(
     queue.subscribeToRefusals(listener);
     sendChange.mockRejectedValueOnce(new AppError(code));
 
-    [true, false].map(createFlagChange).forEach(queue.enqueue);
-    await queue.flush();
+    [true, false].map(createFlagChange).forEach(queue.enqueueChange);
+    await queue.flushChanges();
 
     expect(listener.mock.calls).toEqual([[new AppError(code)]]);
-    expect(update.rollBack).toHaveBeenCalledTimes(1);
-    expect(update.commit).toHaveBeenCalledTimes(1);
+    expect(update.rollBackUpdate).toHaveBeenCalledTimes(1);
+    expect(update.commitUpdate).toHaveBeenCalledTimes(1);
   },
 );
 
 test("keeps nothing of a discarded mailbox", async () => {
   const { queue, sendChange, storage } = setUp();
   sendChange.mockRejectedValue(new AppError("no_connection"));
-  queue.enqueue(createFlagChange(true));
-  await queue.flush();
+  queue.enqueueChange(createFlagChange(true));
+  await queue.flushChanges();
 
   queue.discardMailbox(MAILBOX_ID);
 
-  expect(setUp(storage).updates.begin).not.toHaveBeenCalled();
+  expect(setUp(storage).updates.beginUpdate).not.toHaveBeenCalled();
 });
 
 test("sends a change that a full disk cannot store", async () => {
@@ -102,8 +105,8 @@ test("sends a change that a full disk cannot store", async () => {
     throw new Error("Failed to set value");
   });
 
-  queue.enqueue(createFlagChange(true));
-  await queue.flush();
+  queue.enqueueChange(createFlagChange(true));
+  await queue.flushChanges();
 
   expect(sendChange).toHaveBeenCalledTimes(1);
 });

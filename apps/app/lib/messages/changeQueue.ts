@@ -9,9 +9,9 @@ const STORAGE_KEY = "pendingMessageChanges";
 
 export interface ChangeQueue {
   /** Shows `change` at once, and keeps it until the server has answered. */
-  enqueue(change: MessageChange): void;
+  enqueueChange(change: MessageChange): void;
   /** Sends the changes in order, up to the first one that gets no answer. */
-  flush(): Promise<void>;
+  flushChanges(): Promise<void>;
   discardMailbox(mailboxId: string): void;
   /** `listener` gets the error of each change that was rolled back. */
   subscribeToRefusals(listener: (error: unknown) => void): Unsubscribe;
@@ -39,7 +39,7 @@ export function createChangeQueue(
   let activeFlush: Promise<void> | undefined;
 
   function createEntry(change: MessageChange): QueueEntry {
-    return { change, update: updates.begin(change) };
+    return { change, update: updates.beginUpdate(change) };
   }
 
   function setEntries(nextEntries: QueueEntry[]): void {
@@ -53,10 +53,10 @@ export function createChangeQueue(
   async function sendEntry(entry: QueueEntry): Promise<boolean> {
     try {
       await sendChange(entry.change);
-      entry.update.commit();
+      entry.update.commitUpdate();
     } catch (error) {
       if (!isRefusal(error)) return false;
-      entry.update.rollBack();
+      entry.update.rollBackUpdate();
       refusals.emit(error);
     }
     setEntries(entries.filter((otherEntry) => otherEntry !== entry));
@@ -74,21 +74,23 @@ export function createChangeQueue(
     }
   }
 
-  async function flush(): Promise<void> {
+  async function flushChanges(): Promise<void> {
     if (entries.length > 0) activeFlush ??= sendEntries();
     await activeFlush;
   }
 
   return {
-    enqueue(change) {
+    enqueueChange(change) {
       setEntries([...entries, createEntry(change)]);
-      void flush();
+      void flushChanges();
     },
-    flush,
+    flushChanges,
     discardMailbox(mailboxId) {
       const isDiscarded = ({ change }: QueueEntry): boolean =>
         change.mailboxId === mailboxId;
-      entries.filter(isDiscarded).forEach(({ update }) => update.rollBack());
+      entries
+        .filter(isDiscarded)
+        .forEach(({ update }) => update.rollBackUpdate());
       setEntries(entries.filter((entry) => !isDiscarded(entry)));
     },
     subscribeToRefusals: refusals.subscribe,

@@ -28,14 +28,14 @@ export function createMessageSync({
   const runInOrder = createTaskQueue();
 
   async function runChange(change: MessageChange): Promise<void> {
-    const update = updates.begin(change);
+    const update = updates.beginUpdate(change);
     try {
       await runInOrder(() => sendChange(api, change));
     } catch (error) {
-      update.rollBack();
+      update.rollBackUpdate();
       throw error;
     }
-    update.commit();
+    update.commitUpdate();
   }
 
   return { updates, queue, runChange };

@@ -76,7 +76,7 @@ test("a flag reaches every list and the detail synchronously", () => {
   const { updates, queryClient, getRows, getDetail } = setUp();
   const flagged = { ...first, flagged: true };
 
-  updates.begin(flagChange);
+  updates.beginUpdate(flagChange);
 
   expect(getRows("inbox")).toEqual([flagged, second]);
   expect(getRows("inbox", "flagged")).toEqual([flagged]);
@@ -89,8 +89,8 @@ test("a flag reaches every list and the detail synchronously", () => {
 test("opening lowers the mailbox's and the folder's count by 1, once", () => {
   const { updates, getCounts } = setUp();
 
-  updates.begin(openChange);
-  updates.begin(openChange);
+  updates.beginUpdate(openChange);
+  updates.beginUpdate(openChange);
 
   expect(getCounts()).toEqual([[1], [1, 0, 0]]);
 });
@@ -98,7 +98,7 @@ test("opening lowers the mailbox's and the folder's count by 1, once", () => {
 test("moving carries the unread count to the target folder", () => {
   const { updates, getCounts } = setUp();
 
-  updates.begin({ ...trashChange, folder: createFolder("archive") });
+  updates.beginUpdate({ ...trashChange, folder: createFolder("archive") });
 
   expect(getCounts()).toEqual([[2], [1, 1, 0]]);
 });
@@ -106,7 +106,7 @@ test("moving carries the unread count to the target folder", () => {
 test("a trashed message moves to the Trash list and is not counted", () => {
   const { updates, getRows, getCounts } = setUp();
 
-  updates.begin(trashChange);
+  updates.beginUpdate(trashChange);
 
   expect(getRows("inbox")).toEqual([second]);
   expect(getRows("trash")).toMatchObject([
@@ -121,7 +121,7 @@ test.each([openChange, flagChange, trashChange])(
     const { updates, getAllData } = setUp();
     const expectedData = getAllData();
 
-    updates.begin(change).rollBack();
+    updates.beginUpdate(change).rollBackUpdate();
 
     expect(getAllData()).toEqual(expectedData);
   },
@@ -129,22 +129,22 @@ test.each([openChange, flagChange, trashChange])(
 
 test("rolling back a purge returns the row to Trash", () => {
   const { updates, getRows } = setUp();
-  updates.begin(trashChange).commit();
+  updates.beginUpdate(trashChange).commitUpdate();
   const headers = getRows("trash") ?? [];
 
-  const update = updates.begin({ ...base, kind: "purge", headers });
+  const update = updates.beginUpdate({ ...base, kind: "purge", headers });
   expect(getRows("trash")).toEqual([]);
-  update.rollBack();
+  update.rollBackUpdate();
 
   expect(getRows("trash")).toEqual(headers);
 });
 
 test("a rollback leaves another pending change of the message", () => {
   const { updates, getDetail } = setUp();
-  const flagUpdate = updates.begin(flagChange);
-  updates.begin(openChange);
+  const flagUpdate = updates.beginUpdate(flagChange);
+  updates.beginUpdate(openChange);
 
-  flagUpdate.rollBack();
+  flagUpdate.rollBackUpdate();
 
   expect(getDetail()).toMatchObject({
     flagged: false,
@@ -154,16 +154,16 @@ test("a rollback leaves another pending change of the message", () => {
 
 test("two refused toggles return to the state before the first", () => {
   const { updates, getDetail } = setUp();
-  const flagUpdate = updates.begin(flagChange);
+  const flagUpdate = updates.beginUpdate(flagChange);
   const headers = [{ ...first, flagged: true }];
-  const unflagUpdate = updates.begin({
+  const unflagUpdate = updates.beginUpdate({
     ...flagChange,
     headers,
     flagged: false,
   });
 
-  flagUpdate.rollBack();
-  unflagUpdate.rollBack();
+  flagUpdate.rollBackUpdate();
+  unflagUpdate.rollBackUpdate();
 
   expect(getDetail()?.flagged).toBe(false);
 });
@@ -172,7 +172,7 @@ test("a request reports a change that was committed while it ran", async () => {
   const { updates } = setUp();
 
   const { edits } = await updates.trackRequest(async () =>
-    updates.begin(flagChange).commit(),
+    updates.beginUpdate(flagChange).commitUpdate(),
   );
 
   expect(edits).toMatchObject([{ patch: { flagged: true } }]);
@@ -180,16 +180,18 @@ test("a request reports a change that was committed while it ran", async () => {
 
 test("a request does not report a change that was rolled back", async () => {
   const { updates } = setUp();
-  const update = updates.begin(flagChange);
+  const update = updates.beginUpdate(flagChange);
 
-  const { edits } = await updates.trackRequest(async () => update.rollBack());
+  const { edits } = await updates.trackRequest(async () =>
+    update.rollBackUpdate(),
+  );
 
   expect(edits).toEqual([]);
 });
 
 test("a fetched count does not revert a pending opened mark", async () => {
   const { updates } = setUp();
-  updates.begin(openChange);
+  updates.beginUpdate(openChange);
 
   const { response, edits } = await updates.trackRequest(async () => [
     createFolder("inbox", 2),
@@ -217,7 +219,7 @@ describe("after another device changed a message whose detail is cached", () => 
       openedAt: base.changedAt,
     });
 
-    updates.begin({ ...trashChange, headers });
+    updates.beginUpdate({ ...trashChange, headers });
 
     expect(getCounts()).toEqual([[2], [2, 0, 0]]);
   });
@@ -230,7 +232,7 @@ describe("after another device changed a message whose detail is cached", () => 
       nextPage: null,
     });
 
-    updates.begin({ ...flagChange, headers });
+    updates.beginUpdate({ ...flagChange, headers });
 
     expect(getRows("inbox")).toEqual([second]);
     expect(getRows("inbox", "flagged")).toEqual([]);

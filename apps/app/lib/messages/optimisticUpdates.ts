@@ -12,13 +12,13 @@ import {
 import { writeEdits } from "./writeEdits";
 
 export interface OptimisticUpdate {
-  commit(): void;
-  rollBack(): void;
+  commitUpdate(): void;
+  rollBackUpdate(): void;
 }
 
 export interface OptimisticUpdates {
   /** Shows `change` everywhere at once, until it is rolled back. */
-  begin(change: MessageChange): OptimisticUpdate;
+  beginUpdate(change: MessageChange): OptimisticUpdate;
   /**
    * Runs `request`, and returns the edits that overlapped it. The response may
    * predate them, so a query applies them again before it caches the response.
@@ -45,7 +45,7 @@ export function createOptimisticUpdates(
     writeEdits(queryClient, mailboxId, currentEdits);
   }
 
-  function rollBack(mailboxId: string, edits: MessageEdit[]): void {
+  function rollBackEdits(mailboxId: string, edits: MessageEdit[]): void {
     const inverseEdits: MessageEdit[] = [];
     for (const edit of edits) {
       for (const editSet of [pendingEdits, ...editsByRequest]) {
@@ -66,18 +66,18 @@ export function createOptimisticUpdates(
   }
 
   return {
-    begin(change) {
+    beginUpdate(change) {
       const edits = createEdits(change);
       for (const editSet of [pendingEdits, ...editsByRequest]) {
         for (const edit of edits) editSet.add(edit);
       }
       writeToCache(change.mailboxId, edits);
       return {
-        commit() {
+        commitUpdate() {
           edits.forEach((edit) => pendingEdits.delete(edit));
           invalidateAfterChange(queryClient, change.mailboxId, edits);
         },
-        rollBack: () => rollBack(change.mailboxId, edits),
+        rollBackUpdate: () => rollBackEdits(change.mailboxId, edits),
       };
     },
 

@@ -28,7 +28,7 @@ export function useMessageActions(): MessageActions {
         // The server records a delegate's view even after the owner's.
         if (openedAt && mailboxId === ownMailboxId) return;
         const changedAt = new Date(clock.getWallTime()).toISOString();
-        queue.enqueue({
+        queue.enqueueChange({
           kind: "open",
           mailboxId,
           headers: [header],
@@ -38,7 +38,7 @@ export function useMessageActions(): MessageActions {
       setFlagged(headers, flagged) {
         if (!headers[0]) return;
         const { mailboxId } = headers[0];
-        queue.enqueue({ kind: "flag", mailboxId, headers, flagged });
+        queue.enqueueChange({ kind: "flag", mailboxId, headers, flagged });
       },
     }),
     [clock, moveActions, ownMailboxId, queue],

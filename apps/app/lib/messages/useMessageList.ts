@@ -24,7 +24,7 @@ export interface MessageListState {
   updatedAt: number;
   error: unknown;
   /** Rejects if the first page fails to load. */
-  refresh(): Promise<void>;
+  refreshList(): Promise<void>;
   hasNextPage: boolean;
   /** False during a refresh, and while the next page is loading or has failed. */
   canLoadNextPage: boolean;
@@ -98,7 +98,7 @@ export function useMessageList(source: ListSource): MessageListState {
     [list],
   );
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     await invalidateMailbox(queryClient, mailboxId);
     const error = queryClient.getQueryState(options.queryKey)?.error;
     if (error) throw error;
@@ -111,7 +111,7 @@ export function useMessageList(source: ListSource): MessageListState {
     isPlaceholder: query.isPlaceholderData,
     updatedAt: query.dataUpdatedAt,
     error: query.error,
-    refresh,
+    refreshList,
     hasNextPage: cursor !== undefined,
     canLoadNextPage: !!cursor && !isPageRequested && !query.isFetching,
     pageError: isPageRequested ? page.error : null,

@@ -23,7 +23,7 @@ export function usePendingChangeDelivery(): void {
 
   useEffect(() => {
     function flushIfOnline(): void {
-      if (!connectivity.isOffline()) void queue.flush();
+      if (!connectivity.isOffline()) void queue.flushChanges();
     }
 
     flushIfOnline();

@@ -11,7 +11,7 @@ import { usePushEvents } from "./usePushEvents";
 export function NotificationSync(): null {
   const manager = useNotificationManager();
 
-  useEffect(() => manager.start(), [manager]);
+  useEffect(() => manager.startRegistration(), [manager]);
   usePushEvents();
   useBadgeCount(useNotificationState().settings.mutedMailboxIds);
 

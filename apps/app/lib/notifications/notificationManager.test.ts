@@ -13,7 +13,7 @@ afterEach(async () => {
 async function startManager() {
   const app = await harness.launchSignedIn();
   const manager = createNotificationManager(app.getScope(), app.services);
-  stopManager = manager.start();
+  stopManager = manager.startRegistration();
   await manager.registerDevice();
   return { ...app, manager };
 }

@@ -30,7 +30,7 @@ export interface NotificationManager {
   /** Sends the token, language and settings, if they changed. Never rejects. */
   registerDevice(): Promise<void>;
   /** Registers now, and after each resume, reconnect and change. */
-  start(): Unsubscribe;
+  startRegistration(): Unsubscribe;
 }
 
 export function createNotificationManager(
@@ -85,7 +85,7 @@ export function createNotificationManager(
     return enqueueTask(sendRegistration);
   }
 
-  function start(): Unsubscribe {
+  function startRegistration(): Unsubscribe {
     const subscriptions = [
       push.onTokenChange(registerDevice),
       appState.subscribe((status) => status === "active" && registerDevice()),
@@ -102,7 +102,7 @@ export function createNotificationManager(
   return {
     store,
     registerDevice,
-    start,
+    startRegistration,
     updateSettings(changes) {
       const settings = { ...store.getState().settings, ...changes };
       saveNotificationSettings(storage, settings);

@@ -31,7 +31,7 @@ function getRestoredKeys() {
 }
 
 test("2,000 headers and 200 bodies survive a restart", () => {
-  const { client, stop } = startCache();
+  const { client, stopPersisting } = startCache();
   const headers = Array.from({ length: 2000 }, (_value, id) => ({
     id,
     fields: "h".repeat(1000),
@@ -39,7 +39,7 @@ test("2,000 headers and 200 bodies survive a restart", () => {
   const body = "b".repeat(40_000);
   client.setQueryData(["list"], headers);
   for (let id = 0; id < 200; id += 1) client.setQueryData(["detail", id], body);
-  stop();
+  stopPersisting();
 
   const restored = startCache().client;
 
@@ -57,10 +57,10 @@ test("stores a change without an explicit flush", () => {
 });
 
 test("restores data as stale, with the time that it was fetched", () => {
-  const { client, stop } = startCache();
+  const { client, stopPersisting } = startCache();
   const updatedAt = Date.now() - 1000;
   client.setQueryData(["list"], "rows", { updatedAt });
-  stop();
+  stopPersisting();
 
   expect(startCache().client.getQueryState(["list"])).toMatchObject({
     dataUpdatedAt: updatedAt,
@@ -69,35 +69,35 @@ test("restores data as stale, with the time that it was fetched", () => {
 });
 
 test("keeps data whose refetch failed", async () => {
-  const { client, stop } = startCache();
+  const { client, stopPersisting } = startCache();
   client.setQueryData(["list"], "rows");
   const queryFn = () => Promise.reject(new Error());
   await client.prefetchQuery({ queryKey: ["list"], queryFn, staleTime: 0 });
-  stop();
+  stopPersisting();
 
   expect(startCache().client.getQueryData(["list"])).toBe("rows");
 });
 
 test("rewrites only the query that changed", () => {
-  const { client, flush } = startCache();
+  const { client, flushChanges } = startCache();
   client.setQueryData(["first"], "unchanged text");
-  flush();
+  flushChanges();
   const setItem = jest.spyOn(storage, "setItem");
 
   client.setQueryData(["second"], "new text");
-  flush();
+  flushChanges();
 
   expect(JSON.stringify(setItem.mock.calls)).not.toContain("unchanged text");
 });
 
 test("does not store a transient query", async () => {
-  const { client, stop } = startCache();
+  const { client, stopPersisting } = startCache();
   await client.prefetchQuery({
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: ["search"],
     queryFn: () => "results",
   });
-  stop();
+  stopPersisting();
 
   expect(getRestoredKeys()).toEqual([]);
 });
@@ -106,50 +106,50 @@ test("evicts the least recently used entry, also across a restart", () => {
   const before = startCache(TWO_ENTRIES);
   before.client.setQueryData(["a"], "text");
   before.client.setQueryData(["b"], "text");
-  before.flush();
+  before.flushChanges();
   before.observeQuery(["a"])();
-  before.stop();
+  before.stopPersisting();
 
   const after = startCache(TWO_ENTRIES);
   after.client.setQueryData(["c"], "text");
-  after.stop();
+  after.stopPersisting();
 
   expect(getRestoredKeys()).toEqual(["a", "c"]);
 });
 
 test("never evicts a query that is on screen", () => {
-  const { client, observeQuery, stop } = startCache(TWO_ENTRIES);
+  const { client, observeQuery, stopPersisting } = startCache(TWO_ENTRIES);
   observeQuery(["a"]);
   for (const key of ["a", "b", "c"]) client.setQueryData([key], "text");
-  stop();
+  stopPersisting();
 
   expect(getRestoredKeys()).toEqual(["a", "c"]);
 });
 
 test("one oversized entry does not evict the others", () => {
-  const { client, stop } = startCache(TWO_ENTRIES);
+  const { client, stopPersisting } = startCache(TWO_ENTRIES);
   client.setQueryData(["a"], "text");
   client.setQueryData(["b"], "x".repeat(2000));
-  stop();
+  stopPersisting();
 
   expect(getRestoredKeys()).toEqual(["a"]);
 });
 
 test("a damaged entry costs only that entry", () => {
-  const { client, stop } = startCache();
+  const { client, stopPersisting } = startCache();
   client.setQueryData(["a"], "text");
-  stop();
+  stopPersisting();
   storage.setItem('query:["b"]', '{"queryKey":["b"],"da');
 
   expect(getRestoredKeys()).toEqual(["a"]);
 });
 
 test("removing a mailbox deletes its queries and no others", () => {
-  const { client, flush } = startCache();
+  const { client, flushChanges } = startCache();
   client.setQueryData(["mailbox", "revoked", "list"], "rows");
   client.setQueryData(["message"], { mailboxId: "revoked" });
   client.setQueryData(["mailbox", "own", "list"], "rows");
-  flush();
+  flushChanges();
 
   removeMailboxQueries(client, "revoked");
 

@@ -12,9 +12,9 @@ const DEFAULT_LIMITS: QueryStoreLimits = {
 
 interface QueryPersister {
   /** Writes pending changes now. */
-  flush(): void;
+  flushChanges(): void;
   /** Flushes, and ignores later changes. */
-  stop(): void;
+  stopPersisting(): void;
 }
 
 /**
@@ -53,7 +53,7 @@ export function startQueryPersister(
     store.saveUsageOrder();
   }
 
-  function flush(): void {
+  function flushChanges(): void {
     try {
       writeChanges();
     } catch (error) {
@@ -75,7 +75,7 @@ export function startQueryPersister(
     } else {
       return;
     }
-    timer ??= setTimeout(flush, WRITE_DELAY_MS);
+    timer ??= setTimeout(flushChanges, WRITE_DELAY_MS);
   }
 
   for (const { queryKey, data, updatedAt } of store.loadEntries()) {
@@ -85,10 +85,10 @@ export function startQueryPersister(
   const unsubscribe = queryCache.subscribe(handleEvent);
 
   return {
-    flush,
-    stop() {
+    flushChanges,
+    stopPersisting() {
       unsubscribe();
-      flush();
+      flushChanges();
     },
   };
 }

@@ -24,7 +24,7 @@ export function SessionProvider({
 
   useEffect(() => {
     const unsubscribe = session.watchLifecycle();
-    void session.launch();
+    void session.launchSession();
     return unsubscribe;
   }, [session]);
 

@@ -78,7 +78,7 @@ export function watchLifecycle(context: SessionContext): Unsubscribe {
   const subscriptions = [
     services.appState.subscribe(handleAppStatus),
     transport.connectivity.subscribe(handleConnectivity),
-    transport.connectivity.start(),
+    transport.connectivity.startMonitoring(),
   ];
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();

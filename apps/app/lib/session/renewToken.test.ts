@@ -48,7 +48,7 @@ test("a download shares the renewal", async () => {
   const { api } = (await harness.launchSignedIn()).getScope();
   harness.api.state.accessTokens.clear();
 
-  const download = api.download("/attachments/{id}", {
+  const download = api.downloadFile("/attachments/{id}", {
     path: { id: "unknown" },
     filePath: "unknown.pdf",
   });

@@ -29,7 +29,7 @@ import { unlockWithBiometrics, unlockWithPin } from "./unlock";
 export interface Session {
   store: StoreApi<SessionState>;
   transport: Transport;
-  launch(): Promise<void>;
+  launchSession(): Promise<void>;
   watchLifecycle(): Unsubscribe;
   signIn(options: SignInOptions): Promise<void>;
   completePinSetup(pin: string): Promise<void>;
@@ -65,7 +65,7 @@ export function createSession(services: Services): Session {
   return {
     store,
     transport,
-    launch: () => launchSession(context),
+    launchSession: () => launchSession(context),
     watchLifecycle: () => watchLifecycle(context),
     signIn: (options) => signIn(context, options),
     completePinSetup: (pin) => completePinSetup(context, pin),

@@ -47,6 +47,6 @@ export function hasStatus(
 }
 
 export function closeScope({ store }: SessionContext): void {
-  store.getState().scope?.close();
+  store.getState().scope?.closeScope();
   store.setState({ scope: null });
 }

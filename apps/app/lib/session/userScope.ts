@@ -31,7 +31,7 @@ export interface OpenUserScope extends UserScope {
   /** Differs between sessions, also of the same user. */
   id: string;
   flushCache(): void;
-  close(): void;
+  closeScope(): void;
 }
 
 interface UserScopeOptions {
@@ -89,10 +89,10 @@ export function openUserScope(
     queryClient,
     connectivity: transport.connectivity,
     signal: controller.signal,
-    flushCache: persister.flush,
-    close() {
+    flushCache: persister.flushChanges,
+    closeScope() {
       controller.abort();
-      persister.stop();
+      persister.stopPersisting();
       queryClient.clear();
     },
   };

@@ -201,7 +201,7 @@ describe("an interrupted wipe", () => {
   test("is not confirmed", async () => {
     const { session } = await interruptWipe();
 
-    await session.launch();
+    await session.launchSession();
 
     expect(harness.countRequests(CONFIRMATION_ROUTE)).toBe(0);
   });

@@ -12,7 +12,7 @@ async function transferFile(
   if (path === null || !(await services.files.hasFile(path))) {
     throw new AppError("file_missing");
   }
-  const upload = await api.upload("/mailboxes/{id}/attachments", {
+  const upload = await api.uploadFile("/mailboxes/{id}/attachments", {
     path: { id: mailboxId },
     filePath: path,
     mimeType,

@@ -20,14 +20,15 @@ export function DownloadingViewer({
 }): ReactElement {
   const { t } = useTranslation(["attachments", "common"]);
   const { formatFileSize } = useFormatter();
-  const { path, error, transferredBytes, retry } = useDownload(file);
+  const { path, error, transferredBytes, retryDownload } = useDownload(file);
 
-  if (path) return <FileViewer file={{ ...file, path }} onRetry={retry} />;
+  if (path)
+    return <FileViewer file={{ ...file, path }} onRetry={retryDownload} />;
 
   return (
     <ViewerFrame file={file} isScrollable>
       {error ? (
-        <ErrorView error={error} onRetry={retry} />
+        <ErrorView error={error} onRetry={retryDownload} />
       ) : (
         <StatusView
           icon={getFileIcon(file.mimeType)}

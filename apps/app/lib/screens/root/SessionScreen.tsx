@@ -37,7 +37,7 @@ export function SessionScreen({ status }: SessionScreenProps): ReactElement {
         <ScrollScreen>
           <ErrorView
             error={new AppError("storage_failed")}
-            onRetry={session.launch}
+            onRetry={session.launchSession}
           />
         </ScrollScreen>
       );
