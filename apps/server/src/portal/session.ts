@@ -9,7 +9,7 @@ import { createCookies } from "./cookies.js";
 import { createPage, type Page } from "./page.js";
 
 /** Derived from the session token, which no other site can read. */
-function getCsrfToken(sessionToken: string): string {
+export function getCsrfToken(sessionToken: string): string {
   return hashSecret(`csrf:${sessionToken}`);
 }
 
