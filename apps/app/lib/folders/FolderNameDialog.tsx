@@ -57,6 +57,7 @@ export function FolderNameDialog({
   return (
     <Dialog
       visible
+      scrollsActions
       title={title}
       onClose={onClose}
       actions={

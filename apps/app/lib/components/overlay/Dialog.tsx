@@ -19,8 +19,10 @@ export interface DialogProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Buttons, stacked with the main action first. */
+  /** Buttons, with the main action first. They stay visible below a long text. */
   actions: ReactNode;
+  /** Puts the buttons after content that the user must fill in or check first. */
+  scrollsActions?: boolean;
   children?: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function Dialog({
   icon,
   tone,
   actions,
+  scrollsActions = false,
   children,
 }: DialogProps): ReactElement | null {
   const styles = useStyles();
@@ -54,8 +57,7 @@ export function Dialog({
           aria-label={title}
           style={[styles.dialog, isPhoneLandscape && styles.landscapeDialog]}
         >
-          {/* A field or a number to check comes before the buttons, so they scroll with it. */}
-          <DialogContent actions={actions} pinsActions={!children}>
+          <DialogContent actions={actions} pinsActions={!scrollsActions}>
             {icon && hasRoomForIcon && (
               <IconCircle icon={icon} tone={tone} size={56} />
             )}

@@ -1,8 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { useIsNarrow, useIsPhoneLandscape } from "../../hooks";
 import { createStyles, spacing } from "../../theme";
+
+/** Of the window. Buttons that are taller than this scroll by themselves. */
+const MAX_PINNED_HEIGHT_RATIO = 0.5;
 
 interface DialogContentProps {
   actions: ReactNode;
@@ -20,6 +23,7 @@ export function DialogContent({
   const isNarrow = useIsNarrow();
   const isPhoneLandscape = useIsPhoneLandscape();
   const padding = isNarrow || isPhoneLandscape ? spacing.lg : spacing.xl;
+  const windowHeight = useWindowDimensions().height;
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
@@ -55,7 +59,17 @@ export function DialogContent({
         </View>
         {!pinsActions && footer}
       </ScrollView>
-      {pinsActions && footer}
+      {pinsActions && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[
+            styles.pinned,
+            { maxHeight: windowHeight * MAX_PINNED_HEIGHT_RATIO },
+          ]}
+        >
+          {footer}
+        </ScrollView>
+      )}
     </>
   );
 }
@@ -68,5 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: "transparent",
   },
+  pinned: { flexGrow: 0, flexShrink: 0 },
   footerOverContent: { borderTopColor: colors.border },
 }));

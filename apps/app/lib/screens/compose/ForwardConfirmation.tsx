@@ -33,6 +33,7 @@ export function ForwardConfirmation({
 
   return (
     <ConfirmDialog
+      scrollsActions
       visible
       onClose={onClose}
       icon="arrow-redo-outline"

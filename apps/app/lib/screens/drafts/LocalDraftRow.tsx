@@ -59,14 +59,17 @@ function FailureDetails({
   draftId: string;
   failure: SendFailure;
 }): ReactElement {
-  const { t } = useTranslation("compose");
+  const { t } = useTranslation(["compose", "common"]);
   const manager = useDraftManager();
   const isOffline = useIsOffline();
   const { title, supportCode } = describeError(new AppError(failure.code));
 
   return (
     <View style={styles.details}>
-      <Text variant="small" color="danger">{`${title} · ${supportCode}`}</Text>
+      <Text
+        variant="small"
+        color="danger"
+      >{`${title}\n${t("common:errorCode", { code: supportCode })}`}</Text>
       {canResend(failure) ? (
         <>
           <Button

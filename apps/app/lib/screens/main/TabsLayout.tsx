@@ -21,9 +21,12 @@ export function TabsLayout(): ReactElement {
   const mailboxStore = useMailboxStore();
   const isSelecting = useMailboxState((state) => state.isSelecting);
   const hasPaneMessage = useMailboxState((state) => !!state.paneMessageId);
-  const isInSettings = usePathname().startsWith("/settings");
+  const pathname = usePathname();
+  const isInSettings = pathname.startsWith("/settings");
   const isWide = layoutSize !== "phone";
   const hasSidebar = layoutSize === "threePane";
+  // The PIN keypad needs the height.
+  const hasTabBar = !hasSidebar && !isSelecting && pathname !== "/settings/pin";
   const hasDetailPane = isWide && !isInSettings;
   useMoveToRoute();
 
@@ -38,9 +41,7 @@ export function TabsLayout(): ReactElement {
         <View style={hasDetailPane ? styles.listPane : styles.onlyPane}>
           <Tabs
             screenOptions={{ headerShown: false }}
-            tabBar={(props) =>
-              !hasSidebar && !isSelecting && <TabBar {...props} />
-            }
+            tabBar={(props) => hasTabBar && <TabBar {...props} />}
           >
             <Tabs.Screen name="index" />
           </Tabs>

@@ -23,6 +23,7 @@ export function SignOutRow(): ReactElement {
       />
       <ConfirmDialog
         destructive
+        scrollsActions={draftCount > 0}
         visible={isDialogVisible}
         onClose={() => setIsDialogVisible(false)}
         icon="log-out-outline"
