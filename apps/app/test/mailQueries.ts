@@ -8,7 +8,7 @@ const ROW_HEIGHT = 80;
 const NEWEST_RECEIVED_AT = Date.parse("2026-06-15T12:00:00Z");
 
 /** "Letter 0" is the newest. */
-export function addLetters(api, count: number) {
+export function addMessages(api, count: number) {
   for (let index = 0; index < count; index++) {
     const receivedAt = new Date(NEWEST_RECEIVED_AT - index * 1000);
     api.addMessage({

@@ -18,8 +18,8 @@ export function openLink({ id }) {
 }
 
 /** `app` is the result of `setUpTestApp`. */
-export function createLetterSteps(app) {
-  function addLetter(fields = {}) {
+export function createMessageSteps(app) {
+  function addMessage(fields = {}) {
     return app.api.addMessage({ subject: SUBJECT, body: BODY, ...fields });
   }
 
@@ -27,12 +27,12 @@ export function createLetterSteps(app) {
     return pressButton(new RegExp(`pened, .*${SUBJECT}`));
   }
 
-  async function openLetter(fields = {}) {
-    const letter = addLetter(fields);
+  async function openMessage(fields = {}) {
+    const message = addMessage(fields);
     await app.signIn();
     await pressRow();
-    return letter;
+    return message;
   }
 
-  return { addLetter, pressRow, openLetter };
+  return { addMessage, pressRow, openMessage };
 }

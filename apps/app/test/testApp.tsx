@@ -88,7 +88,7 @@ export function setUpTestApp() {
     });
   }
 
-  function launch(location = "/") {
+  function launchApp(location = "/") {
     render(
       <ServicesProvider services={device.services}>
         <ExpoRoot context={ROUTES} location={location} />
@@ -98,7 +98,7 @@ export function setUpTestApp() {
   }
 
   /** Ends the process; what the device has stored stays. */
-  function kill() {
+  function killApp() {
     screen.unmount();
     isLaunched = false;
     createDevice({ storage: device.storage });
@@ -138,21 +138,21 @@ export function setUpTestApp() {
     },
     /** Replaces the device before launch, with options for `createFakeServices`. */
     createDevice,
-    launch,
-    kill,
+    launchApp,
+    killApp,
     /** From a fresh install to the Inbox. */
     async signIn() {
       device.controls.push.setPermissionStatus("granted");
-      launch();
+      launchApp();
       await pressButton("Sign in with eID");
       await enterPin("Choose a PIN");
       await enterPin("Repeat your PIN");
       await findHeading("Inbox");
     },
     /** A cold start, up to and including the PIN. */
-    async restart(location = "/") {
-      kill();
-      launch(location);
+    async restartApp(location = "/") {
+      killApp();
+      launchApp(location);
       await enterPin("Enter your PIN");
     },
     /** Airplane mode: the device knows, and no request arrives. */

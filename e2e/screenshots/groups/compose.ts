@@ -107,7 +107,7 @@ test("forward", async ({ app, capture, person, text }) => {
   const { fields, errors, forward, send } = text.compose;
   await createApiSession(person);
   await app.signIn(CITIZEN);
-  await app.openLetter("Your deed has been registered");
+  await app.openMessage("Your deed has been registered");
   await app.press(text.messageDetail.action.forward);
   await app.fill(fields.person, person.nationalId.slice(0, 9));
   await app.press(send);

@@ -101,12 +101,12 @@ test("other-mailbox", async ({ app, capture, page, person, text }) => {
   await app.press(owner.name);
   await app.findRow(text.messageList.row.unopened).click();
   await page.waitForURL("**/message/*");
-  const letterUrl = page.url();
+  const messageUrl = page.url();
   await app.goBack();
   await app.press(text.mailboxes.switchLabel);
   await app.press(person.name);
   await app.findText(text.messageList.empty.inbox.title).waitFor();
-  await page.goto(letterUrl);
+  await page.goto(messageUrl);
   await enterPin(page);
   await capture("letter", app.findText(text.messageDetail.otherMailbox.title));
 });

@@ -6,14 +6,14 @@ import { deliverMessage, toPdfFile } from "../../support/authority";
 import { failRequests, suspendRequests } from "../support/network";
 import { test } from "../support/test";
 
-const LETTER_URL = "**/api/messages/*";
+const MESSAGE_URL = "**/api/messages/*";
 const SCROLLED = { scrollToContent: true };
 
 test("letter", async ({ app, capture, page, text }) => {
   const { calendar, messageDetail } = text;
   await app.signIn(CITIZEN);
-  const resumeRequests = await suspendRequests(page, LETTER_URL);
-  await app.openLetter("Your appointment at the eye clinic");
+  const resumeRequests = await suspendRequests(page, MESSAGE_URL);
+  await app.openMessage("Your appointment at the eye clinic");
   await capture("loading", app.findSkeleton());
   await resumeRequests();
   await capture("appointment", app.findControl(calendar.add), {
@@ -28,8 +28,8 @@ test("letter", async ({ app, capture, page, text }) => {
   await app.dismissOverlay();
   await app.goBack();
 
-  const restoreRequests = await failRequests(page, LETTER_URL);
-  await app.openLetter("Day-care place offered for Alma");
+  const restoreRequests = await failRequests(page, MESSAGE_URL);
+  await app.openMessage("Day-care place offered for Alma");
   await capture("error", app.findControl(text.common.tryAgain), SCROLLED);
   await restoreRequests();
   await app.press(text.common.tryAgain);
@@ -51,14 +51,14 @@ test("letter", async ({ app, capture, page, text }) => {
 test("letter-kinds", async ({ app, capture, text }) => {
   const { original, deadline, thread, receipt, header } = text.messageDetail;
   await app.signIn(CITIZEN);
-  const letters = [
+  const messages = [
     ["pdf", "Årsopgørelse 2026", original.title],
     ["urgent", "Vi mangler oplysninger om din indkomst", deadline.urgent],
     ["deadline-passed", "Valg af valgfag for Oscar", deadline.passed],
     ["long-subject", "diget", header.to],
   ] as const;
-  for (const [state, subject, content] of letters) {
-    await app.openLetter(subject);
+  for (const [state, subject, content] of messages) {
+    await app.openMessage(subject);
     await capture(state, app.findText(content));
     await app.goBack();
   }
@@ -105,13 +105,13 @@ test("viewer", async ({ app, capture, page, text }) => {
   await app.goBack();
   await app.goBack();
 
-  await app.openLetter("diget");
+  await app.openMessage("diget");
   await app.findRow(".png").click();
   await capture("image", app.findControl(zoomIn));
   await app.goBack();
   await app.goBack();
 
-  await app.openLetter("Valg af valgfag for Oscar");
+  await app.openMessage("Valg af valgfag for Oscar");
   await app.findRow(".docx").click();
   await capture("no-preview", app.findText(noPreview.title));
 });

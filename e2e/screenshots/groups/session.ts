@@ -99,8 +99,8 @@ test("crash", async ({ app, capture, page, person, text }) => {
   await app.signIn(person);
   // A letter without its attachment list throws during rendering.
   await page.route("**/api/messages/*", async (route) => {
-    const letter = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...letter, attachments: null } });
+    const message = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...message, attachments: null } });
   });
   await app.findRow(text.messageList.row.unopened).click();
   await capture("screen", app.findText(text.errors.unexpected.title));

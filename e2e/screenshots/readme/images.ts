@@ -50,7 +50,7 @@ test("readme", async ({ app, browser, page, text }) => {
   const row = app.findRow("Aarhus University Hospital, Your appointment");
   const inbox = await takePicture(row);
   await row.click();
-  const letter = await takePicture(app.findControl(text.calendar.add));
+  const message = await takePicture(app.findControl(text.calendar.add));
 
   await page.setViewportSize(TABLET);
   const tablet = await takePicture(app.findText(text.navigation.yourFolders));
@@ -65,5 +65,5 @@ test("readme", async ({ app, browser, page, text }) => {
     "Thank you. We accept the place, and Alma looks forward to starting.",
   );
   const reply = await takePicture(app.findText(text.compose.status.draft));
-  await writeImage("phones.png", [welcome, inbox, letter, reply], PHONE.width);
+  await writeImage("phones.png", [welcome, inbox, message, reply], PHONE.width);
 });

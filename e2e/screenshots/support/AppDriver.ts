@@ -76,7 +76,7 @@ export class AppDriver {
   }
 
   /** `subject` must match one letter. Search results need no scrolling. */
-  async openLetter(subject: string): Promise<void> {
+  async openMessage(subject: string): Promise<void> {
     await this.search(subject);
     await this.findText(this.text.search.resultCount_one).waitFor();
     await this.findRow(subject).click();

@@ -66,7 +66,7 @@ test("a draft continues after a restart, with its text and attachments", async (
   await attachFiles("Form.pdf");
   await screen.findByText("Form.pdf");
 
-  await app.restart("/folders/sent");
+  await app.restartApp("/folders/sent");
   await pressButton(/^Draft, To Skattestyrelsen, Appeal/);
 
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue(
@@ -90,7 +90,7 @@ test("a draft from another device opens and continues", async () => {
     files: [{ fileName: "Form.pdf" }],
   });
   await app.signIn();
-  await app.restart("/folders/sent");
+  await app.restartApp("/folders/sent");
 
   await pressButton(/^Draft, /);
   await typeText("Message", "Continued");

@@ -3,11 +3,16 @@ import { router } from "expo-router";
 
 import { FAKE_PDF_PASSWORD } from "../../../../dev/services/fakePdfView";
 import { findUnlabelledControls } from "../accessibility";
-import { APPOINTMENT, BODY, createLetterSteps, openLink } from "../letterSteps";
+import {
+  APPOINTMENT,
+  BODY,
+  createMessageSteps,
+  openLink,
+} from "../messageSteps";
 import { pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
-const { addLetter, openLetter } = createLetterSteps(app);
+const { addMessage, openMessage } = createMessageSteps(app);
 
 const DOWNLOAD_ROUTE = "GET /attachments/{id}";
 const FILE_NAME = "Afgørelse på klage (1).pdf";
@@ -117,7 +122,7 @@ test("opens a downloaded file again after an offline restart", async () => {
   await app.setOnline(false);
   act(() => app.controls.appState.setStatus("background"));
 
-  await app.restart();
+  await app.restartApp();
   await pressButton(/Your appeal/);
   await pressFileRow();
 
@@ -125,20 +130,20 @@ test("opens a downloaded file again after an offline restart", async () => {
 });
 
 test("opens no file from a link", async () => {
-  const letter = app.api.addMessage({
+  const message = app.api.addMessage({
     legalNotification: true,
     files: [{ fileName: FILE_NAME }],
   });
   await app.signIn();
 
-  act(() => router.push(`/attachment/${letter.attachments[0].id}`));
+  act(() => router.push(`/attachment/${message.attachments[0].id}`));
 
   await screen.findByText("Open the file from its letter");
   expect(app.countRequests(DOWNLOAD_ROUTE)).toBe(0);
 });
 
 test("offers a PDF letter without text as a document", async () => {
-  await openLetter({
+  await openMessage({
     bodyFormat: "pdf",
     body: "",
     files: [{ fileName: "Scan.pdf", role: "main" }],
@@ -151,7 +156,7 @@ test("offers a PDF letter without text as a document", async () => {
 });
 
 test("shares a receipt with the time, recipient, text and file names", async () => {
-  const message = addLetter({
+  const message = addMessage({
     direction: "out",
     status: "sent",
     senderName: "Mette Holm",
@@ -186,7 +191,7 @@ test("shares a receipt with the time, recipient, text and file names", async () 
 
 describe("an appointment", () => {
   test("acceptance check 10: Add to calendar creates an event with the start, end and location", async () => {
-    await openLetter({ appointments: [APPOINTMENT] });
+    await openMessage({ appointments: [APPOINTMENT] });
 
     await pressButton("Add to calendar");
 
@@ -199,7 +204,7 @@ describe("an appointment", () => {
 
   test("links to the system settings on every denial", async () => {
     app.controls.calendar.setPermission("denied");
-    await openLetter({ appointments: [APPOINTMENT] });
+    await openMessage({ appointments: [APPOINTMENT] });
 
     await pressButton("Add to calendar");
     await pressButton("Cancel");

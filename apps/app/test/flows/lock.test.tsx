@@ -9,11 +9,11 @@ const SUBJECT = "Your tax assessment";
 const BODY = "You get 1,200 kroner back.";
 const app = setUpTestApp();
 
-async function signInWithLetter() {
-  const letter = app.api.addMessage({ subject: SUBJECT, body: BODY });
+async function signInWithMessage() {
+  const message = app.api.addMessage({ subject: SUBJECT, body: BODY });
   await app.signIn();
   await screen.findByText(SUBJECT);
-  return letter;
+  return message;
 }
 
 async function lockApp() {
@@ -23,10 +23,10 @@ async function lockApp() {
 }
 
 test("a cold start renders no post before the PIN, even for a link", async () => {
-  const letter = await signInWithLetter();
-  app.kill();
+  const message = await signInWithMessage();
+  app.killApp();
 
-  app.launch(`/message/${letter.id}`);
+  app.launchApp(`/message/${message.id}`);
 
   await screen.findByRole("heading", { name: "Enter your PIN" });
   expect(
@@ -38,18 +38,18 @@ test("a cold start renders no post before the PIN, even for a link", async () =>
 });
 
 test("an expired token with no network shows cached post after the PIN", async () => {
-  await signInWithLetter();
+  await signInWithMessage();
   await app.setOnline(false);
   app.api.state.accessTokens.clear();
 
-  await app.restart();
+  await app.restartApp();
 
   expect(await screen.findByText(SUBJECT)).toBeOnTheScreen();
   expect(screen.getByText(/Showing post saved/)).toBeOnTheScreen();
 });
 
 test("the lock hides an open sheet, and the unlock returns to it", async () => {
-  await signInWithLetter();
+  await signInWithMessage();
   await pressButton(/switch mailbox/);
   await screen.findByText("Inger Holm");
 
@@ -74,15 +74,15 @@ test("the unlock returns to the draft", async () => {
 });
 
 test("a link under the lock opens its letter only after the PIN", async () => {
-  const letter = await signInWithLetter();
+  const message = await signInWithMessage();
   await lockApp();
 
-  await act(async () => router.push(`/message/${letter.id}`));
+  await act(async () => router.push(`/message/${message.id}`));
   await enterPin("Enter your PIN", "1111");
   await screen.findByText("Wrong PIN. 4 attempts left.");
 
   expect(app.countRequests("GET /messages/{id}")).toBe(0);
-  expect(letter.openedAt).toBeNull();
+  expect(message.openedAt).toBeNull();
   await enterPin("Enter your PIN");
   expect(await screen.findByText(BODY)).toBeOnTheScreen();
 });
@@ -123,8 +123,8 @@ describe("with biometric unlock", () => {
   });
 
   test("a cold start needs no PIN", async () => {
-    app.kill();
-    app.launch();
+    app.killApp();
+    app.launchApp();
 
     expect(
       await screen.findByRole("heading", { name: "Inbox" }),

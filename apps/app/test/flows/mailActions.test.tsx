@@ -8,11 +8,11 @@ const CHANGE_ROUTE = "PATCH /messages/{id}";
 
 const app = setUpTestApp();
 
-async function signInWithLetter(subject = "Pension") {
-  const letter = app.api.addMessage({ subject });
+async function signInWithMessage(subject = "Pension") {
+  const message = app.api.addMessage({ subject });
   await app.signIn();
   await findRow(subject);
-  return letter;
+  return message;
 }
 
 function waitForFlag(isFlagged: boolean) {
@@ -21,7 +21,7 @@ function waitForFlag(isFlagged: boolean) {
 }
 
 test("a swipe flags the letter before the server answers", async () => {
-  await signInWithLetter();
+  await signInWithMessage();
   app.api.holdNextResponse(CHANGE_ROUTE);
 
   fireEvent(await findRow("Pension"), "swipeableWillOpen", "right");
@@ -30,7 +30,7 @@ test("a swipe flags the letter before the server answers", async () => {
 });
 
 test("a refused flag rolls back with a coded error", async () => {
-  await signInWithLetter();
+  await signInWithMessage();
   app.api.refuseNext(CHANGE_ROUTE, "internal_error");
 
   await runRowAction("Pension", "flag");
@@ -40,7 +40,7 @@ test("a refused flag rolls back with a coded error", async () => {
 });
 
 test("a layout event that arrives after its row is deleted is ignored", async () => {
-  await signInWithLetter();
+  await signInWithMessage();
   const { onLayout } = screen.UNSAFE_root.find(
     ({ type, props }) => typeof type === "string" && props.index === 0,
   ).props;
@@ -53,7 +53,7 @@ test("a layout event that arrives after its row is deleted is ignored", async ()
 });
 
 test("rapid toggles end in the last state", async () => {
-  const letter = await signInWithLetter();
+  const message = await signInWithMessage();
   const releaseResponse = app.api.holdNextResponse(CHANGE_ROUTE);
 
   for (const isFlagged of [true, false, true, false]) {
@@ -63,19 +63,19 @@ test("rapid toggles end in the last state", async () => {
   releaseResponse();
 
   await waitFor(() => expect(app.countRequests(CHANGE_ROUTE)).toBe(4));
-  expect(letter.flagged).toBe(false);
+  expect(message.flagged).toBe(false);
   expect(await waitForFlag(false)).toBeOnTheScreen();
 });
 
 test("a refetch that started before a flag does not revert it", async () => {
-  const letter = await signInWithLetter();
+  const message = await signInWithMessage();
   app.api.addMessage({ subject: "New letter" });
   const releaseList = app.api.holdNextResponse("GET /mailboxes/{id}/messages");
   await pullToRefresh();
   await screen.findByRole("button", { name: "Unread, 2" });
 
   await runRowAction("Pension", "flag");
-  await waitFor(() => expect(letter.flagged).toBe(true));
+  await waitFor(() => expect(message.flagged).toBe(true));
   releaseList();
 
   await findRow("New letter");
@@ -83,22 +83,22 @@ test("a refetch that started before a flag does not revert it", async () => {
 });
 
 test("a flag made offline survives a restart and is sent on reconnect", async () => {
-  const letter = await signInWithLetter();
+  const message = await signInWithMessage();
   await app.setOnline(false);
   await runRowAction("Pension", "flag");
 
-  await app.restart();
+  await app.restartApp();
   await waitForFlag(true);
-  expect(letter.flagged).toBe(false);
+  expect(message.flagged).toBe(false);
   await app.setOnline(true);
 
-  await waitFor(() => expect(letter.flagged).toBe(true));
+  await waitFor(() => expect(message.flagged).toBe(true));
 });
 
 test("Undo returns a selection that one request deleted", async () => {
-  const letters = [
+  const messages = [
     app.api.addMessage({ subject: "Tax" }),
-    await signInWithLetter(),
+    await signInWithMessage(),
   ];
   fireEvent(await findRow("Tax"), "longPress");
   fireEvent.press(screen.getByRole("checkbox", { name: /Pension/ }));
@@ -110,12 +110,12 @@ test("Undo returns a selection that one request deleted", async () => {
   await pressButton("Undo");
 
   await screen.findByText("2 letters moved to Inbox");
-  expect(letters.map(({ trashedAt }) => trashedAt)).toEqual([null, null]);
+  expect(messages.map(({ trashedAt }) => trashedAt)).toEqual([null, null]);
   expect(await findRow("Tax")).toBeOnTheScreen();
 });
 
 test("a letter that cannot be deleted offline returns to the list", async () => {
-  await signInWithLetter();
+  await signInWithMessage();
   await screen.findByRole("button", { name: "Unread, 1" });
   await app.setOnline(false);
 
@@ -127,7 +127,7 @@ test("a letter that cannot be deleted offline returns to the list", async () => 
 
 describe("in Trash", () => {
   async function openTrash() {
-    const letter = app.api.addMessage({
+    const message = app.api.addMessage({
       subject: "Pension",
       folderId: getFolderId(app.api.state, "trash"),
       restoreFolderId: getFolderId(app.api.state, "archive"),
@@ -136,16 +136,16 @@ describe("in Trash", () => {
     await app.signIn();
     await selectTab("Folders");
     await pressButton(/^Trash/);
-    return letter;
+    return message;
   }
 
   test("Restore returns a letter to the folder that it came from", async () => {
-    const letter = await openTrash();
+    const message = await openTrash();
 
     await runRowAction("Pension", "restore");
 
     await screen.findByText("Letter moved to Archive");
-    expect(letter.folderId).toBe(getFolderId(app.api.state, "archive"));
+    expect(message.folderId).toBe(getFolderId(app.api.state, "archive"));
   });
 
   test("deleting for good waits for a confirmation", async () => {

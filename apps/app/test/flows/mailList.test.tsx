@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { findUnlabelledControls } from "../accessibility";
 import {
-  addLetters,
+  addMessages,
   findRow,
   pullToRefresh,
   queryRow,
@@ -20,7 +20,7 @@ function countPageRequests() {
 }
 
 test("acceptance check 3: an opened letter shows as opened and the unread count drops by 1", async () => {
-  addLetters(app.api, 2);
+  addMessages(app.api, 2);
   await app.signIn();
   await screen.findByLabelText("Unread, 2");
 
@@ -37,7 +37,7 @@ test("acceptance check 3: an opened letter shows as opened and the unread count 
 });
 
 test("acceptance check 11: a refresh offline says No connection and keeps the rows", async () => {
-  addLetters(app.api, 1);
+  addMessages(app.api, 1);
   await app.signIn();
   await findRow("Letter 0");
   await app.setOnline(false);
@@ -52,7 +52,7 @@ test("acceptance check 11: a refresh offline says No connection and keeps the ro
 test("a list that fails to load offers a retry", async () => {
   await app.signIn();
   await screen.findByRole("heading", { name: "No post yet" });
-  addLetters(app.api, 1);
+  addMessages(app.api, 1);
   app.api.refuseNext(LIST_ROUTE, "internal_error");
 
   await pressButton("Refresh");
@@ -63,7 +63,7 @@ test("a list that fails to load offers a retry", async () => {
 });
 
 test("a late response for another filter never shows", async () => {
-  addLetters(app.api, 1);
+  addMessages(app.api, 1);
   await app.signIn();
   await findRow("Letter 0");
   const releaseResponse = app.api.holdNextResponse(LIST_ROUTE);
@@ -81,7 +81,7 @@ test("a late response for another filter never shows", async () => {
 });
 
 test("a failed page has a retry", async () => {
-  addLetters(app.api, 55);
+  addMessages(app.api, 55);
   await app.signIn();
   await findRow("Letter 0");
   app.api.refuseNext(LIST_ROUTE, "internal_error");
@@ -93,7 +93,7 @@ test("a failed page has a retry", async () => {
 });
 
 test("a page that fails directly after a refresh has a retry", async () => {
-  addLetters(app.api, 55);
+  addMessages(app.api, 55);
   await app.signIn();
   await findRow("Letter 0");
   scrollToRow(42);
@@ -113,7 +113,7 @@ test("a page that fails directly after a refresh has a retry", async () => {
 });
 
 test("a refresh that overlaps a page load gives no duplicate or missing row", async () => {
-  addLetters(app.api, 55);
+  addMessages(app.api, 55);
   await app.signIn();
   await findRow("Letter 0");
   const releasePage = app.api.holdNextResponse(LIST_ROUTE);
@@ -132,7 +132,7 @@ test("a refresh that overlaps a page load gives no duplicate or missing row", as
 });
 
 test("a refresh of a long list requests only its first page", async () => {
-  addLetters(app.api, 120);
+  addMessages(app.api, 120);
   await app.signIn();
   await findRow("Letter 0");
   scrollToRow(45);
@@ -148,7 +148,7 @@ test("a refresh of a long list requests only its first page", async () => {
 });
 
 test("the Inbox, selection mode and the switcher label every control", async () => {
-  addLetters(app.api, 2);
+  addMessages(app.api, 2);
   await app.signIn();
   await findRow("Letter 0");
   expect(findUnlabelledControls()).toEqual([]);

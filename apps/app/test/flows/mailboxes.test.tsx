@@ -79,7 +79,7 @@ describe("other mailboxes", () => {
     await signInWithTwoMailboxes();
     await switchMailbox("Inger Holm");
 
-    await app.restart();
+    await app.restartApp();
 
     expect(await findRow("Pension")).toBeOnTheScreen();
   });
@@ -121,7 +121,7 @@ describe("other mailboxes", () => {
     expect(screen.getByText("Error code MAIL-02")).toBeVisible();
     await pressButton("OK");
     await findRow("Own letter");
-    app.kill();
+    app.killApp();
     expect(app.controls.files.listPaths()).toEqual([]);
     expect(
       JSON.stringify(app.controls.cacheStorage.getEncryptedEntries()),

@@ -6,14 +6,14 @@ import { findUnlabelledControls } from "../accessibility";
 import {
   APPOINTMENT,
   BODY,
-  createLetterSteps,
+  createMessageSteps,
   openLink,
   SUBJECT,
-} from "../letterSteps";
+} from "../messageSteps";
 import { enterPin, pressButton, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
-const { addLetter, pressRow, openLetter } = createLetterSteps(app);
+const { addMessage, pressRow, openMessage } = createMessageSteps(app);
 
 function queryButton(name) {
   return screen.queryByRole("button", { name });
@@ -21,7 +21,7 @@ function queryButton(name) {
 
 describe("reading", () => {
   test("acceptance check 4: a letter that allows no reply has no Reply action", async () => {
-    await openLetter({ replyAllowed: false });
+    await openMessage({ replyAllowed: false });
 
     expect(await screen.findByText(BODY)).toBeVisible();
     expect(queryButton("Forward")).toBeVisible();
@@ -30,23 +30,23 @@ describe("reading", () => {
 
   test("shows the header at once, and marks the letter opened only after its one request", async () => {
     const releaseResponse = app.api.holdNextResponse("GET /messages/{id}");
-    const letter = await openLetter();
+    const message = await openMessage();
 
     await screen.findByRole("heading", { name: SUBJECT });
     await waitFor(() =>
       expect(app.countRequests("GET /messages/{id}")).toBe(1),
     );
-    expect(letter.openedAt).toBeNull();
+    expect(message.openedAt).toBeNull();
 
     releaseResponse();
     await screen.findByText(BODY);
-    await waitFor(() => expect(letter.openedAt).not.toBeNull());
+    await waitFor(() => expect(message.openedAt).not.toBeNull());
     expect(app.countRequests("GET /messages/{id}")).toBe(1);
   });
 
   test("leaves a letter that arrives behind the lock unopened until unlock", async () => {
     const releaseResponse = app.api.holdNextResponse("GET /messages/{id}");
-    const letter = await openLetter();
+    const message = await openMessage();
     await waitFor(() =>
       expect(app.countRequests("GET /messages/{id}")).toBe(1),
     );
@@ -63,11 +63,11 @@ describe("reading", () => {
     ).toBeTruthy();
 
     await enterPin("Enter your PIN");
-    await waitFor(() => expect(letter.openedAt).not.toBeNull());
+    await waitFor(() => expect(message.openedAt).not.toBeNull());
   });
 
   test("says why an uncached letter cannot open offline, and leaves it unopened", async () => {
-    addLetter();
+    addMessage();
     await app.signIn();
     await screen.findByText(SUBJECT);
     await app.setOnline(false);
@@ -82,19 +82,19 @@ describe("reading", () => {
   });
 
   test("says that a cached letter is gone once it is purged", async () => {
-    const letter = await openLetter();
+    const message = await openMessage();
     await screen.findByText(BODY);
-    await waitFor(() => expect(letter.openedAt).not.toBeNull());
-    removeMessages(app.api.state, [letter.id]);
+    await waitFor(() => expect(message.openedAt).not.toBeNull());
+    removeMessages(app.api.state, [message.id]);
 
-    await app.restart(`/message/${letter.id}`);
+    await app.restartApp(`/message/${message.id}`);
 
     expect(await screen.findByText("This letter is gone")).toBeVisible();
     expect(screen.queryByText(BODY)).toBeNull();
   });
 
   test("renders HTML with https links only and no images", async () => {
-    await openLetter({
+    await openMessage({
       bodyFormat: "html",
       bodyHtml: `<p><a href="https://example.org/case">Your case</a> <a href="javascript:run()">Run</a></p>
         <img src="https://example.org/pixel.png" alt="Pixel">`,
@@ -114,7 +114,7 @@ describe("reading", () => {
       "h1 h2 h3 h4 h5 h6 p div blockquote pre address b strong i em u s del sub sup code span".split(
         " ",
       );
-    await openLetter({
+    await openMessage({
       bodyFormat: "html",
       bodyHtml: `${tags.map((tag) => `<div><${tag}>in ${tag}</${tag}></div>`).join("")}
         <ol><li>in li</li></ol><dl><dt>in dt</dt><dd>in dd</dd></dl>
@@ -136,10 +136,10 @@ describe("reading", () => {
   });
 
   test("shows a linked letter of another mailbox only after a switch, with that mailbox's rights", async () => {
-    const letter = addLetter({ mailboxId: app.api.state.mailboxes[2].id });
+    const message = addMessage({ mailboxId: app.api.state.mailboxes[2].id });
     await app.signIn();
 
-    openLink(letter);
+    openLink(message);
     await screen.findByText(/It belongs to Inger Holm/);
     expect(screen.queryByText(BODY)).toBeNull();
     await pressButton("Switch mailbox");
@@ -150,7 +150,7 @@ describe("reading", () => {
   });
 
   test("shows a forwarder's note before the authority's letter, each under its own name", async () => {
-    await openLetter({
+    await openMessage({
       forwardedBy: "Inger Holm",
       forwardNote: "Please read this.",
     });
@@ -169,8 +169,8 @@ describe("reading", () => {
   });
 
   test("gives every control a role and a label", async () => {
-    const { threadId } = addLetter({ subject: "An earlier letter" });
-    await openLetter({
+    const { threadId } = addMessage({ subject: "An earlier letter" });
+    await openMessage({
       threadId,
       appointments: [APPOINTMENT],
       actionLinks: [{ label: "Book", url: "https://example.org/book" }],
@@ -183,26 +183,26 @@ describe("reading", () => {
   });
 
   test("restores a letter from Trash", async () => {
-    const letter = addLetter({
+    const message = addMessage({
       folderId: getFolderId(app.api.state, "trash"),
       trashedAt: new Date().toISOString(),
     });
     await app.signIn();
 
-    openLink(letter);
+    openLink(message);
     await screen.findByText(/deleted for good in 30 days/);
     await pressButton("Restore");
 
-    await waitFor(() => expect(letter.trashedAt).toBeNull());
+    await waitFor(() => expect(message.trashedAt).toBeNull());
   });
 });
 
 describe("a legal notice", () => {
   test("stays unopened and shows no content after Cancel", async () => {
-    const letter = addLetter({ legalNotification: true });
+    const message = addMessage({ legalNotification: true });
     await app.signIn();
 
-    openLink(letter);
+    openLink(message);
     await screen.findByText("This is a legal notice");
     expect(
       screen.queryByText(BODY, { includeHiddenElements: true }),
@@ -216,7 +216,7 @@ describe("a legal notice", () => {
   });
 
   test("shows its content and the time of service after consent", async () => {
-    await openLetter({ legalNotification: true });
+    await openMessage({ legalNotification: true });
 
     await pressButton("Open the letter");
 
@@ -225,9 +225,9 @@ describe("a legal notice", () => {
   });
 
   test("cannot be opened offline, even when it is cached", async () => {
-    const letter = addLetter({ legalNotification: true });
+    const message = addMessage({ legalNotification: true });
     await app.signIn();
-    openLink(letter);
+    openLink(message);
     await screen.findByText("This is a legal notice");
 
     await app.setOnline(false);

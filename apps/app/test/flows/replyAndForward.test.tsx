@@ -10,8 +10,8 @@ import { pressButton, selectTab, setUpTestApp } from "../testApp";
 
 const app = setUpTestApp();
 
-async function startFromLetter(action: "Reply" | "Forward", fields = {}) {
-  const letter = app.api.addMessage({
+async function startFromMessage(action: "Reply" | "Forward", fields = {}) {
+  const message = app.api.addMessage({
     subject: "Day care",
     body: "We offer a place.",
     ...fields,
@@ -20,7 +20,7 @@ async function startFromLetter(action: "Reply" | "Forward", fields = {}) {
   await pressButton(/, Day care, /);
   await pressButton(action);
   await screen.findByRole("heading", { name: action });
-  return letter;
+  return message;
 }
 
 function listSentMessages() {
@@ -28,7 +28,7 @@ function listSentMessages() {
 }
 
 test("a reply has the subject, the quote and the deadline, and leads to Sent", async () => {
-  const letter = await startFromLetter("Reply", {
+  const message = await startFromMessage("Reply", {
     replyDeadline: "2099-01-19T11:00:00Z",
   });
   expect(screen.getByLabelText("Subject")).toHaveDisplayValue("Re: Day care");
@@ -43,12 +43,12 @@ test("a reply has the subject, the quote and the deadline, and leads to Sent", a
 
   await findSentHeading();
   expect(listSentMessages()).toMatchObject([
-    { replyToId: letter.id, body: "We accept." },
+    { replyToId: message.id, body: "We accept." },
   ]);
 });
 
 test("after a send, the list of folders lies below Sent", async () => {
-  await startFromLetter("Reply");
+  await startFromMessage("Reply");
   await typeText("Message", "We accept.");
   await pressButton("Send");
   await findSentHeading();
@@ -61,9 +61,9 @@ test("after a send, the list of folders lies below Sent", async () => {
 });
 
 test("a reply whose original is gone keeps its text as a new message", async () => {
-  const letter = await startFromLetter("Reply");
+  const message = await startFromMessage("Reply");
   await typeText("Message", "We accept.");
-  removeMessages(app.api.state, [letter.id]);
+  removeMessages(app.api.state, [message.id]);
   await pressButton("Send");
 
   await pressButton("Make it a new message");
@@ -86,7 +86,7 @@ test("a reply from a mailbox whose access ended continues in the user's own", as
   await pressButton("Reply");
   await typeText("Message", "We object.");
   state.mailboxes = state.mailboxes.filter(({ id }) => id !== company.id);
-  await app.restart();
+  await app.restartApp();
   await pressButton("OK");
 
   await selectTab("Folders");
@@ -99,7 +99,7 @@ test("a reply from a mailbox whose access ended continues in the user's own", as
 });
 
 test("acceptance check 7: a 9-digit ID shows an error and blocks the forward", async () => {
-  await startFromLetter("Forward");
+  await startFromMessage("Forward");
   await typeText("CPR number", "050348123");
 
   await pressButton("Send");
@@ -110,7 +110,7 @@ test("acceptance check 7: a 9-digit ID shows an error and blocks the forward", a
 });
 
 test("a forward repeats the typed number before it is sent", async () => {
-  const letter = await startFromLetter("Forward", {
+  const message = await startFromMessage("Forward", {
     files: [{ fileName: "Offer.pdf" }],
   });
   await screen.findByText("Offer.pdf");
@@ -126,14 +126,14 @@ test("a forward repeats the typed number before it is sent", async () => {
   await findSentHeading();
   expect(listSentMessages()).toMatchObject([
     {
-      forwardOfId: letter.id,
+      forwardOfId: message.id,
       recipient: { type: "business", identifier: "11223344" },
     },
   ]);
 });
 
 test("the server's refusal of a number lands on its field", async () => {
-  await startFromLetter("Forward");
+  await startFromMessage("Forward");
   await typeText("CPR number", "010101-0000");
   await pressButton("Send");
   await screen.findByText("Forward to this number?");
@@ -161,7 +161,7 @@ test("a sent message can be forwarded only to an authority", async () => {
   const { id } = app.api.addMessage({ direction: "out", status: "sent" });
   await app.signIn();
 
-  await app.restart(`/compose?forwardOfId=${id}`);
+  await app.restartApp(`/compose?forwardOfId=${id}`);
 
   await screen.findByText(/can only be forwarded to an authority/);
   expect(screen.queryByRole("button", { name: "Person" })).toBeNull();

@@ -60,8 +60,8 @@ describe("Settings", () => {
     await enterPin("Repeat your PIN", "1379");
     await screen.findByText("Your PIN has been changed");
 
-    app.kill();
-    app.launch();
+    app.killApp();
+    app.launchApp();
     await enterPin("Enter your PIN", "1379");
 
     expect(await findHeading("Inbox")).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe("sign-out", () => {
     await app.setOnline(false);
     await pressButton("Write");
     fireEvent.changeText(await screen.findByLabelText("Subject"), "My appeal");
-    await app.restart("/settings");
+    await app.restartApp("/settings");
 
     await pressButton("Sign out");
 
@@ -143,10 +143,10 @@ describe("a push", () => {
     const mailboxId = app.api.state.mailboxes[2].id;
     app.api.addMessage({ mailboxId, subject: "Your pension" });
     await app.signIn();
-    app.kill();
+    app.killApp();
     app.controls.push.openNotification(createPush("Inger Holm"));
 
-    app.launch();
+    app.launchApp();
     await enterPin("Enter your PIN");
 
     expect(await screen.findByText("Your pension")).toBeOnTheScreen();

@@ -14,7 +14,7 @@ async function signInAndChoosePin(buttonName = "Sign in with eID") {
 async function signInAsMinor() {
   app.api.state.nextLogin = "minor";
   app.controls.push.setPermissionStatus("granted");
-  app.launch();
+  app.launchApp();
   await signInAndChoosePin();
   await findHeading("You are under 15");
 }
@@ -22,7 +22,7 @@ async function signInAsMinor() {
 test("acceptance check 1: the first sign-in and a PIN lead to the Inbox", async () => {
   app.api.addMessage({ subject: "Your tax assessment" });
   app.controls.biometrics.setAvailableKind("face");
-  app.launch();
+  app.launchApp();
   await findHeading("Your post from public authorities");
   expect(findUnlabelledControls()).toEqual([]);
 
@@ -40,7 +40,7 @@ test("acceptance check 1: the first sign-in and a PIN lead to the Inbox", async 
 });
 
 test("a failed sign-in shows a code, and the retry uses the same eID", async () => {
-  app.launch();
+  app.launchApp();
   app.controls.signInBrowser.queueResult({
     status: "error",
     errorCode: "eid_unavailable",
@@ -55,7 +55,7 @@ test("a failed sign-in shows a code, and the retry uses the same eID", async () 
 });
 
 test("two different PINs start the setup over", async () => {
-  app.launch();
+  app.launchApp();
   await pressButton("Sign in with eID");
   await enterPin("Choose a PIN");
 
@@ -66,11 +66,11 @@ test("two different PINs start the setup over", async () => {
 });
 
 test("the language chosen on Welcome survives a restart", async () => {
-  app.launch();
+  app.launchApp();
   await pressButton("Dansk");
 
-  app.kill();
-  app.launch();
+  app.killApp();
+  app.launchApp();
 
   expect(await findHeading("Din post fra det offentlige")).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test("a rendering error is reported and offers a retry", async () => {
     throw error;
   });
 
-  app.launch();
+  app.launchApp();
   await screen.findByText("Error code APP-01");
   consoleError.mockRestore();
   await pressButton("Try again");
@@ -101,7 +101,7 @@ test("acceptance check 2: the under-15 notice appears once, before the Inbox", a
 
   await pressButton("I understand");
   await findHeading("Inbox");
-  await app.restart();
+  await app.restartApp();
 
   await findHeading("Inbox");
   expect(screen.queryByText("You are under 15")).toBeNull();
@@ -120,7 +120,7 @@ test("a refused renewal returns to Sign-in, and a minor then sees the notice aga
   await signInAsMinor();
   await pressButton("I understand");
   app.api.state.refreshTokens.clear();
-  await app.restart();
+  await app.restartApp();
 
   expect(await screen.findByText(/AUTH-07/)).toBeOnTheScreen();
   await pressButton("Sign in with eID");

@@ -1,14 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { typeText, writeMessage } from "../composeQueries";
-import { BODY, createLetterSteps } from "../letterSteps";
 import {
-  addLetters,
+  addMessages,
   findRow,
   getRows,
   runRowAction,
   scrollToRow,
 } from "../mailQueries";
+import { BODY, createMessageSteps } from "../messageSteps";
 import { enterPin, setUpTestApp } from "../testApp";
 
 const REFRESH_ROUTE = "POST /auth/refresh";
@@ -16,7 +16,7 @@ const LIST_ROUTE = "GET /mailboxes/{id}/messages";
 const DETAIL_ROUTE = "GET /messages/{id}";
 
 const app = setUpTestApp();
-const { addLetter, pressRow } = createLetterSteps(app);
+const { addMessage, pressRow } = createMessageSteps(app);
 
 /** Returns `value`, and prints it in `npm run bench`. */
 function reportFigure(label: string, value: number) {
@@ -41,31 +41,31 @@ function answerOnly(...routes: string[]) {
   };
 }
 
-async function signInWithLetters(count: number) {
-  addLetters(app.api, count);
+async function signInWithMessages(count: number) {
+  addMessages(app.api, count);
   await app.signIn();
   await findRow("Letter 0");
 }
 
 test("after unlock, cached rows need no request", async () => {
-  await signInWithLetters(1);
+  await signInWithMessages(1);
   const countRoundTrips = answerOnly();
 
-  await app.restart();
+  await app.restartApp();
 
   expect(await findRow("Letter 0")).toBeOnTheScreen();
   reportFigure("Round trips from unlock to cached rows", countRoundTrips());
 });
 
 test("after unlock, uncached rows need at most two round trips", async () => {
-  await signInWithLetters(1);
-  app.kill();
+  await signInWithMessages(1);
+  app.killApp();
   const { keyValues } = app.storage;
   const cacheKeys = keyValues.getAllKeys().filter((key) => /query:/.test(key));
   cacheKeys.forEach(keyValues.deleteItem);
   const countRoundTrips = answerOnly(REFRESH_ROUTE, LIST_ROUTE);
 
-  app.launch();
+  app.launchApp();
   await enterPin("Enter your PIN");
   await findRow("Letter 0");
 
@@ -75,7 +75,7 @@ test("after unlock, uncached rows need at most two round trips", async () => {
 });
 
 test("opening a letter needs one round trip", async () => {
-  addLetter();
+  addMessage();
   await app.signIn();
   await screen.findByLabelText("Unread, 1");
   await screen.findByLabelText(/^Unopened, /);
@@ -90,7 +90,7 @@ test("opening a letter needs one round trip", async () => {
 });
 
 test("with 10,000 messages, fewer than 40 rows are mounted", async () => {
-  await signInWithLetters(10_000);
+  await signInWithMessages(10_000);
 
   scrollToRow(45);
   await findRow("Letter 52");
@@ -101,7 +101,7 @@ test("with 10,000 messages, fewer than 40 rows are mounted", async () => {
 });
 
 test("a flag re-renders only its row", async () => {
-  await signInWithLetters(5);
+  await signInWithMessages(5);
   await screen.findByLabelText("Unread, 5");
   // A row creates this handler anew in each render.
   const getHandlers = () =>
