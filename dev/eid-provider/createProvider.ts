@@ -14,10 +14,10 @@ import { renderErrorPage } from "./pages";
 
 const LIFETIME_SECONDS = 60 * 60;
 
-function generateSigningKey(): JWK {
-  const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
-  return privateKey.export({ format: "jwk" });
-}
+// Slow to generate, so the providers of one process share it.
+const SIGNING_KEY: JWK = generateKeyPairSync("rsa", {
+  modulusLength: 2048,
+}).privateKey.export({ format: "jwk" });
 
 function getClaims(
   account: EidAccount,
@@ -55,7 +55,7 @@ export function createProvider(
       devInteractions: { enabled: false },
       rpInitiatedLogout: { enabled: false },
     },
-    jwks: { keys: [generateSigningKey()] },
+    jwks: { keys: [SIGNING_KEY] },
     ttl: {
       AccessToken: LIFETIME_SECONDS,
       Grant: LIFETIME_SECONDS,
