@@ -29,7 +29,14 @@ export function ActionBar({
       onLayout={handleLayout}
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        {
+          // The bar's surface extends under the side insets that its screen pads.
+          marginLeft: -insets.left,
+          marginRight: -insets.right,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: Math.max(insets.bottom, spacing.md),
+        },
       ]}
     >
       <Column style={styles.row}>

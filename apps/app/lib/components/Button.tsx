@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { useIsNarrow } from "../hooks";
 import {
   type ColorName,
   createStyles,
@@ -32,6 +33,7 @@ interface ButtonProps extends Omit<TouchableProps, "children" | "onPress"> {
   variant?: ButtonVariant;
   /** "regular" is 52 points high; "compact" and "pill" are 44. */
   size?: "regular" | "compact" | "pill";
+  /** A narrow window omits it. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
@@ -49,6 +51,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { foreground, background } = VARIANTS[variant];
 
   return (
@@ -66,7 +69,9 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !loading && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !loading && !isNarrow && (
+        <Icon name={icon} size={20} color={foreground} />
+      )}
       <Text
         variant={size === "compact" ? "subject" : "body"}
         weight="semibold"

@@ -55,6 +55,10 @@ export function TabBar({
         <Text variant="tabLabel" color={color} align="center">
           {t(`tab.${name}`)}
         </Text>
+        {/* The longest label, unseen, gives every tab the same width. */}
+        <Text aria-hidden variant="tabLabel" style={styles.widthSpacer}>
+          {t("tab.settings")}
+        </Text>
       </Touchable>
     );
   }
@@ -93,12 +97,11 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    // Yoga would resolve a percentage against the whole bar, and wrap it.
-    minWidth: 72,
     alignItems: "center",
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xxs,
   },
+  widthSpacer: { height: 0, opacity: 0 },
 }));
