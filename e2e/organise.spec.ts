@@ -3,7 +3,7 @@ import { deliverMessage, toPdfFile } from "./support/authority";
 import { swipeHorizontally } from "./support/gestures";
 import { createApiSession } from "./support/people";
 import { signIn } from "./support/signIn";
-import { getRows, pressButton, selectTab } from "./support/steps";
+import { getButton, getRows, pressButton, selectTab } from "./support/steps";
 import { expect, test } from "./support/test";
 
 test("acceptance check 8: a deleted folder's 3 messages appear in the Inbox", async ({
@@ -48,6 +48,32 @@ test("Undo brings back a letter that was moved by swipe", async ({
   await pressButton(page, "Undo");
 
   await expect(getRows(page)).toHaveCount(1);
+});
+
+test("a double tap in the Move sheet does not open the letter behind it", async ({
+  page,
+  person,
+}) => {
+  // Enough rows to reach the bottom of the screen.
+  await Promise.all(Array.from({ length: 10 }, () => deliverMessage(person)));
+  await page.clock.install();
+  await signIn(page, person);
+  await swipeHorizontally(getRows(page).first(), -200);
+  const folder = getButton(page, "Archive");
+  await folder.tap({ trial: true });
+  const { x, y, width, height } = (await folder.boundingBox())!;
+
+  // No time passes between the taps, however busy the machine is.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await expect(page.getByText("Move letter to")).toHaveCount(0);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.resume();
+
+  // Undo ends after any navigation that the second tap started.
+  await pressButton(page, "Undo");
+  await expect(page.getByText("Letter moved to Inbox")).toBeVisible();
+  await expect(getButton(page, "Unread, 10")).toBeVisible();
 });
 
 test("a word that is only on page 3 of a PDF finds its letter", async ({
