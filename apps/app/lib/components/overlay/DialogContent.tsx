@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { useIsNarrow, useIsPhoneLandscape } from "../../hooks";
@@ -27,6 +33,12 @@ export function DialogContent({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    // iOS has no persistent scroll bar to show that the text goes on.
+    if (isScrollable) scrollRef.current?.flashScrollIndicators();
+  }, [isScrollable]);
 
   const footer = (
     <View
@@ -43,6 +55,7 @@ export function DialogContent({
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
