@@ -112,3 +112,15 @@ test("logs a failed job's task without the error's message", async () => {
   expect(log).toContain('"task":"notifyRecipients"');
   expect(log).not.toContain("0102031234");
 });
+
+test("adds jobs past the end of the task sequence", async () => {
+  await enqueueNotification();
+  const jobCount = await countJobs();
+  await sql`select setval('graphile_worker.tasks_id_seq', 2147483647)`.execute(
+    server.db,
+  );
+
+  await enqueueNotification();
+
+  expect(await countJobs()).toBe(jobCount + 1);
+});
