@@ -57,6 +57,13 @@ export const VARIANTS: Variant[] = [
     isOptional: true,
   },
   {
+    // The largest text that still gets the regular layout.
+    name: "danish-medium-text",
+    language: "da",
+    viewport: { width: 360, height: 740 },
+    textScale: 1.25,
+  },
+  {
     name: "danish-large-text",
     language: "da",
     viewport: SMALL_PHONE,

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useIsNarrow } from "../hooks";
 import { createStyles, radii, spacing } from "../theme";
 import { Text } from "./Text";
 
@@ -8,9 +9,10 @@ const MAX_COUNT = 999;
 
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isNarrow && styles.largeTextBadge]}>
       <Text
         variant="caption"
         weight="semibold"
@@ -31,4 +33,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  largeTextBadge: { paddingHorizontal: spacing.md },
 }));

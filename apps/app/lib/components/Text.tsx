@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from "react-native";
 
-import { useIsNarrow } from "../hooks";
+import { useHasShortLines, useIsNarrow } from "../hooks";
 import { addLineBreakHints, hyphenateLongWords } from "../text/lineBreaks";
 import {
   type ColorName,
@@ -47,10 +47,13 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
+  const hasShortLines = useHasShortLines();
+  // Selectable text has the whole width, and its hyphens would be copied.
+  const needsLineBreaks = textProps.selectable ? isNarrow : hasShortLines;
   return (
     <NativeText
       {...textProps}
-      {...(isNarrow &&
+      {...(needsLineBreaks &&
         getLineBreakProps(textProps, typography[variant].fontSize))}
       style={[
         typography[variant],

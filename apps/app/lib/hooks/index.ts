@@ -3,7 +3,9 @@ export { useAnnouncement } from "./useAnnouncement";
 export { useBackHandler } from "./useBackHandler";
 export { useDebouncedValue } from "./useDebouncedValue";
 export {
+  useHasShortLines,
   useIsNarrow,
   useIsPhoneLandscape,
+  useIsShortWindow,
   useLayoutSize,
 } from "./useWindowClass";

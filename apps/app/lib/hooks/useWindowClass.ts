@@ -3,8 +3,10 @@ import { Dimensions } from "react-native";
 
 import {
   getLayoutSize,
+  hasShortLines,
   isNarrow,
   isPhoneLandscape,
+  isShortWindow,
   type LayoutSize,
   type WindowMetrics,
 } from "./windowClasses";
@@ -35,4 +37,14 @@ export function useIsNarrow(): boolean {
 /** True where controls must sit beside a text to stay on screen. */
 export function useIsPhoneLandscape(): boolean {
   return useWindowClass(isPhoneLandscape);
+}
+
+/** True where a long word may not fit a row beside its tile and its date. */
+export function useHasShortLines(): boolean {
+  return useWindowClass(hasShortLines);
+}
+
+/** True where a full-size illustration would push the controls off screen. */
+export function useIsShortWindow(): boolean {
+  return useWindowClass(isShortWindow);
 }

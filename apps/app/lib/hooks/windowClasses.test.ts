@@ -22,7 +22,8 @@ test("large text replaces the sidebar with the tab bar", () => {
 test.each([
   [320, 1, true],
   [390, 1, false],
-  [390, 1.3, true],
+  [360, 1.25, false],
+  [360, 1.3, true],
   [1180, 1, false],
   [1180, 2, true],
 ])(

@@ -1,8 +1,11 @@
 import { layout } from "../theme/layout";
 
-/** In points at 100% text size. */
 const MIN_REGULAR_LIST_WIDTH = 330;
 const MAX_LANDSCAPE_PHONE_HEIGHT = 480;
+// These three are in points divided by the text scale.
+const MIN_REGULAR_TEXT_WIDTH = 280;
+const MIN_LONG_WORD_WIDTH = 370;
+const MIN_REGULAR_TEXT_HEIGHT = 750;
 /** Larger labels do not fit the sidebar, and the letter needs its width. */
 const MAX_SIDEBAR_TEXT_SCALE = 1.5;
 
@@ -28,8 +31,24 @@ export function getLayoutSize(metrics: WindowMetrics): LayoutSize {
   return metrics.width >= layout.twoPaneMinWidth ? "twoPane" : "phone";
 }
 
+function getListWidth(metrics: WindowMetrics): number {
+  return getLayoutSize(metrics) === "phone"
+    ? metrics.width
+    : layout.listPaneWidth;
+}
+
 export function isNarrow(metrics: WindowMetrics): boolean {
-  const listWidth =
-    getLayoutSize(metrics) === "phone" ? metrics.width : layout.listPaneWidth;
-  return listWidth / metrics.fontScale < MIN_REGULAR_LIST_WIDTH;
+  const listWidth = getListWidth(metrics);
+  return (
+    listWidth < MIN_REGULAR_LIST_WIDTH ||
+    listWidth / metrics.fontScale < MIN_REGULAR_TEXT_WIDTH
+  );
+}
+
+export function hasShortLines(metrics: WindowMetrics): boolean {
+  return getListWidth(metrics) / metrics.fontScale < MIN_LONG_WORD_WIDTH;
+}
+
+export function isShortWindow({ height, fontScale }: WindowMetrics): boolean {
+  return height / fontScale < MIN_REGULAR_TEXT_HEIGHT;
 }

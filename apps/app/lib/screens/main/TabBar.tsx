@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
 import { Icon, Text, Touchable, useToastClearance } from "../../components";
+import { useIsNarrow } from "../../hooks";
 import { createStyles, spacing } from "../../theme";
 
 const TAB_ICONS = {
@@ -25,6 +26,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation("navigation");
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const handleLayout = useToastClearance();
   const activeName = state.routes[state.index]?.name;
 
@@ -52,13 +54,20 @@ export function TabBar({
           size={24}
           color={color}
         />
-        <Text variant="tabLabel" color={color} align="center">
+        <Text
+          variant="tabLabel"
+          color={color}
+          align="center"
+          style={styles.label}
+        >
           {t(`tab.${name}`)}
         </Text>
-        {/* The longest label, unseen, gives every tab the same width. */}
-        <Text aria-hidden variant="tabLabel" style={styles.widthSpacer}>
-          {t("tab.settings")}
-        </Text>
+        {/* The longest label, unseen, lines up the tabs when they wrap. */}
+        {isNarrow && (
+          <Text aria-hidden variant="tabLabel" style={styles.widthSpacer}>
+            {t("tab.settings")}
+          </Text>
+        )}
       </Touchable>
     );
   }
@@ -97,11 +106,13 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    // Yoga would resolve a percentage against the whole bar, and wrap it.
+    minWidth: 76,
     alignItems: "center",
-    gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xxs,
+    paddingBottom: spacing.xs,
   },
+  label: { marginTop: spacing.xxs },
   widthSpacer: { height: 0, opacity: 0 },
 }));

@@ -3,10 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { BrandMark, Text, Title } from "../../components";
 import { useErrorToast } from "../../errors";
-import { useAnnouncement, useIsPhoneLandscape } from "../../hooks";
+import {
+  useAnnouncement,
+  useIsPhoneLandscape,
+  useIsShortWindow,
+} from "../../hooks";
 import { useServices } from "../../platform/ServicesProvider";
 import { spacing } from "../../theme";
-import { useIsShortWindow } from "../setup/useIsShortWindow";
 import { PinDots } from "./PinDots";
 import { type IconKey, PinKeypad } from "./PinKeypad";
 

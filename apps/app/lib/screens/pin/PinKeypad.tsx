@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "../../components";
-import { useIsPhoneLandscape } from "../../hooks";
+import { useIsPhoneLandscape, useIsShortWindow } from "../../hooks";
 import { createStyles, radii, spacing } from "../../theme";
-import { useIsShortWindow } from "../setup/useIsShortWindow";
 
 const DIGIT_ROWS = [
   ["1", "2", "3"],

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Chip, Title } from "../../components";
+import { Chip, Column, Title } from "../../components";
 import { useIsNarrow } from "../../hooks";
 import { LANGUAGE_NAMES, useLanguage } from "../../i18n";
 import { useServices } from "../../platform/ServicesProvider";
 import { selectLanguage } from "../../preferences/language";
-import { layout, spacing } from "../../theme";
+import { spacing } from "../../theme";
 
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function WelcomeHeader(): ReactElement {
   const otherLanguage = useLanguage() === "da" ? "en" : "da";
 
   return (
-    <View style={styles.header}>
+    <Column style={styles.header}>
       <Title>{t("appName")}</Title>
       <Chip
         icon={isNarrow ? undefined : "globe-outline"}
@@ -24,7 +24,7 @@ export function WelcomeHeader(): ReactElement {
         accessibilityLanguage={otherLanguage}
         onPress={() => selectLanguage(services, otherLanguage)}
       />
-    </View>
+    </Column>
   );
 }
 
@@ -34,7 +34,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    paddingHorizontal: layout.screenMargin,
     paddingVertical: spacing.sm,
   },
 });

@@ -2,16 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { BrandMark, Icon, ScreenTitle, Text } from "../../components";
-import { useIsPhoneLandscape } from "../../hooks";
+import { BrandMark, ScreenTitle } from "../../components";
+import {
+  useIsNarrow,
+  useIsPhoneLandscape,
+  useIsShortWindow,
+} from "../../hooks";
 import { spacing } from "../../theme";
-import { useIsShortWindow } from "../setup/useIsShortWindow";
-
-const BENEFITS = [
-  { icon: "mail-open-outline", key: "welcome.read" },
-  { icon: "shield-checkmark-outline", key: "welcome.authorities" },
-  { icon: "people-outline", key: "welcome.others" },
-] as const;
+import { WelcomeBenefits } from "./WelcomeBenefits";
 
 export function WelcomeIntroduction({
   isBelowNotice,
@@ -21,7 +19,8 @@ export function WelcomeIntroduction({
   const { t } = useTranslation("session");
   const isShortWindow = useIsShortWindow();
   const isPhoneLandscape = useIsPhoneLandscape();
-  const hasRoomForBenefits = !(isShortWindow && isBelowNotice);
+  const isNarrow = useIsNarrow();
+  const hasRoomForBenefits = !isNarrow && !(isShortWindow && isBelowNotice);
 
   return (
     <View style={[styles.introduction, isShortWindow && styles.compact]}>
@@ -34,13 +33,7 @@ export function WelcomeIntroduction({
         <View style={styles.title}>
           <ScreenTitle>{t("welcome.title")}</ScreenTitle>
         </View>
-        {hasRoomForBenefits &&
-          BENEFITS.map(({ icon, key }) => (
-            <View key={key} style={styles.benefit}>
-              <Icon name={icon} color="primary" />
-              <Text style={styles.benefitText}>{t(key)}</Text>
-            </View>
-          ))}
+        {hasRoomForBenefits && <WelcomeBenefits />}
       </View>
     </View>
   );
@@ -57,6 +50,4 @@ const styles = StyleSheet.create({
   mark: { alignItems: "center" },
   title: { maxWidth: 300 },
   texts: { gap: 14 },
-  benefit: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  benefitText: { flex: 1 },
 });

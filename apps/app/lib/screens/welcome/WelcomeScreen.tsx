@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useIsPhoneLandscape } from "../../hooks";
+import { useIsNarrow, useIsPhoneLandscape } from "../../hooks";
 import type { SignedOutReason } from "../../session/sessionState";
 import { spacing } from "../../theme";
 import { EntryScreen } from "../setup/EntryScreen";
 import { SignedOutNotice } from "./SignedOutNotice";
 import { SignInActions } from "./SignInActions";
+import { WelcomeBenefits } from "./WelcomeBenefits";
 import { WelcomeHeader } from "./WelcomeHeader";
 import { WelcomeIntroduction } from "./WelcomeIntroduction";
 
@@ -19,6 +20,7 @@ export function WelcomeScreen({
   signedOutReason,
 }: WelcomeScreenProps): ReactElement {
   const { t } = useTranslation("session");
+  const isNarrow = useIsNarrow();
   const isPhoneLandscape = useIsPhoneLandscape();
 
   return (
@@ -32,6 +34,8 @@ export function WelcomeScreen({
           <SignInActions label={t("signIn")} />
         </View>
       </View>
+      {/* With large text they would push the buttons off screen. */}
+      {isNarrow && <WelcomeBenefits />}
     </EntryScreen>
   );
 }
