@@ -32,17 +32,19 @@ export function ImageViewer({
           style={styles.viewport}
         >
           <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
-            <Image
-              accessible
-              accessibilityRole="image"
-              accessibilityLabel={label}
-              source={{ uri }}
-              contentFit="contain"
-              // A wipe would miss the library's disk cache.
-              cachePolicy="none"
-              onError={onError}
-              style={styles.image}
-            />
+            <View collapsable={false} style={styles.imageFrame}>
+              <Image
+                accessible
+                accessibilityRole="image"
+                accessibilityLabel={label}
+                source={{ uri }}
+                contentFit="contain"
+                // A wipe would miss the library's disk cache.
+                cachePolicy="none"
+                onError={onError}
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
           </Animated.View>
         </View>
       </GestureDetector>
@@ -57,9 +59,9 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: "hidden",
     backgroundColor: colors.surfaceMuted,
   },
-  // Decoded at twice the viewport, so that it stays sharp when zoomed. Android
-  // cannot draw a large scan at its full resolution.
-  image: {
+  // The image is decoded at its own size: twice the viewport, which stays sharp
+  // when zoomed. Android cannot draw a large scan at its full resolution.
+  imageFrame: {
     position: "absolute",
     top: "-50%",
     left: "-50%",
