@@ -9,7 +9,7 @@ import { useUnsentCount } from "../drafts/useUnsentCount";
 import { ErrorBanner } from "../errors";
 import { findFolder, getFolderKind } from "../folders/findFolder";
 import { useFolders } from "../folders/queries";
-import { useIsNarrow, useLayoutSize } from "../hooks";
+import { useIsNarrow, useIsPhoneLandscape, useLayoutSize } from "../hooks";
 import { ReadOnlyBanner } from "../mailboxes/ReadOnlyBanner";
 import { useActiveMailboxId, useCanWrite } from "../mailboxes/useActiveMailbox";
 import type { MessageFilter } from "../messages/listSource";
@@ -63,8 +63,10 @@ export function FolderMessageList({
   const isOffline = useIsOffline();
   const canWrite = useCanWrite();
   const hasSidebar = useLayoutSize() === "threePane";
-  // In a narrow list a floating button would cover much of a row.
   const isNarrow = useIsNarrow();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  // Otherwise the button would cover much of what little the list can show.
+  const canFloatButton = !isNarrow && !isPhoneLandscape;
 
   const kind = getFolderKind(folder);
   const showsUnsent = kind === "sent" && filter === "all" && unsentCount > 0;
@@ -88,7 +90,9 @@ export function FolderMessageList({
             list={list}
             action={
               offersWrite &&
-              isNarrow && <IconButton variant="primary" {...writeAction} />
+              !canFloatButton && (
+                <IconButton variant="primary" {...writeAction} />
+              )
             }
           />
           <ReadOnlyBanner />
@@ -122,7 +126,8 @@ export function FolderMessageList({
         !showsUnsent && <FolderEmptyState kind={kind} filter={filter} />
       }
       floatingButton={
-        offersWrite && !isNarrow && <FloatingActionButton {...writeAction} />
+        offersWrite &&
+        canFloatButton && <FloatingActionButton {...writeAction} />
       }
     />
   );

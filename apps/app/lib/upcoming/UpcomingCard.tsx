@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { UpcomingItem } from "../api/generated/schema";
 import { RowSection, Sheet, Text, Touchable } from "../components";
-import { useIsNarrow } from "../hooks";
+import { useIsNarrow, useIsPhoneLandscape } from "../hooks";
 import { useUpcomingItems } from "../messages/queries";
 import { useOpenMessage } from "../messages/useOpenMessage";
 import { layout, spacing } from "../theme";
@@ -12,8 +12,8 @@ import { useCurrentTime } from "../time/useCurrentTime";
 import { UpcomingRow } from "./UpcomingRow";
 
 const CARD_ITEM_COUNT = 3;
-/** Narrow rows are so tall that three would fill the screen above the post. */
-const NARROW_CARD_ITEM_COUNT = 1;
+/** Where three rows would fill the screen above the post. */
+const COMPACT_CARD_ITEM_COUNT = 1;
 
 /** Open deadlines and future appointments. It renders nothing without any. */
 export function UpcomingCard(): ReactElement {
@@ -22,7 +22,9 @@ export function UpcomingCard(): ReactElement {
   const now = useCurrentTime();
   const openMessage = useOpenMessage();
   const isNarrow = useIsNarrow();
-  const cardItemCount = isNarrow ? NARROW_CARD_ITEM_COUNT : CARD_ITEM_COUNT;
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const cardItemCount =
+    isNarrow || isPhoneLandscape ? COMPACT_CARD_ITEM_COUNT : CARD_ITEM_COUNT;
   const [showsAll, setShowsAll] = useState(false);
   // Cached items outlive their time while the app is offline.
   const items = data.filter(({ dueAt }) => Date.parse(dueAt) > now);

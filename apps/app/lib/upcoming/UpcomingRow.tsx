@@ -61,7 +61,7 @@ export function UpcomingRow({
         <Text
           variant="subject"
           weight="medium"
-          numberOfLines={isNarrow ? undefined : 1}
+          numberOfLines={isNarrow ? undefined : 2}
         >
           {item.title}
         </Text>
