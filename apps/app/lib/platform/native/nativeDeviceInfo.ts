@@ -23,16 +23,15 @@ function isTimeZoneSupported(timeZone: string): boolean {
 export function createNativeDeviceInfo(): DeviceInfo {
   const isIos = Platform.OS === "ios";
   // Each list row asks, and constructing a DateTimeFormat is slow.
-  const supportedTimeZones = new Set<string>();
+  const supportByTimeZone = new Map<string, boolean>();
 
   function getTimeZone(): string {
     const { timeZone } = getCalendars()[0];
     if (!timeZone) return DANISH_TIME_ZONE;
-    if (!supportedTimeZones.has(timeZone) && !isTimeZoneSupported(timeZone)) {
-      return DANISH_TIME_ZONE;
+    if (!supportByTimeZone.has(timeZone)) {
+      supportByTimeZone.set(timeZone, isTimeZoneSupported(timeZone));
     }
-    supportedTimeZones.add(timeZone);
-    return timeZone;
+    return supportByTimeZone.get(timeZone) ? timeZone : DANISH_TIME_ZONE;
   }
 
   return {
