@@ -118,7 +118,7 @@ test("viewer", async ({ app, capture, page, text }) => {
 
 test("pdf-password", async ({ app, capture, page, person, text }) => {
   const { password } = text.attachments;
-  // One blank page, with the password "kuvert".
+  // One page, with the password "kuvert".
   const pdf = await readFile(
     path.join(__dirname, "../../fixtures/passwordProtected.pdf"),
   );

@@ -17,5 +17,7 @@ interface SectorTileProps {
 }
 
 export function SectorTile({ sector }: SectorTileProps): ReactElement {
-  return <IconTile {...SECTOR_TILES[sector ?? "other"]} />;
+  // A person or a business has no sector, and must not get an authority's shield.
+  if (!sector) return <IconTile icon="paper-plane-outline" tone="neutral" />;
+  return <IconTile {...SECTOR_TILES[sector]} />;
 }

@@ -88,7 +88,7 @@ export const compose: typeof english = {
       "Du kan kun tilføje egne filer, når du videresender til en myndighed.",
     includedContent: "Det videresender du",
     includedFiles: "Bilag, der følger med",
-    confirmTitle: "Videresend til dette nummer?",
+    confirmTitle: "Vil du videresende til dette nummer?",
     confirmMessage:
       "Tjek nummeret. Modtageren kan læse brevet og dets bilag, og du kan ikke trække det tilbage.",
     confirm: "Videresend",

@@ -48,8 +48,8 @@ export const messageList: typeof english = {
     purged_other: "{{count}} breve er slettet permanent",
   },
   purge: {
-    title_one: "Slet brevet permanent?",
-    title_other: "Slet {{count}} breve permanent?",
+    title_one: "Vil du slette brevet permanent?",
+    title_other: "Vil du slette {{count}} breve permanent?",
     message_one: "“{{subject}}” og dets bilag slettes. Det kan ikke fortrydes.",
     message_other: "Brevene og deres bilag slettes. Det kan ikke fortrydes.",
   },

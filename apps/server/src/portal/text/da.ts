@@ -120,7 +120,7 @@ export const da: typeof en = {
     messageOpened: (name, subject) =>
       subject === null
         ? `${name} åbnede et brev, som siden er slettet`
-        : `${name} åbnede ”${subject}”`,
+        : `${name} åbnede “${subject}”`,
     mailboxExported: "En hentning af din post blev startet",
   },
   export: {

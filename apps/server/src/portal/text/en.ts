@@ -177,7 +177,7 @@ export const en = {
     },
     rateLimited: {
       title: "Please wait a while",
-      explanation: "You have tried this many times. Try again in an hour.",
+      explanation: "You have tried too many times. Try again in an hour.",
     },
     unavailable: {
       title: "Something went wrong on our side",
