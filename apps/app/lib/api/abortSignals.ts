@@ -27,7 +27,8 @@ export async function runAbortable<Result>(
   try {
     return await Promise.race([cancellation, task(controller.signal)]);
   } finally {
-    for (const signal of signals)
+    for (const signal of signals) {
       signal?.removeEventListener("abort", abortTask);
+    }
   }
 }

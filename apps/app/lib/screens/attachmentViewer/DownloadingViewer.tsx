@@ -22,8 +22,9 @@ export function DownloadingViewer({
   const { formatFileSize } = useFormatter();
   const { path, error, transferredBytes, retryDownload } = useDownload(file);
 
-  if (path)
+  if (path) {
     return <FileViewer file={{ ...file, path }} onRetry={retryDownload} />;
+  }
 
   return (
     <ViewerFrame file={file} isScrollable>
