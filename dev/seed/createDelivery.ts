@@ -7,7 +7,7 @@ import type {
 import { renderDocx, renderHtml, renderText } from "./documents/renderMarkup";
 import { renderPdf } from "./documents/renderPdf";
 import { renderStreetMap } from "./documents/renderStreetMap";
-import type { SeedFile, SeedLetter } from "./letters/seedLetter";
+import type { SeedFile, SeedMessage } from "./messages/seedMessage";
 import { resolveTime } from "./relativeTime";
 
 const DOCX_MIME_TYPE =
@@ -17,10 +17,10 @@ const MINUTE_MS = 60_000;
 /** The same letter has the same UUID in every run, whatever its dates are. */
 export function getMessageUuid(
   recipient: Delivery["recipient"],
-  letter: SeedLetter,
+  message: SeedMessage,
 ): string {
   return createHash("sha256")
-    .update(recipient.identifier + letter.subject.replaceAll(/\d/g, ""))
+    .update(recipient.identifier + message.subject.replaceAll(/\d/g, ""))
     .digest("hex")
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 }
@@ -67,7 +67,7 @@ async function renderFiles({
   main,
   attachments = [],
   sender,
-}: SeedLetter): Promise<DeliveryFile[]> {
+}: SeedMessage): Promise<DeliveryFile[]> {
   const files: DeliveryFile[] = [
     { role: "main", ...(await renderFile(main, sender.name)) },
   ];
@@ -82,7 +82,7 @@ async function renderFiles({
 
 function resolveAppointments({
   appointments = [],
-}: SeedLetter): Delivery["appointments"] {
+}: SeedMessage): Delivery["appointments"] {
   return appointments.map(({ title, location, start, durationMinutes }) => {
     const startTime = resolveTime(start);
     const endTime = new Date(startTime.getTime() + durationMinutes * MINUTE_MS);
@@ -92,22 +92,22 @@ function resolveAppointments({
 
 export async function createDelivery(
   recipient: Delivery["recipient"],
-  letter: SeedLetter,
+  message: SeedMessage,
 ): Promise<Delivery> {
   return {
-    messageUUID: getMessageUuid(recipient, letter),
+    messageUUID: getMessageUuid(recipient, message),
     recipient,
-    subject: letter.subject,
+    subject: message.subject,
     body: "",
-    files: await renderFiles(letter),
-    appointments: resolveAppointments(letter),
-    actionLinks: letter.actionLinks ?? [],
-    replyAllowed: letter.replyAllowed ?? false,
-    replyDeadline: letter.replyDeadline
-      ? resolveTime(letter.replyDeadline)
+    files: await renderFiles(message),
+    appointments: resolveAppointments(message),
+    actionLinks: message.actionLinks ?? [],
+    replyAllowed: message.replyAllowed ?? false,
+    replyDeadline: message.replyDeadline
+      ? resolveTime(message.replyDeadline)
       : null,
     doNotDeliverUntil: null,
-    legalNotification: letter.legalNotification ?? false,
+    legalNotification: message.legalNotification ?? false,
     referencedMessageIds: [],
     contactPoint: null,
     replyData: [],

@@ -7,19 +7,19 @@ import type { UserRow } from "../../apps/server/src/db/repositories/users";
 import type { Delivery } from "../../apps/server/src/delivery/delivery";
 import { ensureRecipientMailbox } from "../../apps/server/src/delivery/recipients";
 import { grantAccess } from "../../apps/server/src/grants/grants";
-import { ASSOCIATION_LETTERS } from "./letters/association";
-import { FAMILY_LETTERS } from "./letters/citizenFamily";
-import { HEALTH_LETTERS } from "./letters/citizenHealth";
-import { HOUSE_LETTERS } from "./letters/citizenHouse";
-import { OTHER_LETTERS } from "./letters/citizenOther";
-import { TAX_LETTERS } from "./letters/citizenTax";
-import { COMPANY_LETTERS } from "./letters/company";
-import { DELEGATOR_LETTERS } from "./letters/delegator";
-import { MINOR_LETTERS } from "./letters/minor";
-import type { SeedLetter } from "./letters/seedLetter";
+import { ASSOCIATION_MESSAGES } from "./messages/association";
+import { FAMILY_MESSAGES } from "./messages/citizenFamily";
+import { HEALTH_MESSAGES } from "./messages/citizenHealth";
+import { HOUSE_MESSAGES } from "./messages/citizenHouse";
+import { OTHER_MESSAGES } from "./messages/citizenOther";
+import { TAX_MESSAGES } from "./messages/citizenTax";
+import { COMPANY_MESSAGES } from "./messages/company";
+import { DELEGATOR_MESSAGES } from "./messages/delegator";
+import { MINOR_MESSAGES } from "./messages/minor";
+import type { SeedMessage } from "./messages/seedMessage";
 import { backdateContext, resolveTime } from "./relativeTime";
 import { seedDevices } from "./seedDevices";
-import { seedLetters } from "./seedLetters";
+import { seedMessages } from "./seedMessages";
 import { CITIZEN, DELEGATOR, EMPTY_MAILBOX, MINOR } from "./testLogins";
 
 type Recipient = Delivery["recipient"];
@@ -35,12 +35,12 @@ const ASSOCIATION: Recipient = {
   name: "Grundejerforeningen Solbakken",
 };
 
-const CITIZEN_LETTERS = [
-  ...FAMILY_LETTERS,
-  ...HEALTH_LETTERS,
-  ...HOUSE_LETTERS,
-  ...TAX_LETTERS,
-  ...OTHER_LETTERS,
+const CITIZEN_MESSAGES = [
+  ...FAMILY_MESSAGES,
+  ...HEALTH_MESSAGES,
+  ...HOUSE_MESSAGES,
+  ...TAX_MESSAGES,
+  ...OTHER_MESSAGES,
 ];
 
 const GRANT_TIME = { day: -200, time: "19:05" };
@@ -88,14 +88,14 @@ async function seedGrant(
 async function seedPerson(
   context: Context,
   person: { nationalId: string; name: string },
-  letters: SeedLetter[],
+  messages: SeedMessage[],
   delegate?: UserRow,
 ): Promise<UserRow> {
   const user = await ensureUser(context.db, context.config, person);
   const delegateViewer =
     delegate && createViewer(delegate, user.mailboxId, "read");
   if (delegateViewer) await seedGrant(context, delegateViewer, user.id);
-  await seedLetters(context, letters, {
+  await seedMessages(context, messages, {
     recipient: {
       type: "person",
       identifier: person.nationalId,
@@ -110,7 +110,7 @@ async function seedPerson(
 async function seedOrganisation(
   context: Context,
   recipient: Recipient,
-  letters: SeedLetter[],
+  messages: SeedMessage[],
   representative: UserRow,
   accessLevel: AccessLevel,
 ): Promise<void> {
@@ -121,20 +121,20 @@ async function seedOrganisation(
   );
   const reader = createViewer(representative, mailbox.id, accessLevel);
   await seedGrant(context, reader, null);
-  await seedLetters(context, letters, { recipient, reader });
+  await seedMessages(context, messages, { recipient, reader });
 }
 
 export async function seedMailboxes(context: Context): Promise<void> {
-  const citizen = await seedPerson(context, CITIZEN, CITIZEN_LETTERS);
+  const citizen = await seedPerson(context, CITIZEN, CITIZEN_MESSAGES);
   await seedDevices(context, citizen.id);
-  await seedPerson(context, DELEGATOR, DELEGATOR_LETTERS, citizen);
-  await seedPerson(context, MINOR, MINOR_LETTERS);
+  await seedPerson(context, DELEGATOR, DELEGATOR_MESSAGES, citizen);
+  await seedPerson(context, MINOR, MINOR_MESSAGES);
   await seedPerson(context, EMPTY_MAILBOX, []);
-  await seedOrganisation(context, COMPANY, COMPANY_LETTERS, citizen, "full");
+  await seedOrganisation(context, COMPANY, COMPANY_MESSAGES, citizen, "full");
   await seedOrganisation(
     context,
     ASSOCIATION,
-    ASSOCIATION_LETTERS,
+    ASSOCIATION_MESSAGES,
     citizen,
     "read",
   );

@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import { SEED_YEAR, type SeedLetter } from "./seedLetter";
+import { SEED_YEAR, type SeedMessage } from "./seedMessage";
 
-export const DELEGATOR_LETTERS: SeedLetter[] = [
+export const DELEGATOR_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.benefits,
     subject: `Your pension for ${SEED_YEAR}`,

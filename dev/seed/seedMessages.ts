@@ -13,7 +13,7 @@ import { changeMessage } from "../../apps/server/src/messages/changeMessages";
 import { openMessage } from "../../apps/server/src/messages/openMessage";
 import { submitMessage } from "../../apps/server/src/messages/submitMessage";
 import { createDelivery, getMessageUuid } from "./createDelivery";
-import type { SeedLetter, SeedReply } from "./letters/seedLetter";
+import type { SeedMessage, SeedReply } from "./messages/seedMessage";
 import { backdateContext, resolvePastTime, resolveTime } from "./relativeTime";
 
 interface SeedMailbox {
@@ -51,25 +51,25 @@ async function ensureFolder(
 }
 
 /** Delivers the letter and gives it its opened state, flag and folder. */
-async function receiveLetter(
+async function receiveMessage(
   context: Context,
   { recipient, reader, delegate }: SeedMailbox,
-  letter: SeedLetter,
+  message: SeedMessage,
   referencedMessageIds: string[] = [],
 ): Promise<string> {
-  const { businessNumber, name, sector } = letter.sender;
+  const { businessNumber, name, sector } = message.sender;
   const { messageId } = await deliverMessage(
-    backdateContext(context, resolvePastTime(letter.received)),
+    backdateContext(context, resolvePastTime(message.received)),
     { id: businessNumber, name, sector },
-    { ...(await createDelivery(recipient, letter)), referencedMessageIds },
+    { ...(await createDelivery(recipient, message)), referencedMessageIds },
   );
 
   const readingContext = backdateContext(
     context,
-    resolvePastTime({ day: letter.received.day, time: "19:30" }),
+    resolvePastTime({ day: message.received.day, time: "19:30" }),
   );
-  if (!letter.unopened) await openMessage(readingContext, reader, messageId);
-  if (letter.seenByDelegate && delegate) {
+  if (!message.unopened) await openMessage(readingContext, reader, messageId);
+  if (message.seenByDelegate && delegate) {
     await openMessage(readingContext, delegate, messageId);
   }
   await changeMessage(
@@ -77,9 +77,9 @@ async function receiveLetter(
     reader,
     messageId,
     {
-      flagged: letter.flagged,
+      flagged: message.flagged,
       folderId:
-        letter.folder && (await ensureFolder(context, reader, letter.folder)),
+        message.folder && (await ensureFolder(context, reader, message.folder)),
     },
   );
   return messageId;
@@ -125,10 +125,10 @@ async function sendReply(
 async function seedThread(
   context: Context,
   mailbox: SeedMailbox,
-  letter: SeedLetter,
+  message: SeedMessage,
 ): Promise<void> {
-  const { sender, subject, reply } = letter;
-  const id = await receiveLetter(context, mailbox, letter);
+  const { sender, subject, reply } = message;
+  const id = await receiveMessage(context, mailbox, message);
   if (!reply) return;
 
   const replyId = await sendReply(
@@ -139,26 +139,28 @@ async function seedThread(
   );
   if (!reply.answer) return;
 
-  const answer: SeedLetter = {
+  const answer: SeedMessage = {
     sender,
     subject: `Re: ${subject}`,
     received: reply.answer.received,
     main: { format: "text", blocks: reply.answer.blocks },
     replyAllowed: true,
   };
-  await receiveLetter(context, mailbox, answer, [replyId]);
+  await receiveMessage(context, mailbox, answer, [replyId]);
 }
 
 /** Skips each letter that an earlier run delivered, even if it is now deleted. */
-export async function seedLetters(
+export async function seedMessages(
   context: Context,
-  letters: SeedLetter[],
+  messages: SeedMessage[],
   mailbox: SeedMailbox,
 ): Promise<void> {
-  for (const letter of letters) {
-    if (await isDelivered(context, getMessageUuid(mailbox.recipient, letter))) {
+  for (const message of messages) {
+    if (
+      await isDelivered(context, getMessageUuid(mailbox.recipient, message))
+    ) {
       continue;
     }
-    await seedThread(context, mailbox, letter);
+    await seedThread(context, mailbox, message);
   }
 }

@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import { SEED_YEAR, type SeedLetter } from "./seedLetter";
+import { SEED_YEAR, type SeedMessage } from "./seedMessage";
 
-export const TAX_LETTERS: SeedLetter[] = [
+export const TAX_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.tax,
     subject: `Your preliminary income assessment for ${SEED_YEAR}`,

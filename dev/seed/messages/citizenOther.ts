@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const OTHER_LETTERS: SeedLetter[] = [
+export const OTHER_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.court,
     subject: "Summons to appear as a witness",

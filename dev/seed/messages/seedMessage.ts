@@ -16,7 +16,7 @@ export interface SeedReply {
   answer?: { received: RelativeTime; blocks: Block[] };
 }
 
-export interface SeedLetter {
+export interface SeedMessage {
   sender: SeedAuthority;
   subject: string;
   received: RelativeTime;

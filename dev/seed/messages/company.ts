@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const COMPANY_LETTERS: SeedLetter[] = [
+export const COMPANY_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.tax,
     subject: "Remember to report your VAT",

@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const HEALTH_LETTERS: SeedLetter[] = [
+export const HEALTH_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.hospital,
     subject: "Your appointment at the eye clinic",

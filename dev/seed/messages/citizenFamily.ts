@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const FAMILY_LETTERS: SeedLetter[] = [
+export const FAMILY_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.aarhus,
     subject: "Day-care place offered for Alma",

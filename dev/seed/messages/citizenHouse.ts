@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const HOUSE_LETTERS: SeedLetter[] = [
+export const HOUSE_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.court,
     subject: "Your deed has been registered",

@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const MINOR_LETTERS: SeedLetter[] = [
+export const MINOR_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.aarhus,
     subject: "Your next visit to the school dentist",

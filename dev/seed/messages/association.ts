@@ -1,7 +1,7 @@
 import { AUTHORITIES } from "../authorities";
-import type { SeedLetter } from "./seedLetter";
+import type { SeedMessage } from "./seedMessage";
 
-export const ASSOCIATION_LETTERS: SeedLetter[] = [
+export const ASSOCIATION_MESSAGES: SeedMessage[] = [
   {
     sender: AUTHORITIES.aarhus,
     subject: "Snerydning på private fællesveje",
