@@ -3,6 +3,7 @@ export { useAnnouncement } from "./useAnnouncement";
 export { useBackHandler } from "./useBackHandler";
 export { useDebouncedValue } from "./useDebouncedValue";
 export {
+  useFitsFewRows,
   useHasShortLines,
   useIsNarrow,
   useIsPhoneLandscape,

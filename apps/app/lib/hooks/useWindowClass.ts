@@ -2,6 +2,7 @@ import { useSyncExternalStore } from "react";
 import { Dimensions } from "react-native";
 
 import {
+  fitsFewRows,
   getLayoutSize,
   hasShortLines,
   isNarrow,
@@ -47,4 +48,9 @@ export function useHasShortLines(): boolean {
 /** True where a full-size illustration would push the controls off screen. */
 export function useIsShortWindow(): boolean {
   return useWindowClass(isShortWindow);
+}
+
+/** True where three rows fill the screen below a list's header. */
+export function useFitsFewRows(): boolean {
+  return useWindowClass(fitsFewRows);
 }

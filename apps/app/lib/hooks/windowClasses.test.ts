@@ -1,4 +1,4 @@
-import { getLayoutSize, isNarrow } from "./windowClasses";
+import { fitsFewRows, getLayoutSize, isNarrow } from "./windowClasses";
 
 test.each([
   [767, 1024, "phone"],
@@ -30,5 +30,17 @@ test.each([
   "at %i points and a text scale of %f, isNarrow is %s",
   (width, fontScale, expected) => {
     expect(isNarrow({ width, height: 820, fontScale })).toBe(expected);
+  },
+);
+
+test.each([
+  [390, 844, 1, false],
+  [375, 667, 1, false],
+  [360, 740, 1.25, true],
+  [844, 390, 1, true],
+])(
+  "at %i by %i points and a text scale of %f, fitsFewRows is %s",
+  (width, height, fontScale, expected) => {
+    expect(fitsFewRows({ width, height, fontScale })).toBe(expected);
   },
 );

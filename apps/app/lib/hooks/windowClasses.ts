@@ -52,3 +52,10 @@ export function hasShortLines(metrics: WindowMetrics): boolean {
 export function isShortWindow({ height, fontScale }: WindowMetrics): boolean {
   return height / fontScale < MIN_REGULAR_TEXT_HEIGHT;
 }
+
+export function fitsFewRows(metrics: WindowMetrics): boolean {
+  return (
+    isPhoneLandscape(metrics) ||
+    (hasShortLines(metrics) && isShortWindow(metrics))
+  );
+}

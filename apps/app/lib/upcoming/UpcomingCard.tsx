@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { UpcomingItem } from "../api/generated/schema";
 import { RowSection, Sheet, Text, Touchable } from "../components";
-import { useIsNarrow, useIsPhoneLandscape } from "../hooks";
+import { useFitsFewRows, useIsNarrow } from "../hooks";
 import { useUpcomingItems } from "../messages/queries";
 import { useOpenMessage } from "../messages/useOpenMessage";
 import { layout, spacing } from "../theme";
@@ -22,9 +22,9 @@ export function UpcomingCard(): ReactElement {
   const now = useCurrentTime();
   const openMessage = useOpenMessage();
   const isNarrow = useIsNarrow();
-  const isPhoneLandscape = useIsPhoneLandscape();
-  const cardItemCount =
-    isNarrow || isPhoneLandscape ? COMPACT_CARD_ITEM_COUNT : CARD_ITEM_COUNT;
+  const cardItemCount = useFitsFewRows()
+    ? COMPACT_CARD_ITEM_COUNT
+    : CARD_ITEM_COUNT;
   const [showsAll, setShowsAll] = useState(false);
   // Cached items outlive their time while the app is offline.
   const items = data.filter(({ dueAt }) => Date.parse(dueAt) > now);
